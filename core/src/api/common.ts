@@ -1,0 +1,69 @@
+import { z } from "zod";
+
+export const MAX_PAGE_SIZE = 200;
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_QUERY_LENGTH = 200;
+
+export const day = z.iso.date();
+export const instant = z.iso.datetime();
+export const countryCode = z
+  .string()
+  .regex(/^[A-Za-z]{2}$/, "expected a two-letter country code")
+  .toUpperCase();
+export const searchText = z.string().max(MAX_QUERY_LENGTH);
+export const idParams = z.object({ id: z.string().max(100) });
+export const done = z.object({ ok: z.literal(true) });
+
+/** Text that a person or a store sent. PostgreSQL cannot hold the NUL character. */
+export function givenText(max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, "required")
+    .max(max, "too long")
+    .regex(/^[^\0]*$/, "invalid character");
+}
+
+export const paging = {
+  limit: z.coerce.number<number>().int().min(0).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  offset: z.coerce.number<number>().int().min(0).default(0),
+};
+
+export function listOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), total: z.int() });
+}
+
+/** Every error code, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  invalid_receipt: 400,
+  store_unavailable: 400,
+  provider_unavailable: 400,
+  unauthorized: 401,
+  invalid_token: 401,
+  plan_required: 403,
+  not_found: 404,
+  owned_elsewhere: 409,
+  too_large: 413,
+  limit_reached: 429,
+  too_many_devices: 429,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+});
+
+/** A request that the server turns down, as thrown on the server and again in the app. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,64 @@
+import type { Me, ParsedRequestOf } from "@destinos/core";
+import { and, eq } from "drizzle-orm";
+import { subscriptions, users } from "../../db/schema.ts";
+import { digestOf } from "../../domain/ids.ts";
+import { planOf } from "../billing/entitlement.ts";
+import type { Context } from "../ports.ts";
+import type { User } from "./sessions.ts";
+
+export async function describeUser(context: Context, user: User): Promise<Me> {
+  const { plan, status, deciding } = await planOf(context, user.id);
+  const store = deciding?.source.store;
+  const active = plan === "go" ? deciding : null;
+  return {
+    id: user.id,
+    email: user.email,
+    provider: user.provider,
+    plan,
+    planExpiresAt: active ? new Date(active.accessUntil).toISOString() : null,
+    trial: active?.trial ?? false,
+    planStatus: status,
+    planId: deciding?.planId ?? null,
+    autoRenew: active?.autoRenew ?? false,
+    store: store && store !== "operator" ? store : null,
+    emailAlerts: user.emailAlerts,
+    pushAlerts: user.pushAlerts,
+    createdAt: user.createdAt.toISOString(),
+    serverTime: context.clock.now().toISOString(),
+  };
+}
+
+export async function changePreferences(
+  { db }: Context,
+  user: User,
+  changes: ParsedRequestOf<"updateMe">["body"],
+): Promise<User> {
+  if (Object.keys(changes).length > 0) await db.update(users).set(changes).where(eq(users.id, user.id));
+  return { ...user, ...changes };
+}
+
+/** A phone's token belongs to the last account that registered it. */
+export async function setPushToken(
+  { db }: Context,
+  userId: string,
+  sessionToken: string,
+  pushToken: string | null,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    if (pushToken) await tx.update(users).set({ pushToken: null }).where(eq(users.pushToken, pushToken));
+    await tx
+      .update(users)
+      .set({ pushToken, pushSession: digestOf(sessionToken) })
+      .where(eq(users.id, userId));
+  });
+}
+
+/** A store's subscription stays, with no owner, so that its buyer can restore it. */
+export async function deleteUser({ db }: Context, userId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx
+      .delete(subscriptions)
+      .where(and(eq(subscriptions.userId, userId), eq(subscriptions.store, "operator")));
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+}

@@ -1,0 +1,115 @@
+import { localEmailSchema, Refusal, type Language, type OidcProvider, type ResponseOf } from "@destinos/core";
+import { millisecondsInMinute } from "date-fns/constants";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { nonces, sessions, users } from "../../db/schema.ts";
+import { digestOf, randomToken } from "../../domain/ids.ts";
+import { isRealUser } from "../billing/entitlement.ts";
+import type { Context, Identity, IdentityProvider } from "../ports.ts";
+
+export type User = typeof users.$inferSelect;
+
+export const SIGN_IN_CALLBACK_PATH = "/auth/callback";
+const NONCE_LIFE_MS = 10 * millisecondsInMinute;
+
+function providerNamed({ providers }: Context, name: OidcProvider): IdentityProvider {
+  const provider = providers[name];
+  if (!provider) throw new Refusal("provider_unavailable", `This server has no sign-in with "${name}".`);
+  return provider;
+}
+
+export async function startSignIn(
+  context: Context,
+  name: OidcProvider,
+  deviceKey: string,
+): Promise<ResponseOf<"startSignIn">> {
+  const { clientId, authorizationEndpoint } = providerNamed(context, name);
+  const now = context.clock.now();
+  const nonce = randomToken();
+  await context.db.delete(nonces).where(lt(nonces.expiresAt, now));
+  await context.db
+    .insert(nonces)
+    .values({ digest: digestOf(nonce), deviceKey, expiresAt: new Date(now.getTime() + NONCE_LIFE_MS) });
+  return {
+    nonce,
+    clientId,
+    authorizationEndpoint,
+    redirectUri: `${context.publicUrl}/api${SIGN_IN_CALLBACK_PATH}`,
+  };
+}
+
+async function identify(
+  context: Context,
+  provider: OidcProvider | "local",
+  token: string,
+  deviceKey: string | null,
+): Promise<Omit<Identity, "nonce">> {
+  if (provider === "local") {
+    if (context.mode !== "local") throw new Refusal("invalid_token", "This server has no local sign-in.");
+    const email = localEmailSchema.safeParse(token).data;
+    if (!email)
+      throw new Refusal("invalid_request", "The local provider takes an e-mail address as its token.");
+    return { subject: email, verifiedEmail: email };
+  }
+  const identity = await providerNamed(context, provider).verify(token);
+  const issued = and(
+    eq(nonces.digest, digestOf(identity.nonce ?? "")),
+    eq(nonces.deviceKey, deviceKey ?? ""),
+    gt(nonces.expiresAt, context.clock.now()),
+  );
+  const spent = await context.db.delete(nonces).where(issued).returning();
+  if (spent.length === 0)
+    throw new Refusal(
+      "invalid_token",
+      "The token's nonce is not one that this device was given, or was used already.",
+    );
+  return identity;
+}
+
+/** Users are keyed by provider and subject. Two with one e-mail address stay apart. */
+export async function signIn(
+  context: Context,
+  request: { provider: OidcProvider | "local"; token: string; language?: Language },
+  deviceKey: string | null,
+): Promise<{ token: string; user: User }> {
+  const { subject, verifiedEmail } = await identify(context, request.provider, request.token, deviceKey);
+  const { provider, language } = request;
+  const createdAt = context.clock.now();
+  const token = randomToken();
+  return context.db.transaction(async (tx) => {
+    const [user] = (await tx
+      .insert(users)
+      .values({ provider, subject, email: verifiedEmail, language, createdAt })
+      .onConflictDoUpdate({
+        target: [users.provider, users.subject],
+        set: { language, email: sql`coalesce(excluded.email, ${users.email})` },
+      })
+      .returning()) as [User];
+    await tx.insert(sessions).values({ tokenDigest: digestOf(token), userId: user.id, createdAt });
+    return { token, user };
+  });
+}
+
+export async function userOfSession(context: Context, token: string): Promise<User> {
+  const [row] = await context.db
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenDigest, digestOf(token)), isRealUser(context)));
+  if (!row) throw new Refusal("unauthorized", "The session has ended. Sign in again.");
+  return row.user;
+}
+
+/** Revokes the session, and stops pushes to the phone that set the token through it. */
+export async function signOut({ db }: Context, token: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const [session] = await tx
+      .delete(sessions)
+      .where(eq(sessions.tokenDigest, digestOf(token)))
+      .returning();
+    if (session)
+      await tx
+        .update(users)
+        .set({ pushToken: null })
+        .where(and(eq(users.id, session.userId), eq(users.pushSession, session.tokenDigest)));
+  });
+}

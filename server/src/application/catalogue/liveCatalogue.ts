@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { upsertAll, type Db } from "../../db/queries.ts";
+import { installation, servers } from "../../db/schema.ts";
+import { loadSnapshot, type CatalogueSnapshot } from "./snapshot.ts";
+
+const HEARTBEAT_MS = 3000;
+const SEEN_LATELY = gt(servers.seenAt, sql`now() - interval '8 seconds'`);
+
+/** A server's snapshot, replaced whenever any process changes the catalogue. Requests never wait for the database. */
+export class LiveCatalogue {
+  private readonly serverId = randomUUID();
+  private version = -1;
+  private reportedAt = 0;
+  private loaded?: CatalogueSnapshot;
+  private turn: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly db: Db) {}
+
+  get snapshot(): CatalogueSnapshot {
+    if (!this.loaded) throw new Error("the catalogue has not been loaded");
+    return this.loaded;
+  }
+
+  refresh(): Promise<void> {
+    const done = this.turn.then(() => this.load());
+    this.turn = done.catch(() => undefined);
+    return done;
+  }
+
+  private async load(): Promise<void> {
+    const [row] = await this.db.select().from(installation);
+    const version = row?.catalogueVersion ?? 0;
+    if (version !== this.version) this.loaded = await loadSnapshot(this.db);
+    else if (performance.now() - this.reportedAt < HEARTBEAT_MS) return;
+    await upsertAll(this.db, servers, servers.id, [
+      { id: this.serverId, catalogueVersion: version, seenAt: sql`now()` as unknown as Date },
+    ]);
+    [this.version, this.reportedAt] = [version, performance.now()];
+  }
+
+  async stop(): Promise<void> {
+    await this.turn;
+    await this.db.delete(servers).where(sql`${eq(servers.id, this.serverId)} or not ${SEEN_LATELY}`);
+  }
+}
+
+/** Resolves once every running server shows the catalogue as it is now. */
+export async function serversCaughtUp(db: Db): Promise<void> {
+  const [row] = await db.select().from(installation);
+  while (
+    (await db.$count(servers, and(SEEN_LATELY, lt(servers.catalogueVersion, row?.catalogueVersion ?? 0)))) > 0
+  )
+    await sleep(50);
+}

@@ -1,0 +1,89 @@
+import { OIDC_PROVIDERS, type ServiceInfo } from "@destinos/core";
+import { count, desc, isNotNull, max } from "drizzle-orm";
+import {
+  alertDeliveries,
+  cityValues,
+  gazetteItems,
+  holders,
+  postings,
+  salaryTables,
+  sourceRuns,
+  staffingLists,
+} from "../../db/schema.ts";
+import { madridDay, shiftDay, yearOf } from "../../domain/calendar.ts";
+import type { Problem } from "../../domain/catalogue/amendments.ts";
+import { assembleCatalogue } from "../../domain/catalogue/assemble.ts";
+import { loadFacts } from "../catalogue/rebuild.ts";
+import type { Context } from "../ports.ts";
+
+const SILENT_DAYS = { run: 3, gazette: 21, staffing: 200 };
+
+export interface Status {
+  totals: Record<string, number>;
+  runs: (typeof sourceRuns.$inferSelect)[];
+  silent: string[];
+  unreadPages: Problem[];
+  unmatchedRows: Problem[];
+}
+
+export async function statusOf({ db, clock }: Context): Promise<Status> {
+  const today = madridDay(clock.now());
+  const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
+  const [newestItem] = await db.select({ day: max(gazetteItems.publishedOn) }).from(gazetteItems);
+  const [newestList] = await db.select({ day: max(staffingLists.asOf) }).from(staffingLists);
+  const [pay] = await db.select({ year: max(salaryTables.year) }).from(salaryTables);
+  const silentSince = (what: string, day: string | null | undefined, days: number): string[] =>
+    day && day >= shiftDay(today, -days) ? [] : [`${what} ${day ? `since ${day}` : "yet"}`];
+
+  const kinds = await db
+    .select({ kind: gazetteItems.kind, total: count() })
+    .from(gazetteItems)
+    .groupBy(gazetteItems.kind)
+    .orderBy(gazetteItems.kind);
+  const alerts = await db
+    .select({ status: alertDeliveries.status, total: count() })
+    .from(alertDeliveries)
+    .groupBy(alertDeliveries.status);
+  const unread = await db
+    .select({ gazetteRef: gazetteItems.gazetteRef, text: gazetteItems.unreadReason })
+    .from(gazetteItems)
+    .where(isNotNull(gazetteItems.unreadReason))
+    .orderBy(desc(gazetteItems.publishedOn));
+  return {
+    totals: {
+      postings: await db.$count(postings),
+      ...Object.fromEntries(kinds.map(({ kind, total }) => [`${kind}s`, total])),
+      holders: await db.$count(holders),
+      ...Object.fromEntries(alerts.map(({ status, total }) => [`alerts ${status}`, total])),
+    },
+    runs,
+    silent: [
+      ...runs.flatMap(({ name, lastSuccessAt }) =>
+        silentSince(`${name}: no successful run`, lastSuccessAt && madridDay(lastSuccessAt), SILENT_DAYS.run),
+      ),
+      ...silentSince("gazette: no item", newestItem?.day, SILENT_DAYS.gazette),
+      ...silentSince("staffing: no new list", newestList?.day, SILENT_DAYS.staffing),
+      ...((pay?.year ?? 0) < yearOf(today) ? [`pay: no table for ${yearOf(today)} yet`] : []),
+    ],
+    unreadPages: unread.map(({ gazetteRef, text }) => ({ gazetteRef, text: text ?? "" })),
+    unmatchedRows: assembleCatalogue(await loadFacts(db, clock.now())).problems.reverse(),
+  };
+}
+
+/** The part of the status that the app shows. */
+export async function serviceInfo({ db, mode, providers }: Context, testData: boolean): Promise<ServiceInfo> {
+  const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
+  return {
+    mode,
+    testData,
+    sources: runs.map(({ name, state, lastSuccessAt }) => ({
+      name,
+      state,
+      lastSuccessAt: lastSuccessAt?.toISOString() ?? null,
+    })),
+    citySources: (
+      await db.selectDistinct({ source: cityValues.source }).from(cityValues).orderBy(cityValues.source)
+    ).map(({ source }) => source),
+    providers: OIDC_PROVIDERS.filter((name) => providers[name]),
+  };
+}

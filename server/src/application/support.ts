@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+import type { TicketForm } from "@destinos/core";
+import { eq, ne, sql } from "drizzle-orm";
+import { supportTickets, users } from "../db/schema.ts";
+import { InputError } from "../domain/errors.ts";
+import type { Context } from "./ports.ts";
+
+export async function openTicket(
+  { db, clock }: Context,
+  userId: string,
+  form: TicketForm,
+): Promise<{ id: string }> {
+  const id = randomUUID();
+  await db.insert(supportTickets).values({ ...form, id, userId, priority: true, createdAt: clock.now() });
+  return { id };
+}
+
+export type Ticket = typeof supportTickets.$inferSelect & { email: string | null };
+
+export async function listTickets(
+  { db }: Context,
+  filter: { id: string } | { withClosed: boolean },
+): Promise<Ticket[]> {
+  const wanted =
+    "id" in filter
+      ? sql`${supportTickets.id}::text = ${filter.id}`
+      : filter.withClosed
+        ? undefined
+        : ne(supportTickets.status, "closed");
+  const rows = await db
+    .select()
+    .from(supportTickets)
+    .innerJoin(users, eq(users.id, supportTickets.userId))
+    .where(wanted)
+    .orderBy(supportTickets.createdAt);
+  return rows.map((row) => ({ ...row.support_tickets, email: row.users.email }));
+}
+
+async function findTicket(context: Context, id: string): Promise<Ticket> {
+  const [ticket] = await listTickets(context, { id });
+  if (!ticket) throw new InputError(`No ticket has the id ${id}.`);
+  return ticket;
+}
+
+export async function answerTicket(context: Context, id: string, text: string): Promise<void> {
+  const { email, userId, subject } = await findTicket(context, id);
+  if (!email) throw new InputError("This user has no verified e-mail address.");
+  if (!context.senders.email)
+    throw new InputError("No mail sender is configured. Set SMTP_URL and MAIL_FROM.");
+  await context.senders.email.send({
+    id: randomUUID(),
+    userId,
+    to: email,
+    subject: `Re: ${subject}`,
+    text,
+    gazetteItemId: null,
+  });
+  await context.db.update(supportTickets).set({ status: "answered" }).where(eq(supportTickets.id, id));
+}
+
+export async function closeTicket(context: Context, id: string): Promise<void> {
+  await findTicket(context, id);
+  await context.db.update(supportTickets).set({ status: "closed" }).where(eq(supportTickets.id, id));
+}

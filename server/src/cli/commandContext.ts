@@ -1,0 +1,52 @@
+import { day } from "@destinos/core";
+import { InvalidArgumentError } from "commander";
+import { serversCaughtUp } from "../application/catalogue/liveCatalogue.ts";
+import type { Context } from "../application/ports.ts";
+import { installation } from "../db/schema.ts";
+import { createContext, loadOperatorFiles } from "../infrastructure/context.ts";
+import { openDatabase, type Database } from "../infrastructure/database/connection.ts";
+import { readSettings, type Settings } from "../infrastructure/settings.ts";
+import { print } from "./program.ts";
+
+/** Runs a command in the mode that its database was last served in, and prints what it returns. */
+export async function withContext(
+  work: (context: Context, settings: Settings, database: Database) => Promise<string | void>,
+): Promise<void> {
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings, "command", print);
+  try {
+    const [stored] = await database.db.select().from(installation);
+    const context = await createContext(
+      database,
+      settings,
+      stored?.mode ?? (settings.DATABASE_URL ? "production" : "local"),
+      print,
+    );
+    await loadOperatorFiles(context);
+    const report = await work(context, settings, database).finally(() => serversCaughtUp(database.db));
+    if (report) print(report);
+  } finally {
+    await database.close();
+  }
+}
+
+/** An option's parser, from a reader that gives null for bad text. */
+export function argument<T>(
+  read: (text: string) => T | null | undefined,
+  expected: string,
+): (text: string) => T {
+  return (text) => {
+    const value = read(text);
+    if (value === null || value === undefined) throw new InvalidArgumentError(`Expected ${expected}.`);
+    return value;
+  };
+}
+
+export const dayArgument = argument((text) => day.safeParse(text).data, "a date as YYYY-MM-DD");
+
+export function wholeArgument(min: number, max: number): (text: string) => number {
+  return argument(
+    (text) => (/^\d+$/.test(text) && +text >= min && +text <= max ? +text : null),
+    `a whole number from ${min} to ${max}`,
+  );
+}

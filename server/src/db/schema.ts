@@ -1,0 +1,4 @@
+export * from "./accountTables.ts";
+export * from "./catalogueTables.ts";
+export * from "./operationTables.ts";
+export * from "./sourceTables.ts";

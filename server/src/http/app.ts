@@ -1,0 +1,131 @@
+import { endpoints, errorSchema, Refusal, type Endpoint, type EndpointName } from "@destinos/core";
+import rateLimit from "@fastify/rate-limit";
+import staticFiles from "@fastify/static";
+import swagger from "@fastify/swagger";
+import fastify, { type FastifyInstance, type FastifyReply } from "fastify";
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { resolve } from "node:path";
+import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
+import type { Context } from "../application/ports.ts";
+import { SettableClock } from "../infrastructure/clock.ts";
+import type { Settings } from "../infrastructure/settings.ts";
+import { accountHandlers } from "./accountHandlers.ts";
+import { addressOf, Caller } from "./caller.ts";
+import { errorReplies, sendRefusal } from "./errorReplies.ts";
+import type { Handlers, LocalEndpoint } from "./handlers.ts";
+import { localHandlers } from "./localHandlers.ts";
+import { addProviderRoutes } from "./providerRoutes.ts";
+import { referenceHandlers } from "./referenceHandlers.ts";
+
+const MAX_BODY_BYTES = 128 * 1024;
+const REQUESTS_PER_MINUTE = 1200;
+/** Routes that write rows or call other services have a lower rate of their own. */
+const SLOWER: Partial<Record<EndpointName, number>> = {
+  startSignIn: 60,
+  signIn: 60,
+  verifyReceipt: 60,
+  ask: 120,
+  support: 10,
+};
+
+export interface AppParts {
+  context: Context;
+  catalogue: LiveCatalogue;
+  settings: Settings;
+  testData: boolean;
+  ingest(): Promise<void>;
+}
+
+type AnyHandler = (request: unknown, caller: Caller, reply: FastifyReply) => Promise<unknown>;
+
+function addEndpoint(api: FastifyInstance, context: Context, name: EndpointName, handler: AnyHandler): void {
+  const { method, path, summary, needs, params, query, body, response }: Endpoint = endpoints[name];
+  const max = SLOWER[name];
+  api.route({
+    method,
+    url: path,
+    config: max ? { rateLimit: { max } } : {},
+    schema: {
+      operationId: name,
+      summary,
+      ...(needs && { security: [{ session: [] }] }),
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { 200: response, default: errorSchema },
+    },
+    async handler(request, reply) {
+      const caller = new Caller(context, request);
+      if (needs) await (needs === "account" ? caller.user() : caller.mustHave(needs));
+      const result = await handler(request, caller, reply);
+      reply.type("application/json; charset=utf-8");
+      return result;
+    },
+  });
+}
+
+async function addApi(
+  api: FastifyInstance,
+  { context, catalogue, settings, testData, ingest }: AppParts,
+): Promise<void> {
+  if (settings.RATE_LIMIT)
+    await api.register(rateLimit, {
+      max: REQUESTS_PER_MINUTE,
+      timeWindow: "1 minute",
+      keyGenerator: addressOf,
+    });
+  api.addHook("onRequest", ({ headers, query }, reply, done) => {
+    reply.header("cache-control", "no-store");
+    // An empty filter is no filter, and an empty body has no type.
+    const values = query as Record<string, unknown>;
+    for (const name in values) if (values[name] === "") values[name] = undefined;
+    if (headers["content-type"] && !Number(headers["content-length"]) && !headers["transfer-encoding"])
+      delete headers["content-type"];
+    done();
+  });
+
+  const always: Handlers<Exclude<EndpointName, LocalEndpoint>> = {
+    ...referenceHandlers(context, catalogue, testData),
+    ...accountHandlers(context, catalogue, settings.RATE_LIMIT),
+  };
+  const local =
+    context.mode === "local" && context.clock instanceof SettableClock
+      ? localHandlers(context, context.clock, ingest)
+      : {};
+  for (const [name, handler] of Object.entries({ ...always, ...local }))
+    addEndpoint(api, context, name as EndpointName, handler as AnyHandler);
+  await addProviderRoutes(api, context);
+  api.get("/openapi.json", { schema: { summary: "This document" } }, async () => api.swagger());
+}
+
+export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
+  const { settings, context } = parts;
+  const onError = errorReplies(context.log);
+  const app = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: onError,
+  });
+  app
+    .setValidatorCompiler(validatorCompiler)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(onError);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: "Destinos API", version: "1.0.0" },
+      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register((api) => addApi(api, parts), { prefix: "/api" });
+
+  if (settings.WEB_DIR) await app.register(staticFiles, { root: resolve(settings.WEB_DIR), wildcard: false });
+  app.setNotFoundHandler(({ method, url }, reply) => {
+    const isScreen = settings.WEB_DIR && method === "GET" && !/^\/(api|_expo|assets)(\/|\?|$)/.test(url);
+    return isScreen
+      ? reply.header("x-frame-options", "DENY").sendFile("index.html")
+      : sendRefusal(reply, new Refusal("not_found", "No such route."));
+  });
+  return app;
+}

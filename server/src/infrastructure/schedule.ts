@@ -1,0 +1,102 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+import { Cron } from "croner";
+import { sendAlerts } from "../application/alerts/sendAlerts.ts";
+import { forgetOldUsage } from "../application/assistant/allowance.ts";
+import { reconcile } from "../application/billing/ledger.ts";
+import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
+import { unlessBusy } from "../application/locking.ts";
+import type { Context } from "../application/ports.ts";
+import type { Mode } from "../db/schema.ts";
+import { MADRID } from "../domain/calendar.ts";
+import { reasonOf } from "../domain/errors.ts";
+import type { DatabaseAddress } from "./database/connection.ts";
+import { packageFile } from "./packageFiles.ts";
+import type { Settings } from "./settings.ts";
+
+export interface IngestionTask {
+  address: DatabaseAddress;
+  settings: Settings;
+  mode: Mode;
+  from?: string;
+}
+
+/** The issue appears about 07:35. The later runs catch a late or extraordinary one. */
+const INGESTION_TIMES = "15 8,14,22 * * *";
+const UPKEEP_TIMES = "*/10 * * * *";
+const REFRESH_MS = 200;
+
+/** A server's background work. */
+export class Schedule {
+  private readonly crons: Cron[] = [];
+  private refreshTimer?: NodeJS.Timeout;
+  private thread?: Worker;
+  private ingesting: Promise<unknown> = Promise.resolve();
+  private stopped = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly catalogue: LiveCatalogue,
+    private readonly task: IngestionTask,
+  ) {}
+
+  private readonly report = (error: unknown): void => {
+    if (!this.stopped)
+      this.context.log(`Background work failed, and will be tried again. ${reasonOf(error)}`);
+  };
+
+  /** Runs the ingestion once any run in progress has ended. */
+  ingest(): Promise<void> {
+    const run = this.ingesting.then(async () => {
+      if (this.stopped) return;
+      this.thread = new Worker(packageFile("dist", "ingestionThread.js"), { workerData: this.task }).on(
+        "message",
+        this.context.log,
+      );
+      await once(this.thread, "exit");
+      if (!this.stopped) await this.catalogue.refresh();
+    });
+    this.ingesting = run.catch(this.report);
+    return run;
+  }
+
+  private async upkeep(): Promise<void> {
+    const { context } = this;
+    await unlessBusy(context.locks, "upkeep", async () => {
+      await sendAlerts(context);
+      await reconcile(context);
+      await forgetOldUsage(context);
+    }).catch(this.report);
+  }
+
+  private followCatalogue(failing = false): void {
+    if (this.stopped) return;
+    this.refreshTimer = setTimeout(() => {
+      this.catalogue.refresh().then(
+        () => this.followCatalogue(),
+        (error: unknown) => {
+          if (!failing) this.report(error);
+          this.followCatalogue(true);
+        },
+      );
+    }, REFRESH_MS);
+  }
+
+  start(ingestDaily: boolean): void {
+    this.followCatalogue();
+    this.crons.push(new Cron(UPKEEP_TIMES, { protect: true }, () => this.upkeep()));
+    if (ingestDaily)
+      this.crons.push(
+        new Cron(INGESTION_TIMES, { timezone: MADRID, protect: true, catch: true }, () => this.ingest()),
+      );
+    void this.upkeep();
+  }
+
+  /** A run that is cut short resumes on the next start. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    clearTimeout(this.refreshTimer);
+    for (const cron of this.crons) cron.stop();
+    await this.thread?.terminate();
+  }
+}

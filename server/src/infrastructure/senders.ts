@@ -1,0 +1,56 @@
+import { collapseSpace, type OutboxItem, type Page } from "@destinos/core";
+import { eq } from "drizzle-orm";
+import { createTransport } from "nodemailer";
+import type { Clock, Sender } from "../application/ports.ts";
+import type { Db } from "../db/queries.ts";
+import { localOutbox } from "../db/schema.ts";
+
+export function smtpSender(url: string, from: string): Sender {
+  const transport = createTransport({
+    url,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 30_000,
+  });
+  return {
+    async send({ id, to, subject, text }) {
+      await transport.sendMail({
+        from,
+        to: { name: "", address: to },
+        subject: collapseSpace(subject),
+        text,
+        messageId: `<${id}@destinos.invalid>`,
+      });
+    },
+  };
+}
+
+/** Local mode's push and mail: it records each message once. */
+export function recordingSender(db: Db, clock: Clock, channel: OutboxItem["channel"]): Sender {
+  return {
+    async send(message) {
+      await db
+        .insert(localOutbox)
+        .values({ ...message, channel, sentAt: clock.now() })
+        .onConflictDoNothing();
+    },
+  };
+}
+
+export async function readOutbox(
+  db: Db,
+  { to, limit = Number.MAX_SAFE_INTEGER, offset }: { to?: string; limit?: number; offset: number },
+): Promise<Page<OutboxItem>> {
+  const wanted = to ? eq(localOutbox.to, to) : undefined;
+  const rows = await db
+    .select()
+    .from(localOutbox)
+    .where(wanted)
+    .orderBy(localOutbox.position)
+    .limit(limit)
+    .offset(offset);
+  return {
+    items: rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() })),
+    total: await db.$count(localOutbox, wanted),
+  };
+}

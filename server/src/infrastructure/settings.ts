@@ -1,0 +1,92 @@
+import { z } from "zod";
+import { InputError } from "../domain/errors.ts";
+
+const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
+const list = z.string().transform((text) =>
+  text
+    .split(",")
+    .map((part) => part.trim())
+    .filter(Boolean),
+);
+const milliseconds = z.coerce.number().int().min(0);
+const onOff = z.enum(["on", "off"]).transform((value) => value === "on");
+
+/** docs/deployment.md describes each of these. */
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().optional(),
+  PUBLIC_URL: address.optional(),
+  DATA_DIR: z.string().default(".data"),
+  DATABASE_URL: z.string().optional(),
+  WEB_DIR: z.string().optional(),
+  RATE_LIMIT: onOff.default(true),
+  TRUST_PROXY: z.string().optional(),
+
+  BOE_BASE_URL: address.default("https://www.boe.es"),
+  STAFFING_BASE_URL: address.default("https://transparencia.gob.es"),
+  SOURCE_PAUSE_MS: milliseconds.optional(),
+  SOURCE_TIMEOUT_MS: milliseconds.min(1).default(30_000),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  MODEL_BASE_URL: address.optional(),
+  MODEL_NAME: z.string().optional(),
+  MODEL_API_KEY: z.string().optional(),
+  MODEL_TIMEOUT_MS: milliseconds.min(1).default(20_000),
+
+  GOOGLE_CLIENT_IDS: list.optional(),
+  GOOGLE_ISSUER: address.default("https://accounts.google.com"),
+  GOOGLE_JWKS_URL: address.default("https://www.googleapis.com/oauth2/v3/certs"),
+  GOOGLE_AUTHORIZE_URL: address.default("https://accounts.google.com/o/oauth2/v2/auth"),
+  APPLE_CLIENT_IDS: list.optional(),
+  APPLE_ISSUER: address.default("https://appleid.apple.com"),
+  APPLE_JWKS_URL: address.default("https://appleid.apple.com/auth/keys"),
+  APPLE_AUTHORIZE_URL: address.default("https://appleid.apple.com/auth/authorize"),
+
+  PRODUCT_MONTHLY: z.string().default("go.monthly"),
+  PRODUCT_YEARLY: z.string().default("go.yearly"),
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_APP_ID: z.coerce.number().int().optional(),
+  APP_STORE_ROOT_CERTS: list.optional(),
+  APP_STORE_SANDBOX: onOff.default(false),
+  APP_STORE_KEY_FILE: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_API_URL: address.default("https://api.storekit.apple.com"),
+  APP_STORE_SANDBOX_API_URL: address.default("https://api.storekit-sandbox.apple.com"),
+  PLAY_PACKAGE: z.string().optional(),
+  PLAY_KEY_FILE: z.string().optional(),
+  PLAY_PUSH_AUDIENCE: z.string().optional(),
+  PLAY_PUSH_EMAIL: z.string().optional(),
+  PLAY_TEST_PURCHASES: onOff.default(false),
+  PLAY_API_URL: address.default("https://androidpublisher.googleapis.com"),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const parsed = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!parsed.success)
+    throw new InputError(
+      parsed.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`).join("\n"),
+    );
+  return parsed.data;
+}
+
+/** Settings that only work together: null if none is set, and an error if only some are. */
+export function allOrNone<Name extends keyof Settings>(
+  settings: Settings,
+  ...names: Name[]
+): { [N in Name]-?: NonNullable<Settings[N]> } | null {
+  const missing = names.filter((name) => settings[name] === undefined);
+  if (missing.length === names.length) return null;
+  if (missing.length > 0)
+    throw new InputError(`Set ${missing.join(", ")} too: ${names.join(", ")} work together.`);
+  return settings as unknown as { [N in Name]-?: NonNullable<Settings[N]> };
+}
+
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/.test(host);
+}

@@ -1,0 +1,40 @@
+import { groupBy } from "@destinos/core";
+import type { AnnexRow, ItemFacts } from "../../domain/facts.ts";
+import { titleCase } from "../../domain/names.ts";
+
+const LISTED_POSTS = 12;
+const DECREE_WORDS: Partial<Record<ItemFacts["nature"], string>> = {
+  appointment: "Designación",
+  dismissal: "Cese",
+  correction: "Corrección",
+  annulment: "Anulación",
+};
+
+function placeOf({ unit, locality }: AnnexRow): string {
+  return [unit, locality].flatMap((text) => (text ? titleCase(text) : [])).join(", ");
+}
+
+/** An item's posts, places and deadline sentence, in the gazette's language. It never names a person. */
+export function summaryOf({
+  nature,
+  office,
+  document,
+}: Pick<ItemFacts, "nature" | "office" | "document">): string {
+  if (office) return `${DECREE_WORDS[nature]}: ${office}.`;
+  const rows = document?.rows ?? [];
+  const lines = [...groupBy(rows.slice(0, LISTED_POSTS), placeOf)].map(([place, posts]) => {
+    const names = posts
+      .map(({ postName, level }) => (level ? `${postName} (nivel ${level})` : postName))
+      .join("; ");
+    return place ? `${place}: ${names}.` : `${names}.`;
+  });
+  if (rows.length > LISTED_POSTS) lines.push(`Y ${rows.length - LISTED_POSTS} más.`);
+  return [...lines, document?.deadlineText].filter(Boolean).join("\n");
+}
+
+/** Every post of the annex, for the search index. */
+export function annexWords({ document }: Pick<ItemFacts, "document">): string {
+  return (document?.rows ?? [])
+    .map((row) => [row.unit, row.locality, row.postName, row.postCode].join(" "))
+    .join(" ");
+}

@@ -1,0 +1,98 @@
+import { hasAmbiguousSeparator, parseDecimal, parseGroups, toCents, type Group } from "@destinos/core";
+import { dayOf, spelledDays } from "../../domain/calendar.ts";
+import { InputError } from "../../domain/errors.ts";
+import { readCountry } from "../../domain/places.ts";
+
+/** One value of an operator's file. Each reader gives null for an empty cell, and an error that names the row and column. */
+export class Cell {
+  constructor(
+    readonly text: string,
+    private readonly row: number,
+    private readonly column: string,
+  ) {}
+
+  fail(problem: string): never {
+    throw new InputError(
+      `Row ${this.row}, column "${this.column}": ${this.text ? `"${this.text.slice(0, 60)}" ` : ""}${problem}.`,
+    );
+  }
+
+  /** Fails on an empty cell. */
+  need<T>(read: (cell: Cell) => T | null): T {
+    return read(this) ?? this.fail("is empty");
+  }
+
+  private read<T>(parse: (text: string) => T | null, expected: string): T | null {
+    return this.optional() === null ? null : (parse(this.text) ?? this.fail(`is not ${expected}`));
+  }
+
+  optional(): string | null {
+    return /^(|:|-|–|n\/a|#n\/[ad])$/i.test(this.text) ? null : this.text;
+  }
+
+  required(): string {
+    return this.need((cell) => cell.optional());
+  }
+
+  number(max = Infinity): number | null {
+    if (hasAmbiguousSeparator(this.text))
+      this.fail(
+        "could be thousands or decimals; write it without a thousands separator, with up to two decimals",
+      );
+    const value = this.read(parseDecimal, "a number of 0 or more");
+    return value !== null && value > max ? this.fail(`is over ${max}`) : value;
+  }
+
+  whole(min: number, max: number): number | null {
+    const value = this.read(parseDecimal, "a whole number");
+    return value === null || (Number.isInteger(value) && value >= min && value <= max)
+      ? value
+      : this.fail(`is not a whole number from ${min} to ${max}`);
+  }
+
+  /** A code made of digits, without the zeros and separators that spreadsheets add. */
+  code(): string | null {
+    return this.whole(0, 999_999_999)?.toString() ?? null;
+  }
+
+  cents(maxEuros: number): number | null {
+    const euros = this.number(maxEuros);
+    return euros === null ? null : toCents(euros);
+  }
+
+  /** "6.5%" or "0.065". */
+  rate(): number | null {
+    return this.read((text) => {
+      const value = parseDecimal(text.replace("%", ""));
+      const rate = value !== null && text.includes("%") ? Number((value / 100).toFixed(8)) : value;
+      return rate !== null && rate < 1 ? rate : null;
+    }, "a rate such as 6.5% or 0.065");
+  }
+
+  groups(): Group[] | null {
+    return this.read(parseGroups, "a group (A1, A2, B, C1, C2, E) or several");
+  }
+
+  country(): string | null {
+    return this.read(readCountry, "a country's ISO code or name");
+  }
+
+  /** Numeric dates put the day first, as in Spain. `dayFirstIsSure` says that the file has shown this to be so. */
+  day(dayFirstIsSure: boolean): string | null {
+    return this.read((text) => {
+      const iso = /^(\d{4})[-/.]?(\d\d?)[-/.]?(\d\d?)([T ]|$)/.exec(text);
+      if (iso) return dayOf(Number(iso[1]), Number(iso[2]), Number(iso[3]));
+      const [date, month] = numericDate(text) ?? [];
+      if (!date || !month) return spelledDays(text)[0] ?? null;
+      if (!dayFirstIsSure && date !== month && date <= 12 && month <= 12)
+        this.fail("could put the day or the month first; write it as YYYY-MM-DD");
+      return dayOf(numericDate(text)?.[2] ?? 0, month, date);
+    }, "a date such as 2027-01-31 or 31/01/2027");
+  }
+}
+
+/** The three numbers of "31/01/2027" or "31.1.27", in the order written. */
+export function numericDate(text: string): [number, number, number] | null {
+  const [, first, second, year] = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?: |$)/.exec(text) ?? [];
+  return year ? [Number(first), Number(second), Number(year.padStart(4, "20"))] : null;
+}
