@@ -1,33 +1,36 @@
-import { readFileSync, renameSync, writeFileSync, mkdirSync } from "node:fs";
-import { join } from "node:path";
-import { fileURLToPath } from "node:url";
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { root } from "./steps.js";
 
-const server = fileURLToPath(new URL("../server", import.meta.url));
+const PROGRAMS = {
+  server: "server/src/cli/server.ts",
+  admin: "server/src/cli/admin.ts",
+  ingestionThread: "server/src/infrastructure/ingestionThread.ts",
+  embeddedThread: "server/src/infrastructure/database/embeddedThread.ts",
+};
+const TOOLS = { sandbox: "server/testing/sandbox.ts", bench: "bench/main.ts" };
 
-/** Bundles the server with `core`. Its dependencies stay outside the bundle. */
-export default async function buildServer() {
-  const { build } = await import("esbuild");
-  const { dependencies } = JSON.parse(readFileSync(join(server, "package.json"), "utf8"));
+/** Bundles the server with `core`, and one development tool if asked. Their other packages stay outside. */
+export default async function buildServer(tool) {
+  const { build, stop } = await import("esbuild");
+  const packages = ["package.json", "server/package.json"]
+    .map((path) => JSON.parse(readFileSync(join(root, path), "utf8")))
+    .flatMap(({ dependencies, devDependencies }) => Object.keys({ ...dependencies, ...devDependencies }));
   const { outputFiles } = await build({
-    absWorkingDir: server,
-    entryPoints: [
-      "src/cli/server.ts",
-      "src/cli/admin.ts",
-      "src/infrastructure/ingestionThread.ts",
-      "src/infrastructure/database/embeddedThread.ts",
-    ],
-    entryNames: "[name]",
-    outdir: "dist",
+    absWorkingDir: root,
+    entryPoints: { ...PROGRAMS, ...(tool && { [`dev/${tool}`]: TOOLS[tool] }) },
+    outdir: "server/dist",
     bundle: true,
     format: "esm",
     platform: "node",
     target: "node20",
-    external: Object.keys(dependencies),
+    external: packages.filter((name) => name !== "@destinos/core"),
     write: false,
   });
-  mkdirSync(join(server, "dist"), { recursive: true });
+  await stop();
   // Renamed into place, because a running server may be starting a thread from one of these files.
   for (const { path, contents } of outputFiles) {
+    mkdirSync(dirname(path), { recursive: true });
     writeFileSync(`${path}.${process.pid}`, contents, { mode: 0o755 });
     renameSync(`${path}.${process.pid}`, path);
   }

@@ -20,7 +20,7 @@ export interface ServerOptions {
   /** A sources folder to read in place of the live sources. */
   from?: string;
   ingest: boolean;
-  /** Keeps the database in memory, marks the data as invented, and adds more of it before listening. */
+  /** Keeps the database in memory, marks the data as invented, and adds more of it after each ingestion. */
   sandbox?: (context: Context) => Promise<void>;
   log: Context["log"];
 }
@@ -71,15 +71,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       () => catalogue.stop(),
       () => schedule.stop(),
     );
-    // A folder takes seconds, so it is read before the first request. The live backfill takes hours.
-    if (options.ingest && from) await schedule.ingest();
-    await sandbox?.(context);
-    await catalogue.refresh();
-
     const ingest = async (): Promise<void> => {
       if (!options.ingest) throw new Refusal("invalid_request", "This server was started with --no-ingest.");
       await schedule.ingest();
+      await sandbox?.(context);
+      await catalogue.refresh();
     };
+    // A folder takes seconds, so it is read before the first request. The live backfill takes hours.
+    await (options.ingest && from ? ingest() : catalogue.refresh());
+
     const app = await buildApp({ context, catalogue, settings, testData: Boolean(sandbox), ingest });
     undo.push(() => app.close());
     await app.listen({ host, port: settings.PORT });

@@ -54,7 +54,6 @@ export class Schedule {
         this.context.log,
       );
       await once(this.thread, "exit");
-      if (!this.stopped) await this.catalogue.refresh();
     });
     this.ingesting = run.catch(this.report);
     return run;

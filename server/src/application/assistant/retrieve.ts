@@ -72,14 +72,12 @@ export async function retrieve(
   const postings = findPostings(question, snapshot);
   if (question.gazette || (postings.length === 0 && !question.asksPostings && !question.asksCity)) {
     const items = findItems(question, postings, snapshot);
-    const evidence = items
-      .slice(0, MAX_ITEMS)
-      .map((item): Evidence => ({
-        type: "gazette",
-        id: item.id,
-        label: item.gazetteRef,
-        text: wording.item(item),
-      }));
+    const evidence = items.slice(0, MAX_ITEMS).map((item): Evidence => ({
+      type: "gazette",
+      id: item.id,
+      label: item.gazetteRef,
+      text: wording.item(item),
+    }));
     return { lead: wording.lead("gazette", items.length, evidence.length), evidence };
   }
 

@@ -1,0 +1,129 @@
+import { expect, test } from "./app.ts";
+
+test("search keeps its focus through an empty result, and makes no request", async ({ app, page }) => {
+  await page.goto("/");
+  await expect(app.heading(/^\d+ postings$/)).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  const requests = [];
+  page.on("request", (request) => requests.push(request.url()));
+  await page.getByRole("searchbox").pressSequentially("beijingx");
+  await expect(app.text("No postings match")).toBeVisible();
+  await page.keyboard.press("Backspace");
+  await expect(app.link(/Pekín, China/).first()).toBeVisible();
+  expect(requests).toEqual([]);
+
+  await app.search("zzz");
+  await app.button("Clear filters").click();
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await expect(app.link(/Abiyán/).first()).toBeVisible();
+});
+
+test("the basic filters and the sort order", async ({ app, page }) => {
+  await page.goto("/");
+  await app.button("Country").click();
+  await app.search("eeuu");
+  await page.getByRole("radio", { name: "United States" }).click();
+  await app.button("Mission type").click();
+  await page.getByRole("radio", { name: "Consulate" }).click();
+  await app.button("By city").click();
+  await page.getByRole("radio", { name: "By allowance" }).click();
+  const { items, total } = await app.api("GET", "/postings?country=US&missionType=consulate&sort=allowance");
+  await expect(app.heading(`${total} postings`)).toBeVisible();
+  await expect(app.link(/United States/).first()).toContainText(
+    `€${items[0].specificAllowanceEur.toFixed(2)}`,
+  );
+});
+
+test("reopening shows the cached list before any reply, and an unchanged catalogue costs a 304", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/");
+  await expect.poll(() => app.stored()).toContain("Abiyán");
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route("**/api/**", (route) => held.then(() => route.continue()));
+  await page.reload();
+  await expect(app.link(/Abiyán/).first()).toBeVisible();
+  const reply = page.waitForResponse("**/api/catalogue");
+  release();
+  expect((await reply).status()).toBe(304);
+});
+
+test("the calculator takes triennia by group and typed amounts, and remembers the user's own", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/calculator");
+  await page.getByRole("radio", { name: "C1" }).click();
+  await app.field("Level").fill("18");
+  await app.field("Triennia in C1").fill("2");
+  await app.button("Add triennia from other groups").click();
+  await app.field("Triennia in C2").fill("4");
+  await app.field("Specific allowance").fill("400");
+  await expect(app.text("€1,528.04").first()).toBeVisible();
+  await expect(app.text(/Leaves out the abroad module/)).toBeVisible();
+  await app.field("Abroad module").fill("3.000");
+  await expect(app.text("€4,333.04").first()).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole("radio", { name: "C1" })).toBeChecked();
+  await expect(app.field("Triennia in C2")).toHaveValue("4");
+  await app.button(/^Posting:/).click();
+  await app.search("tanger visados");
+  await page.getByRole("radio", { name: /Visados, Tánger/ }).click();
+  await expect(app.field("Level")).toHaveValue("18");
+  await expect(app.field("Triennia in C1")).toHaveValue("2");
+});
+
+test("the gazette pages, and filters by date", async ({ app, page }) => {
+  await page.goto("/gazette");
+  await page.getByRole("radio", { name: "Resolutions" }).click();
+  const { items } = await app.api("GET", "/gazette?kind=resolution&limit=30");
+  await expect(async () => {
+    await page.mouse.move(200, 600);
+    await page.mouse.wheel(0, 600);
+    await expect(app.link(items[24].gazetteRef)).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+
+  await page.reload();
+  await page.getByRole("radio", { name: "Resolutions" }).click();
+  await app.button("Dates").click();
+  await page.getByLabel("From", { exact: true }).fill(items[4].publishedOn);
+  await page.getByLabel("To", { exact: true }).fill(items[2].publishedOn);
+  await app.button("Done").click();
+  await expect(app.heading("3 results")).toBeVisible();
+});
+
+test("expired job offers are hidden until the toggle shows them", async ({ app, page }) => {
+  await page.goto("/jobs");
+  await expect(app.heading("2 offers")).toBeVisible();
+  await page.getByRole("switch", { name: "Show expired offers" }).click();
+  await app.link(/Intérprete.*Closed/).click();
+  await expect(app.text("Oferta inventada para pruebas.")).toBeVisible();
+  await expect(app.link("Open source")).toBeVisible();
+});
+
+test("an empty database says which source could not be reached", async ({ app, page }) => {
+  const info = await app.api("GET", "/info");
+  await page.route("**/api/catalogue", (route) =>
+    route.fulfill({ json: { etag: '"empty"', postings: [], salaryTable: null } }),
+  );
+  await page.route("**/api/info", (route) =>
+    route.fulfill({
+      json: { ...info, sources: [{ name: "gazette", state: "failed", lastSuccessAt: null }] },
+    }),
+  );
+  await page.goto("/");
+  await expect(app.text(/could not read the state gazette/)).toBeVisible();
+});
+
+test("against a production server, purchases say that they are unavailable", async ({ app, page }) => {
+  const info = await app.api("GET", "/info");
+  await page.route("**/api/info", (route) =>
+    route.fulfill({ json: { ...info, mode: "production", testData: false } }),
+  );
+  await page.goto("/paywall");
+  await expect(app.text("Purchases are not available in this build.")).toBeVisible();
+  await expect(app.button("Buy")).toBeDisabled();
+});

@@ -1,0 +1,1 @@
+export { GazetteScreen as default } from "@/screens/gazette/GazetteScreen";

@@ -1,0 +1,1 @@
+export { PostingsScreen as default } from "@/screens/postings/PostingsScreen";

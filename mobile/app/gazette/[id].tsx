@@ -1,0 +1,1 @@
+export { GazetteItemScreen as default } from "@/screens/gazette/GazetteItemScreen";

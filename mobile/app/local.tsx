@@ -1,0 +1,1 @@
+export { LocalControlsScreen as default } from "@/screens/local/LocalControlsScreen";

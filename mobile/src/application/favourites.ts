@@ -1,0 +1,113 @@
+import { distinct, MAX_FAVOURITES } from "@destinos/core";
+import { z } from "zod";
+import type { Api } from "./ports";
+import type { Session } from "./session";
+import type { Stored } from "./stored";
+
+const ids = z.array(z.string());
+
+export const favouritesSchema = z.object({
+  /** Saved as a guest, or left over from a merge that did not fit. */
+  onDevice: ids,
+  /** The ones in `onDevice` that the account turned down. */
+  notSaved: ids,
+  /** The server's list, and the edits that it has not seen yet. */
+  account: z.object({ userId: z.string(), saved: ids, add: ids, remove: ids }).nullable(),
+});
+export type FavouritesState = z.infer<typeof favouritesSchema>;
+export const NO_FAVOURITES: FavouritesState = { onDevice: [], notSaved: [], account: null };
+
+const without = (list: string[], dropped: string[]): string[] => list.filter((id) => !dropped.includes(id));
+
+export function favouriteIds({ onDevice, account }: FavouritesState, userId: string | undefined): string[] {
+  const own =
+    account && account.userId === userId ? [...without(account.saved, account.remove), ...account.add] : [];
+  return distinct([...own, ...onDevice]);
+}
+
+/** Favourites change at once on the phone, and reach the account as edits whenever the server answers. */
+export class Favourites {
+  private turn: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly api: Api,
+    private readonly session: Session,
+    readonly state: Stored<FavouritesState>,
+  ) {}
+
+  private accountOf(userId: string): NonNullable<FavouritesState["account"]> {
+    const { account } = this.state.get();
+    return account?.userId === userId ? account : { userId, saved: [], add: [], remove: [] };
+  }
+
+  get hasUnsentEdits(): boolean {
+    const { account } = this.state.get();
+    return account !== null && account.add.length + account.remove.length > 0;
+  }
+
+  /** False if the list is full. */
+  toggle(id: string): boolean {
+    const userId = this.session.me?.id;
+    const { onDevice, notSaved } = this.state.get();
+    const current = favouriteIds(this.state.get(), userId);
+    const adding = !current.includes(id);
+    if (adding && current.length >= MAX_FAVOURITES) return false;
+
+    const added = adding ? [id] : [];
+    const device = {
+      onDevice: [...without(onDevice, [id]), ...(userId ? [] : added)],
+      notSaved: without(notSaved, [id]),
+    };
+    if (!userId) this.state.update(device);
+    else {
+      const account = this.accountOf(userId);
+      this.state.set({
+        ...device,
+        account: {
+          ...account,
+          add: [...without(account.add, [id]), ...added],
+          remove: [...without(account.remove, [id]), ...(adding ? [] : [id])],
+        },
+      });
+      void this.sync();
+    }
+    return true;
+  }
+
+  /** Sends the waiting edits and takes the account's list. A failure leaves them waiting. */
+  sync(): Promise<void> {
+    return (this.turn = this.turn.then(() => this.exchange()).catch(() => undefined));
+  }
+
+  private async exchange(): Promise<void> {
+    const userId = this.session.me?.id;
+    if (!userId) return;
+    const sent = this.accountOf(userId);
+    const add = distinct([...sent.add, ...this.state.get().onDevice]);
+    const reply = await this.api("editFavourites", { body: { add, remove: sent.remove } });
+    if (this.session.me?.id !== userId) return;
+
+    // Edits made while the request was under way stay waiting.
+    const now = this.accountOf(userId);
+    const notSaved = without(reply.notSaved, now.remove);
+    this.state.set({
+      onDevice: distinct([...without(this.state.get().onDevice, add), ...notSaved]),
+      notSaved,
+      account: {
+        userId,
+        saved: reply.postingIds,
+        add: without(now.add, add),
+        remove: without(now.remove, sent.remove),
+      },
+    });
+  }
+
+  /** After a session that ended by itself, unsent edits wait for the same user's return. */
+  forgetAccount(keepUnsent: boolean): void {
+    const { account } = this.state.get();
+    this.state.update({
+      notSaved: [],
+      account: keepUnsent && account && this.hasUnsentEdits ? { ...account, saved: [] } : null,
+    });
+  }
+}

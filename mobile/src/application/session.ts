@@ -1,0 +1,87 @@
+import { meSchema, type Me, type RequestOf } from "@destinos/core";
+import { z } from "zod";
+import type { Api, KeyValueStore } from "./ports";
+import type { Stored } from "./stored";
+
+const TOKEN_KEY = "session.1";
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
+/** `clockSkew` is the server's time less the phone's, so that a plan ends on time whatever the phone's clock says. */
+export const accountSchema = z.object({ me: meSchema, clockSkew: z.number() }).nullable();
+export type Account = z.infer<typeof accountSchema>;
+
+/** Who is signed in, and on which plan. */
+export class Session {
+  token: string | null = null;
+  private expiryTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly api: Api,
+    private readonly secrets: KeyValueStore,
+    readonly account: Stored<Account>,
+  ) {}
+
+  get me(): Me | null {
+    return this.account.get()?.me ?? null;
+  }
+
+  async open(): Promise<void> {
+    this.token = await this.secrets.getItem(TOKEN_KEY).catch(() => null);
+    // The keychain outlives a reinstall, and a restored backup comes without it.
+    if (!this.token !== !this.me) await this.end();
+    this.watchExpiry();
+  }
+
+  serverNow(): number {
+    return Date.now() + (this.account.get()?.clockSkew ?? 0);
+  }
+
+  /** Takes the server's word on the account, unless it is older than what is known or the account has changed since. */
+  accept(me: Me, askedAt = this.account.get()): void {
+    if (this.me?.id !== me.id || askedAt !== this.account.get()) return;
+    this.store(me);
+  }
+
+  private store(me: Me): void {
+    this.account.set({ me, clockSkew: Date.parse(me.serverTime) - Date.now() });
+    this.watchExpiry();
+  }
+
+  /** Locks GO when its time runs out, with or without a network. */
+  private watchExpiry(): void {
+    clearTimeout(this.expiryTimer);
+    const { me } = this;
+    if (!me?.planExpiresAt) return;
+    const left = Date.parse(me.planExpiresAt) - this.serverNow();
+    if (left > 0)
+      this.expiryTimer = setTimeout(() => void this.refresh(), Math.min(left + 1, LONGEST_TIMER_MS));
+    else
+      this.account.update({
+        me: { ...me, plan: "free", planStatus: "expired", planExpiresAt: null, trial: false },
+      });
+  }
+
+  async refresh(): Promise<void> {
+    const askedAt = this.account.get();
+    if (askedAt)
+      await this.api("me", {}).then(
+        (me) => this.accept(me, askedAt),
+        () => this.watchExpiry(),
+      );
+  }
+
+  async signIn(body: RequestOf<"signIn">["body"]): Promise<void> {
+    const { token, me } = await this.api("signIn", { body });
+    await this.secrets.setItem(TOKEN_KEY, token);
+    this.token = token;
+    this.store(me);
+  }
+
+  /** Forgets the session on this phone. */
+  async end(): Promise<void> {
+    this.token = null;
+    this.account.set(null);
+    this.watchExpiry();
+    await Promise.all([this.secrets.removeItem(TOKEN_KEY), this.account.saved()]);
+  }
+}

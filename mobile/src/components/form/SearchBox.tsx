@@ -1,0 +1,52 @@
+import { MAX_QUERY_LENGTH } from "@destinos/core";
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDebounced } from "@/hooks/useDebounced";
+import { useWords } from "@/hooks/useWords";
+import { size, space } from "@/theme";
+import { IconButton } from "../base/Button";
+import { Icon } from "../base/Icon";
+import { Input } from "./Field";
+
+const styles = StyleSheet.create({
+  box: { justifyContent: "center" },
+  input: { paddingLeft: size.icon + space.gap + space.small, paddingRight: size.touch },
+  lens: { position: "absolute", left: space.gap, pointerEvents: "none" },
+  clear: { position: "absolute", right: 0 },
+});
+
+/** Holds the typed text itself, so that a keystroke renders only this. Its owner empties it by changing its key. */
+export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: string): void }): ReactElement {
+  const { t } = useWords();
+  const [text, setText] = useState("");
+  const query = useDebounced(text);
+  useEffect(() => onSearch(query), [onSearch, query]);
+  return (
+    <View style={styles.box}>
+      <Input
+        role="searchbox"
+        aria-label={`${t("common.search")}: ${hint}`}
+        placeholder={hint}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" ink="muted" />
+      </View>
+      {text ? (
+        <IconButton
+          icon="close-circle"
+          ink="muted"
+          label={t("common.clearSearch")}
+          onPress={() => setText("")}
+          style={styles.clear}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { planAllows, type Feature } from "@destinos/core";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useRef, useSyncExternalStore } from "react";
+import { useServices } from "./useServices";
+
+export interface Gate {
+  allowed: boolean;
+  /** Does the action, by way of the Paywall if the plan lacks the feature. */
+  pass(action?: () => void): void;
+}
+
+export function useAllowed(feature: Feature): boolean {
+  const { session } = useServices();
+  return useSyncExternalStore(session.account.subscribe, () =>
+    planAllows(session.me?.plan ?? "free", feature),
+  );
+}
+
+export function useGate(feature: Feature): Gate {
+  const { session } = useServices();
+  const allowed = useAllowed(feature);
+  const wanted = useRef<(() => void) | undefined>(undefined);
+  useFocusEffect(
+    useCallback(() => {
+      if (planAllows(session.me?.plan ?? "free", feature)) wanted.current?.();
+      wanted.current = undefined;
+    }, [session, feature]),
+  );
+  return {
+    allowed,
+    pass(action) {
+      if (allowed) return action?.();
+      wanted.current = action;
+      router.push({ pathname: "/paywall", params: { feature } });
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useLocales } from "expo-localization";
+import { SplashScreen, Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement } from "react";
+import { KeyboardAvoidingView, Platform, useColorScheme, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Notice } from "@/components/base/Notice";
+import { Txt } from "@/components/base/Txt";
+import { DialogHost } from "@/components/layout/DialogHost";
+import { useServiceInfo } from "@/hooks/useCatalogue";
+import { ServicesContext, useMe, useObserved, useServices } from "@/hooks/useServices";
+import { LanguageContext, useWords } from "@/hooks/useWords";
+import { createServices, type Services } from "@/infrastructure/services";
+import { layout, SchemeContext, space, themed } from "@/theme";
+import { LocalOverlays } from "./local/LocalOverlays";
+
+void SplashScreen.preventAutoHideAsync();
+
+const useStyles = themed((palette) => ({
+  ground: { flex: 1, backgroundColor: palette.ground },
+  strip: { backgroundColor: palette.warningTint, paddingVertical: space.hair, paddingHorizontal: space.edge },
+  failure: { flex: 1, justifyContent: "center", padding: space.edge },
+}));
+
+function Frame(): ReactElement {
+  const styles = useStyles();
+  const services = useServices();
+  const { t, language } = useWords();
+  const info = useServiceInfo();
+  const userId = useMe()?.id;
+  const unsaved = useObserved(services.favourites.state.unsaved);
+  const { top, left, right } = useSafeAreaInsets();
+
+  useEffect(() => services.start(), [services]);
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.lang = language;
+    // Alerts are written in the app's language.
+    if (userId) services.api("updateMe", { body: { language } }).catch(() => undefined);
+  }, [services, language, userId]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {info?.mode === "local" && (
+        <View style={styles.strip}>
+          <Txt kind="caption" ink="warning" style={layout.centred}>
+            {t(info.testData ? "common.testData" : "common.localMode")}
+          </Txt>
+        </View>
+      )}
+      {unsaved && <Notice tone="danger" text={t("common.unsaved")} />}
+      {info?.mode === "local" && <LocalOverlays />}
+      <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+function Preferred(): ReactElement {
+  const preferences = useObserved(useServices().preferences);
+  const [systemScheme, systemLanguage] = [
+    useColorScheme() ?? "light",
+    useLocales()[0]?.languageCode === "es" ? "es" : "en",
+  ] as const;
+  const scheme = preferences.scheme === "system" ? systemScheme : preferences.scheme;
+  return (
+    <SchemeContext value={scheme}>
+      <LanguageContext value={preferences.language === "system" ? systemLanguage : preferences.language}>
+        <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+        <DialogHost>
+          <Frame />
+        </DialogHost>
+      </LanguageContext>
+    </SchemeContext>
+  );
+}
+
+/** Opens what the phone has stored before the first screen, so that the cached lists show at once. */
+export function AppRoot(): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useWords();
+  const [services, setServices] = useState<Services | "failed" | null>(null);
+  useEffect(() => {
+    void createServices()
+      .then(setServices, () => setServices("failed"))
+      .finally(SplashScreen.hideAsync);
+  }, []);
+
+  if (services === "failed")
+    return (
+      <View style={styles.failure}>
+        <Notice tone="danger" text={t("common.startFailed")} />
+      </View>
+    );
+  return (
+    services && (
+      <GestureHandlerRootView style={layout.fill}>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={services.client}>
+            <Preferred />
+          </QueryClientProvider>
+        </ServicesContext>
+      </GestureHandlerRootView>
+    )
+  );
+}

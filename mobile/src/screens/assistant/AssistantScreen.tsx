@@ -1,0 +1,168 @@
+import { FREE_QUESTIONS_PER_DAY, MAX_QUESTION_LENGTH } from "@destinos/core";
+import { useRef, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import type { ChatMessage } from "@/application/accountLifecycle";
+import { Badge } from "@/components/base/Badge";
+import { Button, IconButton } from "@/components/base/Button";
+import { Card } from "@/components/base/Card";
+import { Chip } from "@/components/base/Chip";
+import { Notice } from "@/components/base/Notice";
+import { Txt } from "@/components/base/Txt";
+import { Input } from "@/components/form/Field";
+import { openGazetteItem } from "@/components/GazetteCard";
+import { PageTitle, usePageStyles } from "@/components/layout/Page";
+import { openPosting } from "@/components/PostingCard";
+import { useGate } from "@/hooks/useGate";
+import { useOffline } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { layout, round, size, space, themed } from "@/theme";
+import { useAssistant } from "./useAssistant";
+
+const EXAMPLES = ["postings", "calls", "pay"] as const;
+
+const useStyles = themed((palette) => ({
+  question: {
+    alignSelf: "flex-end",
+    maxWidth: "85%",
+    backgroundColor: palette.accent,
+    borderRadius: round.card,
+    padding: space.gap,
+  },
+  composer: { paddingVertical: space.small, gap: space.small },
+  send: {
+    width: size.control,
+    height: size.control,
+    borderRadius: round.button,
+    backgroundColor: palette.accent,
+  },
+}));
+
+function Message({ message: { role, text, citations } }: { message: ChatMessage }): ReactElement {
+  const styles = useStyles();
+  if (role === "user")
+    return (
+      <View style={styles.question}>
+        <Txt ink="onAccent">{text}</Txt>
+      </View>
+    );
+  return (
+    <Card>
+      <Txt selectable>{text}</Txt>
+      {citations.length > 0 && (
+        <View style={layout.wrap}>
+          {citations.map(({ type, id, label }) => (
+            <Chip
+              key={id}
+              role="link"
+              label={label}
+              icon="chevron-forward"
+              onPress={() => (type === "posting" ? openPosting : openGazetteItem)(id)}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function AssistantScreen(): ReactElement {
+  const styles = useStyles();
+  const page = usePageStyles();
+  const { t, problem, localDay, localTime } = useWords();
+  const { messages, usage, draft, setDraft, send, busy, error } = useAssistant();
+  const gate = useGate("unlimitedQuestions");
+  const offline = useOffline();
+  const scroller = useRef<ScrollView>(null);
+  const limit = FREE_QUESTIONS_PER_DAY;
+  const remaining = usage?.remaining;
+  const spent = remaining === 0;
+  const disabled = offline || spent;
+  const lastQuestion = messages.length - 2;
+
+  return (
+    <View style={layout.fill}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={page.content}
+      >
+        <PageTitle title={t("tabs.assistant")} subtitle={t("assistant.subtitle")} />
+        {messages.length === 0 && (
+          <Card>
+            <Txt ink="muted">{t("assistant.intro")}</Txt>
+            <View style={layout.wrap}>
+              {EXAMPLES.map((name) => t(`assistant.examples.${name}`)).map((example) => (
+                <Chip key={example} label={example} disabled={disabled} onPress={() => setDraft(example)} />
+              ))}
+            </View>
+          </Card>
+        )}
+        {messages.map((message, index) => (
+          <View
+            key={index}
+            aria-live="polite"
+            onLayout={({ nativeEvent }) =>
+              index === lastQuestion && scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.edge })
+            }
+          >
+            <Message message={message} />
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[page.content, styles.composer]}>
+        {offline && <Notice tone="warning" icon="cloud-offline-outline" text={t("assistant.offline")} />}
+        {error && !offline && <Notice tone="danger" text={problem(error)} />}
+        {usage && spent && !offline && (
+          <Notice
+            text={t("assistant.limit", {
+              limit,
+              date: localDay(usage.resetsAt),
+              time: localTime(usage.resetsAt),
+            })}
+          >
+            <Button label={t("assistant.upgrade")} onPress={() => gate.pass()} />
+          </Notice>
+        )}
+        <View style={layout.wrap}>
+          {remaining !== undefined && (
+            <Badge
+              tone={spent ? "warning" : "info"}
+              label={
+                remaining === null
+                  ? t("assistant.unlimited")
+                  : t(remaining === 1 ? "assistant.leftOne" : "assistant.left", { remaining, limit })
+              }
+            />
+          )}
+          {busy && (
+            <Txt kind="caption" ink="muted">
+              {t("assistant.thinking")}
+            </Txt>
+          )}
+        </View>
+        <View style={layout.row}>
+          <Input
+            aria-label={t("assistant.input")}
+            placeholder={t("assistant.input")}
+            value={draft}
+            onChangeText={setDraft}
+            onSubmitEditing={send}
+            editable={!disabled}
+            maxLength={MAX_QUESTION_LENGTH}
+            enterKeyHint="send"
+            style={layout.fill}
+          />
+          <IconButton
+            icon="send"
+            ink="onAccent"
+            label={t("assistant.send")}
+            disabled={disabled || busy || !draft.trim()}
+            onPress={send}
+            style={styles.send}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

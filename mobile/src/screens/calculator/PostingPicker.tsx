@@ -1,0 +1,57 @@
+import type { Posting } from "@destinos/core";
+import { useState, type ReactElement } from "react";
+import { Labelled, PickerBox } from "@/components/form/Field";
+import { OptionSheet } from "@/components/form/OptionSheet";
+import { SearchBox } from "@/components/form/SearchBox";
+import { useCatalogue } from "@/hooks/useCatalogue";
+import { useWords } from "@/hooks/useWords";
+
+interface Props {
+  posting: Posting | undefined;
+  onChange(posting: Posting): void;
+}
+
+const nameOf = ({ postName, city }: Posting): string => `${postName}, ${city}`;
+
+function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+  const { t, euros } = useWords();
+  const [q, setQ] = useState("");
+  const found = useCatalogue().data?.search.search({ q }).items ?? [];
+  return (
+    <OptionSheet
+      title={t("calculator.choosePosting")}
+      search={<SearchBox hint={t("postings.searchHint")} onSearch={setQ} />}
+      options={found.map((item) => ({
+        value: item.id,
+        label: nameOf(item),
+        note: [item.missionName, item.level && `N${item.level}`, euros(item.specificAllowanceEur)]
+          .filter(Boolean)
+          .join(" · "),
+      }))}
+      value={posting?.id}
+      onChange={(id) => found.filter((item) => item.id === id).forEach(onChange)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PostingPicker({ posting, onChange }: Props): ReactElement {
+  const { t, day } = useWords();
+  const [open, setOpen] = useState(false);
+  return (
+    <Labelled
+      label={t("posting.title")}
+      note={
+        posting && `${posting.missionName} · ${t("postings.figuresOf", { date: day(posting.figuresDate) })}`
+      }
+    >
+      <PickerBox
+        label={t("posting.title")}
+        text={posting ? nameOf(posting) : t("calculator.choosePosting")}
+        icon="chevron-down"
+        onPress={() => setOpen(true)}
+      />
+      {open && <PostingSheet posting={posting} onChange={onChange} onClose={() => setOpen(false)} />}
+    </Labelled>
+  );
+}

@@ -1,0 +1,77 @@
+import { GAZETTE_KINDS, type GazetteFilter, type GazetteItem } from "@destinos/core";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import type { ListRenderItem } from "react-native";
+import { Heading } from "@/components/base/Card";
+import { ChipTrack } from "@/components/base/Chip";
+import { CountryChip } from "@/components/CountryChip";
+import { SearchBox } from "@/components/form/SearchBox";
+import { Segments } from "@/components/form/Segments";
+import { GazetteCard } from "@/components/GazetteCard";
+import { CardList } from "@/components/layout/CardList";
+import { PageTitle } from "@/components/layout/Page";
+import { MessageCard } from "@/components/layout/QueryStates";
+import { NoDataYet } from "@/components/NoDataYet";
+import { POLL_WHILE_EMPTY_MS } from "@/hooks/useCatalogue";
+import { usePages } from "@/hooks/usePages";
+import { useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { DatesChip } from "./DatesChip";
+
+const renderItem: ListRenderItem<GazetteItem> = ({ item }) => <GazetteCard item={item} />;
+
+export function GazetteScreen(): ReactElement {
+  const { t, number } = useWords();
+  const [q, setQ] = useState("");
+  const [filter, setFilter] = useState<GazetteFilter>({ kind: "call" });
+  const [clearings, setClearings] = useState(0);
+  const narrowed = Boolean(q.trim() || filter.country || filter.from || filter.to);
+  const query = useInfiniteQuery({
+    ...useServices().queries.gazette({ ...filter, q: q.trim() }),
+    placeholderData: keepPreviousData,
+    refetchInterval: ({ state }) =>
+      !narrowed && state.data?.pages[0]?.total === 0 ? POLL_WHILE_EMPTY_MS : false,
+  });
+  const { items, total } = usePages(query);
+  const clear = (): void => {
+    setFilter({ kind: filter.kind });
+    setClearings(clearings + 1);
+  };
+
+  return (
+    <CardList
+      query={query}
+      items={items}
+      renderItem={renderItem}
+      title={<PageTitle title={t("tabs.gazette")} subtitle={t("gazette.subtitle")} />}
+      controls={
+        <>
+          <Segments
+            label={t("tabs.gazette")}
+            options={GAZETTE_KINDS.map((value) => ({ value, label: t(`gazette.kinds.${value}`) }))}
+            value={filter.kind}
+            onChange={(kind) => setFilter({ ...filter, kind })}
+          />
+          <SearchBox key={clearings} hint={t("gazette.searchHint")} onSearch={setQ} />
+          <ChipTrack>
+            <CountryChip value={filter.country} onChange={(country) => setFilter({ ...filter, country })} />
+            <DatesChip range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />
+          </ChipTrack>
+          {query.data && <Heading>{t("gazette.count", { count: total, total: number(total) })}</Heading>}
+        </>
+      }
+      empty={
+        narrowed ? (
+          <MessageCard
+            icon="search"
+            title={t("gazette.none")}
+            message={t("gazette.noneHint")}
+            action={{ label: t("common.clearFilters"), onPress: clear }}
+          />
+        ) : (
+          <NoDataYet onRetry={() => void query.refetch()} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { JobOffer } from "@destinos/core";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Badge } from "@/components/base/Badge";
+import { FigureStrip, Heading, LinkCard } from "@/components/base/Card";
+import { SwitchRow } from "@/components/base/Rows";
+import { Txt } from "@/components/base/Txt";
+import { CardList } from "@/components/layout/CardList";
+import { PageTitle } from "@/components/layout/Page";
+import { MessageCard } from "@/components/layout/QueryStates";
+import { usePages } from "@/hooks/usePages";
+import { useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { layout } from "@/theme";
+
+function OfferCard({
+  offer: { id, role, missionName, city, deadline, status },
+}: {
+  offer: JobOffer;
+}): ReactElement {
+  const { t, day } = useWords();
+  return (
+    <LinkCard onPress={() => router.push({ pathname: "/jobs/[id]", params: { id } })}>
+      <View style={layout.tight}>
+        <View style={layout.spread}>
+          <Txt kind="title" style={layout.shrink}>
+            {role}
+          </Txt>
+          <Badge label={t(`jobs.statuses.${status}`)} tone={status === "open" ? "success" : "warning"} />
+        </View>
+        <Txt ink="muted">{missionName}</Txt>
+      </View>
+      <FigureStrip
+        figures={[
+          { label: t("posting.city"), value: city },
+          { label: t("jobs.deadline"), value: deadline ? day(deadline) : t("jobs.noDeadline") },
+        ]}
+      />
+    </LinkCard>
+  );
+}
+
+export function JobsScreen(): ReactElement {
+  const { t, number } = useWords();
+  const [includeExpired, setIncludeExpired] = useState(false);
+  const query = useInfiniteQuery({
+    ...useServices().queries.jobs(includeExpired),
+    placeholderData: keepPreviousData,
+  });
+  const { items, total } = usePages(query);
+  return (
+    <CardList
+      query={query}
+      items={items}
+      renderItem={({ item }) => <OfferCard offer={item} />}
+      title={<PageTitle title={t("tabs.jobs")} subtitle={t("jobs.subtitle")} />}
+      controls={
+        <>
+          <SwitchRow label={t("jobs.showExpired")} value={includeExpired} onChange={setIncludeExpired} />
+          {query.data && <Heading>{t("jobs.count", { count: total, total: number(total) })}</Heading>}
+        </>
+      }
+      empty={
+        <MessageCard
+          icon="briefcase-outline"
+          title={t("jobs.none")}
+          message={t("jobs.noneHint")}
+          action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
+        />
+      }
+    />
+  );
+}

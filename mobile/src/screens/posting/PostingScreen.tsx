@@ -1,0 +1,96 @@
+import { newestFirst, type Posting } from "@destinos/core";
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { Button } from "@/components/base/Button";
+import { Block, Fact, Heading, HeroCard } from "@/components/base/Card";
+import { Notice } from "@/components/base/Notice";
+import { Txt } from "@/components/base/Txt";
+import { FavouriteStar } from "@/components/FavouriteStar";
+import { GazetteCard } from "@/components/GazetteCard";
+import { PageTitle, Scroller, StackPage } from "@/components/layout/Page";
+import { Freshness, Loaded, Waiting } from "@/components/layout/QueryStates";
+import { useCatalogue } from "@/hooks/useCatalogue";
+import { useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { CitySection, HoldersSection } from "./PaidSections";
+
+function PostFacts({ posting }: { posting: Posting }): ReactElement {
+  const { t, euros, day, country } = useWords();
+  const unknown = t("common.notPublished");
+  const known = posting.specificAllowanceEur !== null;
+  const place = `${posting.city}, ${country(posting)}`;
+  return (
+    <>
+      <PageTitle
+        level={2}
+        title={posting.postName}
+        subtitle={`${t(`missionTypes.${posting.missionType}`)} · ${place}`}
+      />
+      {!posting.active && <Notice tone="warning" text={t("posting.inactive")} />}
+      <HeroCard
+        label={t("posting.allowance")}
+        value={euros(posting.specificAllowanceEur)}
+        quiet={!known}
+        notes={[
+          known &&
+            `${t("posting.perMonth")} · ${t("postings.figuresOf", { date: day(posting.figuresDate) })}`,
+        ]}
+      />
+      <Button
+        icon="calculator-outline"
+        label={t("posting.estimate")}
+        onPress={() => router.push({ pathname: "/calculator", params: { postingId: posting.id } })}
+      />
+      <Block title={t("posting.facts")}>
+        <Fact label={t("posting.mission")} value={posting.missionName} />
+        <Fact label={t("postings.group")} value={posting.groups.join("/") || unknown} />
+        <Fact label={t("postings.level")} value={`${posting.level ?? unknown}`} />
+        <Fact label={t("posting.module")} value={euros(posting.abroadModuleEur)} />
+        <Fact label={t("posting.code")} value={posting.postCode ?? unknown} />
+        <Fact label={t("posting.source")} value={t(`posting.sources.${posting.figuresSource}`)} />
+        <Fact label={t("posting.date")} value={day(posting.figuresDate)} />
+      </Block>
+    </>
+  );
+}
+
+export function PostingScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useWords();
+  const detail = useQuery(useServices().queries.posting(id));
+  const catalogue = useCatalogue();
+  // The catalogue has every posting's fields, so they show offline even if this one was never opened.
+  const listed = catalogue.data?.byId.get(id);
+  const fromList = listed && catalogue.dataUpdatedAt > detail.dataUpdatedAt;
+  const posting = fromList ? listed : detail.data;
+
+  return (
+    <StackPage title={t("posting.title")} action={posting && <FavouriteStar posting={posting} />}>
+      <Scroller>
+        <Freshness query={detail.data ? detail : catalogue} />
+        {posting ? (
+          <>
+            <PostFacts posting={posting} />
+            <HoldersSection postingId={id} />
+            <CitySection postingId={id} />
+            <Heading>{t("posting.gazette")}</Heading>
+            <Loaded query={detail}>
+              {({ calls, resolutions }) =>
+                calls.length + resolutions.length === 0 ? (
+                  <Txt ink="muted">{t("posting.noGazette")}</Txt>
+                ) : (
+                  [...calls, ...resolutions]
+                    .sort(newestFirst)
+                    .map((item) => <GazetteCard key={item.id} item={item} />)
+                )
+              }
+            </Loaded>
+          </>
+        ) : (
+          <Waiting query={detail} cards={2} />
+        )}
+      </Scroller>
+    </StackPage>
+  );
+}

@@ -1,0 +1,104 @@
+import { MAX_FAVOURITES } from "@destinos/core";
+import { openSettings } from "expo-linking";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Heading } from "@/components/base/Card";
+import { Notice } from "@/components/base/Notice";
+import { Row } from "@/components/base/Rows";
+import { CardList } from "@/components/layout/CardList";
+import { StackPage } from "@/components/layout/Page";
+import { MessageCard } from "@/components/layout/QueryStates";
+import { PostingCard } from "@/components/PostingCard";
+import { useCatalogue, useServiceInfo } from "@/hooks/useCatalogue";
+import { useFavouriteIds } from "@/hooks/useFavourites";
+import { useGate } from "@/hooks/useGate";
+import { useOnFocus } from "@/hooks/useOnFocus";
+import { useMe, useObserved, useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+
+export function OverflowNotice(): ReactElement | null {
+  const { t } = useWords();
+  const count = useObserved(useServices().favourites.state).notSaved.length;
+  return count > 0 ? (
+    <Notice tone="warning" text={t("favourites.overflow", { count, max: MAX_FAVOURITES })} />
+  ) : null;
+}
+
+function Bell({ deviceOnly }: { deviceOnly: boolean }): ReactElement {
+  const { t } = useWords();
+  const me = useMe();
+  const gate = useGate("alerts");
+  const permission = useObserved(useServices().pushRegistration.permission);
+  const local = useServiceInfo()?.mode === "local";
+  const reached = (me?.pushAlerts && permission === "granted") || (me?.emailAlerts && me.email);
+  const state = deviceOnly
+    ? "deviceOnly"
+    : !gate.allowed
+      ? "locked"
+      : me?.pushAlerts && permission === "denied"
+        ? "denied"
+        : reached
+          ? "on"
+          : "off";
+  const explain = (): void => {
+    if (state === "locked") gate.pass();
+    else if (state !== "denied") router.dismissTo("/profile");
+    else if (local) router.push("/local");
+    else void openSettings();
+  };
+  return (
+    <Row
+      icon={state === "on" ? "notifications" : "notifications-off-outline"}
+      ink={state === "on" ? "accent" : "muted"}
+      label={t(`favourites.bells.${state}`)}
+      disabled={deviceOnly}
+      onPress={explain}
+    />
+  );
+}
+
+export function FavouritesScreen(): ReactElement {
+  const { t } = useWords();
+  const { lifecycle, favourites } = useServices();
+  const catalogue = useCatalogue();
+  const { notSaved } = useObserved(favourites.state);
+  const ids = useFavouriteIds();
+  const signedIn = Boolean(useMe());
+  useOnFocus(() => lifecycle.catchUp());
+  const postings = [...notSaved, ...ids.filter((id) => !notSaved.includes(id))].flatMap(
+    (id) => catalogue.data?.byId.get(id) ?? [],
+  );
+
+  return (
+    <StackPage title={t("favourites.title")}>
+      <CardList
+        query={catalogue}
+        items={postings}
+        renderItem={({ item }) => (
+          <View>
+            <PostingCard posting={item} />
+            <Bell deviceOnly={notSaved.includes(item.id)} />
+          </View>
+        )}
+        controls={
+          <>
+            <OverflowNotice />
+            {!signedIn && ids.length > 0 && <Notice text={t("favourites.guest")} />}
+            <Heading>
+              {t("favourites.count", { total: ids.length - notSaved.length, max: MAX_FAVOURITES })}
+            </Heading>
+          </>
+        }
+        empty={
+          <MessageCard
+            icon="star-outline"
+            title={t("favourites.none")}
+            message={t("favourites.noneHint")}
+            action={{ label: t("common.home"), onPress: () => router.dismissTo("/") }}
+          />
+        }
+      />
+    </StackPage>
+  );
+}

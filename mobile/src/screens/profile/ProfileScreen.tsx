@@ -1,0 +1,137 @@
+import { LANGUAGES } from "@destinos/core";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Button } from "@/components/base/Button";
+import { Block } from "@/components/base/Card";
+import { Notice } from "@/components/base/Notice";
+import { Row, RowGroup } from "@/components/base/Rows";
+import { Labelled } from "@/components/form/Field";
+import { Segments } from "@/components/form/Segments";
+import { PageTitle, Scroller } from "@/components/layout/Page";
+import { LegalLinks } from "@/components/LegalLinks";
+import { useServiceInfo } from "@/hooks/useCatalogue";
+import { useFavouriteIds } from "@/hooks/useFavourites";
+import { useGate } from "@/hooks/useGate";
+import { useOnFocus } from "@/hooks/useOnFocus";
+import { usePurchasing } from "@/hooks/usePurchasing";
+import { useMe, useObserved, useOffline, useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { PlanCard } from "../plan/PlanCard";
+import { AccountActions } from "./AccountActions";
+import { AlertSettings } from "./AlertSettings";
+import { OverflowNotice } from "./FavouritesScreen";
+import { SourcesStatement } from "./SourcesStatement";
+
+function Appearance(): ReactElement {
+  const { t } = useWords();
+  const { preferences } = useServices();
+  const current = useObserved(preferences);
+  const languages = (["system", ...LANGUAGES] as const).map((value) => ({
+    value,
+    label: t(`profile.languages.${value}`),
+  }));
+  const themes = (["system", "light", "dark"] as const).map((value) => ({
+    value,
+    label: t(`profile.themes.${value}`),
+  }));
+  return (
+    <Block title={t("profile.settings")}>
+      <Labelled label={t("profile.language")}>
+        <Segments
+          label={t("profile.language")}
+          options={languages}
+          value={current.language}
+          onChange={(language) => preferences.update({ language })}
+        />
+      </Labelled>
+      <Labelled label={t("profile.theme")}>
+        <Segments
+          label={t("profile.theme")}
+          options={themes}
+          value={current.scheme}
+          onChange={(scheme) => preferences.update({ scheme })}
+        />
+      </Labelled>
+    </Block>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useWords();
+  const { lifecycle, billing } = useServices();
+  const me = useMe();
+  const offline = useOffline();
+  const support = useGate("support");
+  const { start, busy, result } = usePurchasing();
+  const favourites = useFavouriteIds().length;
+  const local = useServiceInfo()?.mode === "local";
+  useOnFocus(() => lifecycle.catchUp());
+
+  return (
+    <Scroller>
+      <PageTitle
+        title={t("tabs.profile")}
+        subtitle={me ? (me.email ?? t("profile.signedIn")) : t("profile.guest")}
+      />
+      <PlanCard />
+      {!me && <Button label={t("signIn.title")} onPress={() => router.push("/sign-in")} />}
+      {me?.plan !== "go" && (
+        <Button
+          kind={me ? "solid" : "outline"}
+          label={t("plan.get")}
+          onPress={() => router.push("/paywall")}
+        />
+      )}
+      <OverflowNotice />
+
+      <RowGroup title={t("profile.tools")}>
+        <Row
+          role="link"
+          icon="star-outline"
+          label={`${t("favourites.title")} (${favourites})`}
+          onPress={() => router.push("/favourites")}
+        />
+        <Row
+          role="link"
+          icon="calculator-outline"
+          label={t("calculator.title")}
+          onPress={() => router.push("/calculator")}
+        />
+      </RowGroup>
+      <AlertSettings />
+      <RowGroup title={t("local.subscription")}>
+        <Row
+          icon="card-outline"
+          label={t("plan.manage")}
+          onPress={() => void billing.openManagement(me?.store ?? null).catch(() => undefined)}
+        />
+        <Row
+          icon="refresh-outline"
+          label={t("plan.restore")}
+          end={null}
+          disabled={busy || offline}
+          onPress={() => start("restore")}
+        />
+        <Row
+          icon="help-buoy-outline"
+          label={t("support.title")}
+          note={!support.allowed && t("problems.plan_required")}
+          onPress={() => support.pass(() => router.push("/support"))}
+        />
+        {local && (
+          <Row
+            role="link"
+            icon="construct-outline"
+            label={t("local.title")}
+            onPress={() => router.push("/local")}
+          />
+        )}
+      </RowGroup>
+      {result && <Notice {...result} />}
+      <Appearance />
+      <SourcesStatement />
+      <AccountActions />
+      <LegalLinks />
+    </Scroller>
+  );
+}

@@ -1,0 +1,49 @@
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
+import { palettes, space, type Palette, type Scheme } from "./tokens";
+
+export * from "./tokens";
+
+export const SchemeContext = createContext<Scheme>("light");
+
+export function usePalette(): Palette {
+  return palettes[useContext(SchemeContext)];
+}
+
+/** Makes a hook for a style sheet, which is built once for each scheme. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  };
+  return function useSheet() {
+    return sheets[useContext(SchemeContext)];
+  };
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  grow: { flex: 1, minWidth: 0, gap: space.hair },
+  stack: { gap: space.gap },
+  tight: { gap: space.tiny },
+  row: { flexDirection: "row", alignItems: "center", gap: space.small },
+  wrap: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexWrap: "wrap",
+    columnGap: space.small,
+    rowGap: space.small,
+  },
+  spread: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    flexWrap: "wrap",
+    columnGap: space.gap,
+  },
+  columns: { flexDirection: "row", gap: space.gap },
+  centred: { textAlign: "center" },
+});

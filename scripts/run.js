@@ -1,0 +1,57 @@
+// The project's commands. Each installs and builds what it needs, so that it works on a fresh clone.
+import { join } from "node:path";
+import { pathToFileURL } from "node:url";
+import buildServer from "./buildServer.js";
+import { buildWeb, expoExport, install, root, run, webDir } from "./steps.js";
+
+const [command, ...args] = process.argv.slice(2);
+
+/** Runs a built program in this process, so that it gets this process's signals. */
+async function become(program, ...leading) {
+  const file = join(root, "server/dist", program);
+  process.argv = [process.argv[0], file, ...leading, ...args];
+  await import(pathToFileURL(file).href);
+}
+
+function withWebApp() {
+  buildWeb();
+  process.env.WEB_DIR = webDir;
+}
+
+const jest = (...more) =>
+  run(process.execPath, [
+    "--experimental-vm-modules",
+    "--no-warnings",
+    "node_modules/jest/bin/jest.js",
+    ...more,
+  ]);
+
+const commands = {
+  install() {},
+  server: () => become("server.js"),
+  admin: () => become("admin.js"),
+  start() {
+    withWebApp();
+    return become("server.js", "--local");
+  },
+  sandbox() {
+    withWebApp();
+    return become("dev/sandbox.js");
+  },
+  bench() {
+    withWebApp();
+    return become("dev/bench.js");
+  },
+  jest: () => jest(...args),
+  test() {
+    jest();
+    buildWeb();
+    run("npx", ["playwright", "test"]);
+  },
+  phones: () => expoExport(["ios", "android"], join(root, "mobile/dist/phones")),
+  package: () => run("npm", ["pack", "--workspace", "server", "--loglevel=error", ...args]),
+};
+
+install();
+await buildServer(["sandbox", "bench"].includes(command) ? command : undefined);
+await commands[command]();

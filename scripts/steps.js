@@ -1,0 +1,87 @@
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const root = fileURLToPath(new URL("..", import.meta.url));
+export const webDir = join(root, "mobile/dist/web");
+
+/** Runs a program from the project's root, and ends this one if it fails. */
+export function run(command, args, { env, cwd = root, quiet = false } = {}) {
+  const { status, error } = spawnSync(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ["ignore", quiet ? 2 : 1, 2],
+  });
+  if (error) throw error;
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Does the work unless its inputs are as they were when it last succeeded. */
+function unlessCurrent(stamp, inputs, work) {
+  const hash = createHash("sha256");
+  for (const input of inputs.map((path) => join(root, path))) {
+    const files = statSync(input).isDirectory()
+      ? readdirSync(input, { recursive: true })
+          .sort()
+          .map((name) => join(input, name))
+      : [input];
+    for (const file of files)
+      if (statSync(file).isFile() && !file.includes("__tests__"))
+        hash.update(file).update(readFileSync(file));
+  }
+  const digest = hash.digest("hex");
+  if (existsSync(stamp) && readFileSync(stamp, "utf8") === digest) return;
+  work();
+  writeFileSync(stamp, digest);
+}
+
+export function install() {
+  unlessCurrent(join(root, "node_modules/.installed"), ["package-lock.json"], () => {
+    console.error("Installing packages…");
+    run(
+      "npm",
+      [
+        existsSync(join(root, "node_modules")) ? "install" : "ci",
+        "--include=dev",
+        "--no-audit",
+        "--no-fund",
+        "--loglevel=error",
+      ],
+      { quiet: true },
+    );
+  });
+}
+
+export function expoExport(platforms, folder, env) {
+  // Hermes' compiler has no build for Linux on Arm.
+  const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+  run(
+    "npx",
+    [
+      "expo",
+      "export",
+      ...platforms.flatMap((name) => ["--platform", name]),
+      "--output-dir",
+      folder,
+      ...bytecode,
+    ],
+    {
+      cwd: join(root, "mobile"),
+      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
+      quiet: true,
+    },
+  );
+}
+
+export function buildWeb() {
+  unlessCurrent(
+    join(webDir, ".built"),
+    ["package-lock.json", "core/src", "mobile/app", "mobile/src", "mobile/assets", "mobile/app.json"],
+    () => {
+      console.error("Building the web app…");
+      expoExport(["web"], webDir, { EXPO_PUBLIC_API_URL: "" });
+    },
+  );
+}
