@@ -149,7 +149,7 @@ export const en = {
     title: "Salary calculator",
     net: "Net monthly",
     gross: "Gross monthly",
-    ordinaryMonth: "An ordinary month, on the {{year}} pay table",
+    ordinaryMonth: "An estimate for an ordinary month, on the {{year}} pay table",
     incomplete: "Choose a group and a level",
     invalid: "Correct the marked field",
     noFigure: "The pay table has no figure for this group or level",
@@ -197,7 +197,7 @@ export const en = {
   },
   gazette: {
     subtitle: "Calls and resolutions of the foreign ministry",
-    searchHint: "City, post or reference",
+    searchHint: "City, post or ref.",
     kinds: {
       call: "Calls",
       resolution: "Resolutions",

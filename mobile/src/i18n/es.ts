@@ -150,7 +150,7 @@ export const es: typeof en = {
     title: "Calculadora de sueldo",
     net: "Neto mensual",
     gross: "Bruto mensual",
-    ordinaryMonth: "Un mes ordinario, con la tabla de {{year}}",
+    ordinaryMonth: "Estimación de un mes ordinario, con la tabla de {{year}}",
     incomplete: "Elige grupo y nivel",
     invalid: "Corrige el campo marcado",
     noFigure: "La tabla no tiene importe para este grupo o nivel",
@@ -198,7 +198,7 @@ export const es: typeof en = {
   },
   gazette: {
     subtitle: "Convocatorias y resoluciones de Exteriores",
-    searchHint: "Ciudad, puesto o referencia",
+    searchHint: "Ciudad, puesto o ref.",
     kinds: {
       call: "Convocatorias",
       resolution: "Resoluciones",

@@ -1,6 +1,23 @@
-import { citySpellings, collapseSpace, distinct, onlyOne, phraseOf, type MissionType } from "@destinos/core";
+import {
+  citySpellings,
+  collapseSpace,
+  distinct,
+  LINKING_WORDS,
+  onlyOne,
+  phraseOf,
+  wordsOf,
+  type MissionType,
+} from "@destinos/core";
 import { titleCase } from "./names.ts";
-import { cityKey, COUNTRY_IDS, countryIn, countryName, namesOfCountry, Phrasebook } from "./places.ts";
+import {
+  cityKey,
+  COUNTRY_IDS,
+  countryIn,
+  countryName,
+  namesOfCountry,
+  Phrasebook,
+  wordsOutsideCountries,
+} from "./places.ts";
 
 /** A row of the mission directory. A unit with no type is not a mission. */
 export interface Unit {
@@ -18,6 +35,8 @@ export interface Mission {
   countryId: string;
   city: string;
   name: string;
+  /** Known only from an annex's heading. */
+  unlisted?: true;
 }
 
 const TYPE_WORDS: [MissionType, RegExp][] = [
@@ -74,10 +93,19 @@ function missionOf(type: MissionType, countryId: string, city: string, published
 /** The city in "… EN MOLDAVIA - CHISINAU" or "… en Bangalore (India)": the part that is no country. */
 export function cityIn(unitName: string): string | null {
   const place = collapseSpace(unitName).split(/ en /i).slice(1).at(-1) ?? "";
-  const parts = place.split(/[-–—(),.]/).map((part) => part.trim());
-  const city = parts.find(
-    (part) => part.length > 2 && !countryIn(part) && !/^rep(ublica)?\b/.test(phraseOf(part)),
-  );
+  const spare = wordsOutsideCountries(place);
+  const city = place
+    .split(/[-–—(),.]/)
+    .map((part) => part.trim())
+    .find((part) => {
+      const words = wordsOf(part).filter((word) => !LINKING_WORDS.has(word));
+      return (
+        /^\D{3,30}$/.test(part) &&
+        words.length > 0 &&
+        words.every((word) => spare.includes(word)) &&
+        !/^(rep(ublica)?|seccion|oficina)$/.test(words[0] ?? "")
+      );
+    });
   return city ? titleCase(city) : null;
 }
 
@@ -186,6 +214,11 @@ export class MissionDirectory {
     const city =
       onlyOne(cities) ?? cityIn(heading) ?? (locality && !countryIn(locality) ? titleCase(locality) : null);
     const country = countryId ?? (city && this.cityNamed(city)?.countryId);
-    return city && country ? missionOf(type, country, city, heading) : undefined;
+    if (!city || !country) return undefined;
+    const misspelled = all.some(
+      (mission) =>
+        mission.countryId === country && phraseOf(mission.city).startsWith(phraseOf(city).slice(0, 5)),
+    );
+    return misspelled ? undefined : { ...missionOf(type, country, city, heading), unlisted: true };
   }
 }

@@ -75,6 +75,10 @@ export function countryIn(text: string): string | null {
   );
 }
 
+export function wordsOutsideCountries(text: string): string[] {
+  return countries.scan(text).rest;
+}
+
 /** Reads an ISO 3166 code (two letters, three letters or numeric) or a country's name. */
 export function readCountry(text: string): string | null {
   const code = text.trim().toUpperCase();

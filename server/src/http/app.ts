@@ -74,13 +74,11 @@ async function addApi(
       timeWindow: "1 minute",
       keyGenerator: addressOf,
     });
-  api.addHook("onRequest", ({ headers, query }, reply, done) => {
+  api.addHook("onRequest", ({ query }, reply, done) => {
     reply.header("cache-control", "no-store");
-    // An empty filter is no filter, and an empty body has no type.
+    // An empty filter is no filter.
     const values = query as Record<string, unknown>;
     for (const name in values) if (values[name] === "") values[name] = undefined;
-    if (headers["content-type"] && !Number(headers["content-length"]) && !headers["transfer-encoding"])
-      delete headers["content-type"];
     done();
   });
 
@@ -111,6 +109,12 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler)
     .setErrorHandler(onError);
+  app.addHook("onRequest", ({ headers }, _, done) => {
+    // Many clients send a JSON type with every request, even one with no body.
+    if (headers["content-type"] && !Number(headers["content-length"]) && !headers["transfer-encoding"])
+      delete headers["content-type"];
+    done();
+  });
   await app.register(swagger, {
     openapi: {
       info: { title: "Destinos API", version: "1.0.0" },

@@ -14,6 +14,7 @@ export const useInputStyles = themed((palette) => ({
     borderRadius: round.input,
     backgroundColor: palette.surface,
     paddingHorizontal: space.gap,
+    paddingVertical: space.tiny,
   },
   text: { fontSize: typeScale.body.fontSize, color: palette.text, minWidth: 0 },
   area: { minHeight: size.area, paddingVertical: space.gap, textAlignVertical: "top" },

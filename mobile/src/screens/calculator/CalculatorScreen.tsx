@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/base/Button";
 import { Fact, HeroCard } from "@/components/base/Card";
-import { Notice } from "@/components/base/Notice";
+import { Txt } from "@/components/base/Txt";
 import { Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Waiting, type QueryState } from "@/components/layout/QueryStates";
 import { useCatalogue, type IndexedCatalogue } from "@/hooks/useCatalogue";
@@ -88,7 +88,7 @@ function CalculatorForm({
         {estimate && table && (
           <Deductions estimate={estimate} table={table} ownIrpf={Boolean(fields.irpfRate?.trim())} />
         )}
-        <Notice text={t("calculator.disclaimer")} />
+        <Txt ink="muted">{t("calculator.disclaimer")}</Txt>
       </Scroller>
     </StackPage>
   );

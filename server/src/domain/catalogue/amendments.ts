@@ -19,6 +19,14 @@ export interface Problem {
 
 const rowsOf = (item: ItemFacts): AnnexRow[] => item.document?.rows ?? [];
 
+function editableCopy({ document, mentions, ...item }: ItemFacts): ItemFacts {
+  return {
+    ...item,
+    document: document && { ...document, rows: document.rows.map((row) => ({ ...row })) },
+    mentions: mentions.map((mention) => ({ ...mention })),
+  };
+}
+
 function changeFigure(change: FigureChange, cited: ItemFacts[]): AnnexRow[] | null {
   const row = onlyOne(
     cited
@@ -69,12 +77,14 @@ function annul(annulment: ItemFacts, cited: ItemFacts[]): AnnexRow[] | null {
 
 /** Applies each correction and annulment where it identifies its target, and reports the others. */
 export function amend(stored: readonly ItemFacts[]): Amended {
-  const items = structuredClone([...stored]).sort(
-    (a, b) =>
-      compareText(a.publishedOn, b.publishedOn) ||
-      a.gazetteRef.length - b.gazetteRef.length ||
-      compareText(a.gazetteRef, b.gazetteRef),
-  );
+  const items = stored
+    .map(editableCopy)
+    .sort(
+      (a, b) =>
+        compareText(a.publishedOn, b.publishedOn) ||
+        a.gazetteRef.length - b.gazetteRef.length ||
+        compareText(a.gazetteRef, b.gazetteRef),
+    );
   const amends = (item: ItemFacts): boolean => item.nature === "correction" || item.nature === "annulment";
   const bySignature = groupBy(
     items.filter((item) => !amends(item) && item.nature !== "unfilled"),

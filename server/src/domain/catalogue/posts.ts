@@ -41,7 +41,8 @@ export function joinPosts(sightings: readonly Sighting[]): Post[] {
     sightings.filter((sighting) => sighting.postCode),
     (sighting) => sighting.postCode,
   )) {
-    const mission = oldestFirst(group).findLast((sighting) => sighting.mission)?.mission;
+    const missions = oldestFirst(group).flatMap((sighting) => sighting.mission ?? []);
+    const mission = missions.findLast(({ unlisted }) => !unlisted) ?? missions.at(-1);
     if (mission) posts.push({ keys: [`code:${code}`], mission, sightings: group });
   }
 

@@ -13,7 +13,7 @@ export class Headings {
   private fresh: string[] = [];
 
   add(...lines: string[]): void {
-    this.fresh.push(...lines);
+    this.fresh.push(...lines.map((line) => line.replace(/ ?\.$/, "")));
   }
 
   /** The unit of the post that comes next. */
@@ -33,8 +33,8 @@ export class Headings {
         ? this.lines.at(-1)
         : this.lines
             .slice(mission)
-            .map((line) => line.replace(/\.$/, ""))
+            .filter((line, at) => at === 0 || !PART_OF_MISSION.test(phraseOf(line)))
             .join(" - ");
-    return unit?.replace(/\.$/, "").slice(0, 300) ?? null;
+    return unit?.slice(0, 300) ?? null;
   }
 }

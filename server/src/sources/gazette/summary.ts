@@ -1,4 +1,4 @@
-import { groupBy } from "@destinos/core";
+import { groupBy, phraseOf } from "@destinos/core";
 import type { AnnexRow, ItemFacts } from "../../domain/facts.ts";
 import { titleCase } from "../../domain/names.ts";
 
@@ -11,7 +11,8 @@ const DECREE_WORDS: Partial<Record<ItemFacts["nature"], string>> = {
 };
 
 function placeOf({ unit, locality }: AnnexRow): string {
-  return [unit, locality].flatMap((text) => (text ? titleCase(text) : [])).join(", ");
+  const repeats = unit && locality && phraseOf(unit).includes(phraseOf(locality));
+  return [unit, repeats ? null : locality].flatMap((text) => (text ? titleCase(text) : [])).join(", ");
 }
 
 /** An item's posts, places and deadline sentence, in the gazette's language. It never names a person. */
