@@ -1,11 +1,4 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
-
-export function onPath(...names: string[]): string | undefined {
-  return names
-    .flatMap((name) => (process.env.PATH ?? "").split(delimiter).map((folder) => join(folder, name)))
-    .find((path) => existsSync(path));
-}
+import { onPath } from "./onPath.ts";
 
 const executablePath = process.env.CHROMIUM ?? onPath("chromium", "chromium-browser", "google-chrome");
 if (!executablePath) throw new Error("Install Chromium, or set CHROMIUM to its path.");

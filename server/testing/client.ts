@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests read replies freely
+export type Json = any;
+
 /** One phone's view of the API. */
 export class Client {
   token = "";
@@ -10,13 +13,12 @@ export class Client {
     public device: string = randomUUID(),
   ) {}
 
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests read replies freely
   async send(
     method: string,
     path: string,
     body?: unknown,
     headers: Record<string, string> = {},
-  ): Promise<{ status: number; body: any }> {
+  ): Promise<{ status: number; body: Json }> {
     const response = await fetch(`${this.url}/api${path}`, {
       method,
       body: body === undefined ? undefined : JSON.stringify(body),

@@ -1,7 +1,6 @@
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
-
-export const DEBOUNCE_MS = 120;
+import { DEBOUNCE_MS } from "@/application/typing";
 
 /** The value, once it has stopped changing. */
 export function useDebounced<T>(value: T): T {

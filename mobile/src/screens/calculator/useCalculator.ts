@@ -12,7 +12,7 @@ import debounce from "lodash.debounce";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import type { IndexedCatalogue } from "@/hooks/useCatalogue";
-import { DEBOUNCE_MS } from "@/hooks/useDebounced";
+import { DEBOUNCE_MS } from "@/application/typing";
 import { useServices } from "@/hooks/useServices";
 
 export type CalculatorProblem = "level" | "triennia" | "trienniaTotal" | "amount" | "rate";
