@@ -72,7 +72,7 @@ export class Purchases {
     const receipts = await this.billing.restore();
     if (!receipts) return "unavailable";
     const outcomes: PurchaseOutcome[] = [];
-    for (const receipt of receipts) outcomes.push(await this.verify(receipt, confirm));
+    for (const receipt of receipts) outcomes.push(await this.redeem(receipt, confirm));
     return outcomes.find((outcome) => outcome === "active") ?? outcomes[0] ?? "nothingToRestore";
   }
 

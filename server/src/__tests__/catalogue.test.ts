@@ -112,6 +112,16 @@ test("a row with no code joins by mission and name, unless twins make that a gue
   expect((await go.get("/postings")).total).toBe(4);
 });
 
+test("two rows of one annex with one name and no code lend their figures to no posting", async () => {
+  await server.staffing([LIMA], { asOf: "2024-01-01" });
+  const uncoded = { ...LIMA, code: "" };
+  await server.ingest(
+    call("BOE-A-2024-5", "2024-05-01", [uncoded, { ...uncoded, level: 22, yearlyEur: 9800 }]),
+  );
+  expect(await server.posting(LIMA.code)).toMatchObject({ level: 18, specificAllowanceEur: 400 });
+  expect(await unmatched()).toEqual(["BOE-A-2024-5", "BOE-A-2024-5"]);
+});
+
 test("a posting keeps its id when it gains a code", async () => {
   await server.ingest(call("BOE-A-2024-5", "2024-05-01", [{ ...LIMA, code: "" }]));
   const [{ id }] = (await go.get("/postings")).items;

@@ -68,6 +68,14 @@ test("the first run backfills newest first, and later runs read only recent days
   ]);
 });
 
+test("an address that has no issue on any day loses none of them", async () => {
+  fault = () => [404, ""];
+  expect((await ingest()).silent).toContain("gazette: no item yet");
+  fault = () => undefined;
+  await ingest();
+  expect((await server.guest.get("/gazette")).total).toBe(2);
+});
+
 test("a source that goes down is retried, shows in the status, and the next run resumes there", async () => {
   fault = ({ url }) => (/sumario\/2012010[1-9]/.test(url) ? [500, ""] : undefined);
   expect(stateOf(await ingest(), "gazette")).toBe("failed");

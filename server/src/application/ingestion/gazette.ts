@@ -1,4 +1,4 @@
-import { and, between, desc, isNotNull, isNull, or, eq } from "drizzle-orm";
+import { and, between, desc, eq, inArray, isNotNull, isNull, max, or } from "drizzle-orm";
 import { gazetteItems, settledDays } from "../../db/schema.ts";
 import { madridDay, shiftDay } from "../../domain/calendar.ts";
 import { InputError, reasonOf, SourceDown } from "../../domain/errors.ts";
@@ -41,6 +41,13 @@ async function daysToRead(
   return days;
 }
 
+/** A gazette that has moved answers as a day with no issue does. Its days since the newest known item stay to be read. */
+async function doubtEmptyDays({ db }: Context, days: string[]): Promise<void> {
+  const [newest] = await db.select({ day: max(gazetteItems.publishedOn) }).from(gazetteItems);
+  const doubtful = days.filter((day) => day > (newest?.day ?? ""));
+  await db.delete(settledDays).where(inArray(settledDays.day, doubtful));
+}
+
 async function publish(context: Context): Promise<void> {
   await changeCatalogue(context);
   await sendAlerts(context);
@@ -59,7 +66,7 @@ async function readDays(context: Context, source: GazetteSource, range: GazetteR
     .orderBy(desc(gazetteItems.publishedOn));
 
   const faults: string[] = [];
-  const counts = { items: 0, read: 0, unread: 0, failed: 0 };
+  const counts = { issues: 0, items: 0, read: 0, unread: 0, failed: 0 };
   let failuresInARow = 0;
   const readPages = async (items: StoredItem[]): Promise<void> => {
     for (const item of items) {
@@ -79,6 +86,7 @@ async function readDays(context: Context, source: GazetteSource, range: GazetteR
     try {
       const json = await source.summary(day);
       listed = json === null ? [] : parseDailySummary(json);
+      counts.issues += Number(json !== null);
       daysDown = 0;
     } catch (error) {
       faults.push(`${day}: ${reasonOf(error)}`);
@@ -98,6 +106,7 @@ async function readDays(context: Context, source: GazetteSource, range: GazetteR
       publishAfter += source.savedDays ? FIRST_PUBLICATION_MS : Math.min(publishAfter, 120_000);
     }
   }
+  if (counts.issues === 0) await doubtEmptyDays(context, days);
   if (daysDown < FAILURES_IN_A_ROW) await readPages(toRetry);
   await publish(context);
 

@@ -1,4 +1,4 @@
-import { compareText, groupBy, onlyOne, type Posting } from "@destinos/core";
+import { compareText, distinct, groupBy, onlyOne, type Posting } from "@destinos/core";
 import type { PostFigures } from "../facts.ts";
 import type { Mission } from "../missions.ts";
 import { DEPUTY_POST, HEAD_POST, postNameKey } from "../names.ts";
@@ -8,6 +8,7 @@ export interface Sighting extends PostFigures {
   mission: Mission | undefined;
   source: Posting["figuresSource"];
   on: string;
+  gazetteRef?: string;
 }
 
 /** The sightings that are one post, oldest first. */
@@ -58,6 +59,9 @@ export function joinPosts(sightings: readonly Sighting[]): Post[] {
       !sighting.postCode && Boolean(sighting.mission),
   );
   for (const [key, group] of groupBy(uncoded, (sighting) => nameKey(sighting.mission, sighting.postName))) {
+    // Two rows of one annex with one name are twin posts, and no row says which of them it is.
+    const annexes = group.flatMap((sighting) => sighting.gazetteRef ?? []);
+    if (distinct(annexes).length < annexes.length) continue;
     const known = namesakes.get(key);
     if (known) onlyOne(known)?.sightings.push(...group);
     else if (group[0]) posts.push({ keys: [key], mission: group[0].mission, sightings: group });

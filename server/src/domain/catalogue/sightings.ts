@@ -69,7 +69,7 @@ export function gazetteSighter(directory: MissionDirectory): (item: ItemFacts) =
   };
 
   return (item) => {
-    const origin = { source: "gazette" as const, on: item.publishedOn };
+    const origin = { source: "gazette" as const, on: item.publishedOn, gazetteRef: item.gazetteRef };
     if (item.office) {
       const { mission, countryId, postName, isHead } = officeOf(item.office, directory);
       const places = mission ? [mission] : countryId ? [{ countryId, city: null }] : [];
