@@ -5,7 +5,9 @@ const TESTS = ["**/__tests__/**", "e2e/**"];
 
 /** Imports point inward: a layer may not import from those listed. */
 function inward(files, ...outer) {
-  const patterns = [{ group: outer, message: "Imports point inward; see docs/architecture.md." }];
+  const patterns = [
+    { group: [...outer, "**/local/**"], message: "Imports point inward; see docs/architecture.md." },
+  ];
   return { files: [files], ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 const folders = (...names) => names.map((name) => `**/${name}/**`);
@@ -50,5 +52,6 @@ export default defineConfig([
   ),
   inward("mobile/src/infrastructure/**", ...folders("hooks", "components", "screens")),
   inward("mobile/src/hooks/**", ...folders("components", "screens")),
+  inward("mobile/src/screens/**"),
   inward("mobile/src/components/**", ...folders("infrastructure", "screens")),
 ]);

@@ -90,6 +90,11 @@ export class App {
     await expect(this.text(/7 days left|quedan 7 días/)).toBeVisible();
   }
 
+  async openLocalControls() {
+    await this.page.goto("/profile");
+    await this.button(/Manage subscription|Gestionar suscripción/).click();
+  }
+
   async ask(question) {
     await this.field(/Your question|Tu pregunta/).fill(question);
     await this.button(/^(Send|Enviar)$/).click();

@@ -114,7 +114,8 @@ for (const { width, height, locale, colorScheme, text } of SETTINGS) {
       await checkFoot("posting-go", app.text(/Quality of life|Calidad de vida/));
       await visit("/favourites", "favourites", app.button(/Alerts on|Avisos activados/));
       await visit("/support", "support", app.field(/Subject|Asunto/));
-      await visit("/local", "local", page.getByRole("switch"));
+      await app.openLocalControls();
+      await check("local", app.button(/^(Refund|Reembolsar)$/));
       await page.goto("/");
       await app.button(/^(Level|Nivel)$/).click();
       await check("levels", page.getByRole("radio"));

@@ -2,7 +2,10 @@ import { startIssuer } from "../server/testing/issuer.ts";
 import { expect, test } from "./app.ts";
 import { ISSUER_PORT } from "./places.ts";
 
-test("trial, renewal, grace, cancellation, expiry, then a second purchase with no trial", async ({ app }) => {
+test("trial, renewal, grace, cancellation, expiry, then a second purchase with no trial", async ({
+  app,
+  page,
+}) => {
   await app.signInWithGo();
   await app.button("Manage subscription").click();
   for (const [event, status] of [
@@ -12,9 +15,9 @@ test("trial, renewal, grace, cancellation, expiry, then a second purchase with n
     ["Expire", /^GO has expired/],
   ]) {
     await app.button(event).click();
-    await expect(app.text(status)).toBeVisible();
+    await expect(page.getByRole("dialog").getByText(status)).toBeVisible();
   }
-  await app.button("Back").click();
+  await app.button("Close").click();
   await app.button("Get GO").click();
   await expect(app.text("€39.99 a year").first()).toBeVisible();
   await expect(app.text(/trial|Free for/)).toHaveCount(0);
@@ -33,8 +36,9 @@ test("a failed, cancelled or pending purchase leaves the plan as it was", async 
   await expect(app.text(/waiting for approval/)).toBeVisible();
   expect((await app.api("GET", "/me", undefined, await app.token())).plan).toBe("free");
 
-  await page.goto("/local");
+  await app.openLocalControls();
   await app.button("Approve the pending purchase").click();
+  await app.button("Close").click();
   await expect(app.text("Free trial, 7 days left")).toBeVisible();
 });
 
@@ -133,7 +137,7 @@ test("a denied permission shows on the bell", async ({ app, page }) => {
   await app.button(/^Add to favourites/).click();
   await page.goto("/favourites");
   await expect(app.button("Alerts on")).toBeVisible();
-  await page.goto("/local");
+  await app.openLocalControls();
   await page.getByRole("switch", { name: "Allow notifications" }).click();
   await page.goto("/favourites");
   await expect(app.button("Enable notifications in settings")).toBeVisible();

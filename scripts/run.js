@@ -48,7 +48,9 @@ const commands = {
     buildWeb();
     run("npx", ["playwright", "test"]);
   },
-  phones: () => expoExport(["ios", "android"], join(root, "mobile/dist/phones")),
+  phone: () =>
+    run("npx", ["expo", "start", ...args], { cwd: join(root, "mobile"), env: { LOCAL_MODE: "on" } }),
+  export: () => expoExport(["web", "ios", "android"], join(root, "mobile/dist/release")),
   package: () => run("npm", ["pack", "--workspace", "server", "--loglevel=error", ...args]),
 };
 

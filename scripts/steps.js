@@ -12,7 +12,7 @@ export function run(command, args, { env, cwd = root, quiet = false } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: ["ignore", quiet ? 2 : 1, 2],
+    stdio: quiet ? ["ignore", 2, 2] : "inherit",
   });
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);
@@ -78,10 +78,18 @@ export function expoExport(platforms, folder, env) {
 export function buildWeb() {
   unlessCurrent(
     join(webDir, ".built"),
-    ["package-lock.json", "core/src", "mobile/app", "mobile/src", "mobile/assets", "mobile/app.json"],
+    [
+      "package-lock.json",
+      "core/src",
+      "mobile/app",
+      "mobile/src",
+      "mobile/local",
+      "mobile/assets",
+      "mobile/app.json",
+    ],
     () => {
       console.error("Building the web app…");
-      expoExport(["web"], webDir, { EXPO_PUBLIC_API_URL: "" });
+      expoExport(["web"], webDir, { EXPO_PUBLIC_API_URL: "", LOCAL_MODE: "on" });
     },
   );
 }

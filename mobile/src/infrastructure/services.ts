@@ -9,7 +9,7 @@ import { AccountLifecycle } from "@/application/accountLifecycle";
 import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favourites";
 import { Observable } from "@/application/observable";
 import { OfflineCache } from "@/application/offlineCache";
-import type { Api, Billing, Push } from "@/application/ports";
+import type { Api } from "@/application/ports";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "@/application/preferences";
 import { heldReceiptsSchema, Purchases } from "@/application/purchases";
 import { PushRegistration } from "@/application/pushRegistration";
@@ -18,23 +18,21 @@ import { accountSchema, Session } from "@/application/session";
 import { Stored } from "@/application/stored";
 import { createApi } from "./apiClient";
 import { watchConnectivity } from "./connectivity";
-import { LocalBilling, localDeviceSchema, LocalPush, NEW_LOCAL_DEVICE } from "./localDevice";
+import { openDevice } from "./device";
 import { askProvider } from "./openIdSignIn";
 import { secrets } from "./secrets";
 import { serverAddress } from "./serverAddress";
-import { storeBilling, systemPush } from "./storeDevice";
 
 async function openStored() {
-  const [deviceId, preferences, account, favourites, receipts, localDevice] = await Promise.all([
+  const [deviceId, preferences, account, favourites, receipts] = await Promise.all([
     Stored.open(AsyncStorage, "device.1", z.string(), ""),
     Stored.open(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
     Stored.open(AsyncStorage, "account.1", accountSchema, null),
     Stored.open(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
     Stored.open(AsyncStorage, "receipts.1", heldReceiptsSchema, []),
-    Stored.open(AsyncStorage, "local.1", localDeviceSchema, NEW_LOCAL_DEVICE),
   ]);
   if (!deviceId.get()) deviceId.set(randomUUID());
-  return { deviceId: deviceId.get(), preferences, account, favourites, receipts, localDevice };
+  return { deviceId: deviceId.get(), preferences, account, favourites, receipts };
 }
 
 export async function createServices() {
@@ -67,36 +65,11 @@ export async function createServices() {
   });
   const queries = createQueries(api, client);
   const session = new Session(api, secrets, stored.account);
-
-  // The server's mode decides which store and push service the app talks to.
-  const local = {
-    device: stored.localDevice,
-    billing: new LocalBilling(api, stored.deviceId, stored.localDevice),
-    push: new LocalPush(api, `local-${stored.deviceId}`, stored.localDevice),
-  };
-  const device = async (): Promise<{ billing: Billing; push: Push }> =>
-    (await client.ensureQueryData(queries.info)).mode === "local"
-      ? local
-      : { billing: storeBilling, push: systemPush };
-  const billing: Billing = {
-    getPlans: async () => (await device()).billing.getPlans(),
-    purchase: async (planId) => (await device()).billing.purchase(planId),
-    restore: async () => (await device()).billing.restore(),
-    openManagement: async (store) => (await device()).billing.openManagement(store),
-  };
-  const push: Push = {
-    requestPermission: async () => (await device()).push.requestPermission(),
-    getToken: async () => (await device()).push.getToken(),
-    onOpen(handler) {
-      const stops = [local.push, systemPush].map((source) => source.onOpen(handler));
-      return () => stops.forEach((stop) => stop());
-    },
-  };
-
+  const device = await openDevice(api, stored.deviceId);
   const cache = new OfflineCache(AsyncStorage, client);
   const favourites = new Favourites(api, session, stored.favourites);
-  const purchases = new Purchases(api, session, billing, stored.receipts);
-  const pushRegistration = new PushRegistration(api, session, push);
+  const purchases = new Purchases(api, session, device.billing, stored.receipts);
+  const pushRegistration = new PushRegistration(api, session, device.push);
   const lifecycle = new AccountLifecycle({
     api,
     session,
@@ -114,7 +87,7 @@ export async function createServices() {
     const catchUp = (): void => void lifecycle.catchUp();
     catchUp();
     const stops = [
-      push.onOpen((id) => router.push({ pathname: "/gazette/[id]", params: { id } })),
+      device.push.onOpen((id) => router.push({ pathname: "/gazette/[id]", params: { id } })),
       watchConnectivity({
         offline,
         catchUp,
@@ -138,10 +111,9 @@ export async function createServices() {
     session,
     favourites,
     purchases,
-    billing,
+    device,
     pushRegistration,
     lifecycle,
-    local,
     start,
   };
 }

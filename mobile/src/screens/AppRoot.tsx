@@ -14,7 +14,6 @@ import { ServicesContext, useMe, useObserved, useServices } from "@/hooks/useSer
 import { LanguageContext, useWords } from "@/hooks/useWords";
 import { createServices, type Services } from "@/infrastructure/services";
 import { layout, SchemeContext, space, themed } from "@/theme";
-import { LocalOverlays } from "./local/LocalOverlays";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -53,7 +52,7 @@ function Frame(): ReactElement {
         </View>
       )}
       {unsaved && <Notice tone="danger" text={t("common.unsaved")} />}
-      {info?.mode === "local" && <LocalOverlays />}
+      {services.device.Overlay && <services.device.Overlay />}
       <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
     </KeyboardAvoidingView>
   );

@@ -89,6 +89,15 @@ export interface Sources {
   missionPage?: (url: string) => Promise<Buffer | null>;
 }
 
+/** What local mode puts in place of the real services. */
+export interface StandIns {
+  clock: Clock;
+  store: Store;
+  push: Sender;
+  email: Sender;
+  identify(token: string): Identity;
+}
+
 export interface Context {
   db: Db;
   locks: Locks;
@@ -99,6 +108,7 @@ export interface Context {
   senders: Partial<Record<"push" | "email", Sender>>;
   stores: Partial<Record<StoreName, Store>>;
   providers: Partial<Record<OidcProvider, IdentityProvider>>;
+  identifyLocally?: StandIns["identify"];
   model: AnswerModel;
   /** Progress and faults for the operator. Never a token, receipt, address or question. */
   log(line: string): void;

@@ -1,4 +1,4 @@
-// Derived from the source tables by `rebuildCatalogue`.
+// Derived from the source tables by `changeCatalogue`.
 import { date, index, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 import type { PostingData } from "../domain/catalogue/postings.ts";
 import { moment } from "./columns.ts";

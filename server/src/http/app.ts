@@ -7,13 +7,12 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fast
 import { resolve } from "node:path";
 import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import type { Context } from "../application/ports.ts";
-import { SettableClock } from "../infrastructure/clock.ts";
+import { loadLocalMode } from "../infrastructure/localMode.ts";
 import type { Settings } from "../infrastructure/settings.ts";
 import { accountHandlers } from "./accountHandlers.ts";
 import { addressOf, Caller } from "./caller.ts";
 import { errorReplies, sendRefusal } from "./errorReplies.ts";
 import type { Handlers, LocalEndpoint } from "./handlers.ts";
-import { localHandlers } from "./localHandlers.ts";
 import { addProviderRoutes } from "./providerRoutes.ts";
 import { referenceHandlers } from "./referenceHandlers.ts";
 
@@ -86,10 +85,7 @@ async function addApi(
     ...referenceHandlers(context, catalogue, testData),
     ...accountHandlers(context, catalogue, settings.RATE_LIMIT),
   };
-  const local =
-    context.mode === "local" && context.clock instanceof SettableClock
-      ? localHandlers(context, context.clock, ingest)
-      : {};
+  const local = context.mode === "local" ? (await loadLocalMode()).localHandlers(context, ingest) : {};
   for (const [name, handler] of Object.entries({ ...always, ...local }))
     addEndpoint(api, context, name as EndpointName, handler as AnyHandler);
   await addProviderRoutes(api, context);

@@ -1,18 +1,17 @@
 // The composition root: which adapter serves each port, by mode and settings.
 import { listingModel } from "../application/assistant/ask.ts";
-import { localStore } from "../application/billing/localStore.ts";
 import { importMissions, importPay } from "../application/ingestion/imports.ts";
 import { inTurn } from "../application/locking.ts";
 import type { Context } from "../application/ports.ts";
 import { salaryTables, units, type Mode } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import { chatModel } from "./chatModel.ts";
-import { realClock, SettableClock } from "./clock.ts";
 import type { Database } from "./database/connection.ts";
+import { loadLocalMode } from "./localMode.ts";
 import { identityProvider } from "./openId.ts";
 import { packageFile } from "./packageFiles.ts";
-import { recordingSender, smtpSender } from "./senders.ts";
 import { allOrNone, type Settings } from "./settings.ts";
+import { smtpSender } from "./smtp.ts";
 import { readSourceFile } from "./sources/savedSources.ts";
 import { appStore } from "./stores/appStore.ts";
 import { playStore } from "./stores/playStore.ts";
@@ -23,14 +22,13 @@ export async function createContext(
   mode: Mode,
   log: Context["log"],
 ): Promise<Context> {
-  const local = mode === "local";
-  const clock = local ? await new SettableClock(db).load() : realClock;
+  const local = mode === "local" ? await (await loadLocalMode()).standIns(db) : undefined;
+  const clock = local?.clock ?? { now: () => new Date() };
   const mail = allOrNone(settings, "SMTP_URL", "MAIL_FROM");
   const model = allOrNone(settings, "MODEL_BASE_URL", "MODEL_NAME");
   if (!local && (mail ?? settings.GOOGLE_CLIENT_IDS ?? settings.APPLE_CLIENT_IDS) && !settings.PUBLIC_URL) {
     throw new InputError("Set PUBLIC_URL: mail links to it, and the sign-in providers return to it.");
   }
-  const recorded = (channel: "push" | "email") => (local ? recordingSender(db, clock, channel) : undefined);
   return {
     db,
     locks,
@@ -39,18 +37,19 @@ export async function createContext(
     log,
     publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
     senders: {
-      push: recorded("push"),
-      email: mail ? smtpSender(mail.SMTP_URL, mail.MAIL_FROM) : recorded("email"),
+      push: local?.push,
+      email: mail ? smtpSender(mail.SMTP_URL, mail.MAIL_FROM) : local?.email,
     },
     stores: {
       apple: appStore(settings, clock),
       google: playStore(settings, clock),
-      local: local ? localStore(db) : undefined,
+      local: local?.store,
     },
     providers: {
       apple: identityProvider(settings, "apple", clock),
       google: identityProvider(settings, "google", clock),
     },
+    identifyLocally: local?.identify,
     model: model
       ? chatModel({
           baseUrl: model.MODEL_BASE_URL,

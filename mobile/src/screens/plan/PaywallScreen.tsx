@@ -84,7 +84,7 @@ export function PaywallScreen(): ReactElement {
   const params = useLocalSearchParams<{ feature?: string }>();
   const feature = FEATURES.find((name) => name === params.feature);
   const { t } = useWords();
-  const { billing } = useServices();
+  const { billing } = useServices().device;
   const offline = useOffline();
   const hasGo = useMe()?.plan === "go";
   const awaiting = useAwaitsConfirmation();

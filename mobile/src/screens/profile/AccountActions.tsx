@@ -9,7 +9,7 @@ import { useWords } from "@/hooks/useWords";
 
 export function AccountActions(): ReactElement | null {
   const { t, problem } = useWords();
-  const { lifecycle, favourites, billing } = useServices();
+  const { lifecycle, favourites, device } = useServices();
   const showDialog = useDialog();
   const me = useMe();
   const action = useMutation({ mutationFn: (work: () => Promise<void>) => work() });
@@ -40,7 +40,7 @@ export function AccountActions(): ReactElement | null {
       "\n\n",
     );
     if (await showDialog({ title: t("profile.deletedTitle"), message, confirm: t("plan.manage") }))
-      await billing.openManagement(store);
+      await device.billing.openManagement(store);
   }
 
   return (

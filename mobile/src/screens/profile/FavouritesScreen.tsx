@@ -1,5 +1,4 @@
 import { MAX_FAVOURITES } from "@destinos/core";
-import { openSettings } from "expo-linking";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -10,7 +9,7 @@ import { CardList } from "@/components/layout/CardList";
 import { StackPage } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { PostingCard } from "@/components/PostingCard";
-import { useCatalogue, useServiceInfo } from "@/hooks/useCatalogue";
+import { useCatalogue } from "@/hooks/useCatalogue";
 import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
@@ -29,8 +28,8 @@ function Bell({ deviceOnly }: { deviceOnly: boolean }): ReactElement {
   const { t } = useWords();
   const me = useMe();
   const gate = useGate("alerts");
-  const permission = useObserved(useServices().pushRegistration.permission);
-  const local = useServiceInfo()?.mode === "local";
+  const { pushRegistration, device } = useServices();
+  const permission = useObserved(pushRegistration.permission);
   const reached = (me?.pushAlerts && permission === "granted") || (me?.emailAlerts && me.email);
   const state = deviceOnly
     ? "deviceOnly"
@@ -43,9 +42,8 @@ function Bell({ deviceOnly }: { deviceOnly: boolean }): ReactElement {
           : "off";
   const explain = (): void => {
     if (state === "locked") gate.pass();
-    else if (state !== "denied") router.dismissTo("/profile");
-    else if (local) router.push("/local");
-    else void openSettings();
+    else if (state === "denied") void device.push.openSettings();
+    else router.dismissTo("/profile");
   };
   return (
     <Row

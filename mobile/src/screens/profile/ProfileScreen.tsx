@@ -9,7 +9,6 @@ import { Labelled } from "@/components/form/Field";
 import { Segments } from "@/components/form/Segments";
 import { PageTitle, Scroller } from "@/components/layout/Page";
 import { LegalLinks } from "@/components/LegalLinks";
-import { useServiceInfo } from "@/hooks/useCatalogue";
 import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
@@ -58,13 +57,12 @@ function Appearance(): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const { t } = useWords();
-  const { lifecycle, billing } = useServices();
+  const { lifecycle, device } = useServices();
   const me = useMe();
   const offline = useOffline();
   const support = useGate("support");
   const { start, busy, result } = usePurchasing();
   const favourites = useFavouriteIds().length;
-  const local = useServiceInfo()?.mode === "local";
   useOnFocus(() => lifecycle.catchUp());
 
   return (
@@ -99,11 +97,11 @@ export function ProfileScreen(): ReactElement {
         />
       </RowGroup>
       <AlertSettings />
-      <RowGroup title={t("local.subscription")}>
+      <RowGroup title={t("profile.subscription")}>
         <Row
           icon="card-outline"
           label={t("plan.manage")}
-          onPress={() => void billing.openManagement(me?.store ?? null).catch(() => undefined)}
+          onPress={() => void device.billing.openManagement(me?.store ?? null).catch(() => undefined)}
         />
         <Row
           icon="refresh-outline"
@@ -118,14 +116,6 @@ export function ProfileScreen(): ReactElement {
           note={!support.allowed && t("problems.plan_required")}
           onPress={() => support.pass(() => router.push("/support"))}
         />
-        {local && (
-          <Row
-            role="link"
-            icon="construct-outline"
-            label={t("local.title")}
-            onPress={() => router.push("/local")}
-          />
-        )}
       </RowGroup>
       {result && <Notice {...result} />}
       <Appearance />

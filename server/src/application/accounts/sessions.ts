@@ -1,4 +1,4 @@
-import { localEmailSchema, Refusal, type Language, type OidcProvider, type ResponseOf } from "@destinos/core";
+import { Refusal, type Language, type OidcProvider, type ResponseOf } from "@destinos/core";
 import { millisecondsInMinute } from "date-fns/constants";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { nonces, sessions, users } from "../../db/schema.ts";
@@ -42,13 +42,10 @@ async function identify(
   provider: OidcProvider | "local",
   token: string,
   deviceKey: string | null,
-): Promise<Omit<Identity, "nonce">> {
+): Promise<Identity> {
   if (provider === "local") {
-    if (context.mode !== "local") throw new Refusal("invalid_token", "This server has no local sign-in.");
-    const email = localEmailSchema.safeParse(token).data;
-    if (!email)
-      throw new Refusal("invalid_request", "The local provider takes an e-mail address as its token.");
-    return { subject: email, verifiedEmail: email };
+    if (!context.identifyLocally) throw new Refusal("invalid_token", "This server has no local sign-in.");
+    return context.identifyLocally(token);
   }
   const identity = await providerNamed(context, provider).verify(token);
   const issued = and(

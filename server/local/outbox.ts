@@ -1,29 +1,8 @@
-import { collapseSpace, type OutboxItem, type Page } from "@destinos/core";
+import type { OutboxItem, Page } from "@destinos/core";
 import { eq } from "drizzle-orm";
-import { createTransport } from "nodemailer";
-import type { Clock, Sender } from "../application/ports.ts";
-import type { Db } from "../db/queries.ts";
-import { localOutbox } from "../db/schema.ts";
-
-export function smtpSender(url: string, from: string): Sender {
-  const transport = createTransport({
-    url,
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 30_000,
-  });
-  return {
-    async send({ id, to, subject, text }) {
-      await transport.sendMail({
-        from,
-        to: { name: "", address: to },
-        subject: collapseSpace(subject),
-        text,
-        messageId: `<${id}@destinos.invalid>`,
-      });
-    },
-  };
-}
+import type { Clock, Sender } from "../src/application/ports.ts";
+import type { Db } from "../src/db/queries.ts";
+import { localOutbox } from "../src/db/schema.ts";
 
 /** Local mode's push and mail: it records each message once. */
 export function recordingSender(db: Db, clock: Clock, channel: OutboxItem["channel"]): Sender {

@@ -14,11 +14,11 @@ import { TZDate } from "@date-fns/tz";
 import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
-import type { Db } from "../../db/queries.ts";
-import { localReceipts, localStoreAccounts } from "../../db/schema.ts";
-import { randomToken } from "../../domain/ids.ts";
-import type { Context, Store } from "../ports.ts";
-import { addFacts } from "./ledger.ts";
+import type { Db } from "../src/db/queries.ts";
+import { localReceipts, localStoreAccounts } from "../src/db/schema.ts";
+import { randomToken } from "../src/domain/ids.ts";
+import type { Context, Store } from "../src/application/ports.ts";
+import { addFacts } from "../src/application/billing/ledger.ts";
 
 type Account = typeof localStoreAccounts.$inferSelect;
 

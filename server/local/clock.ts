@@ -1,8 +1,6 @@
-import type { Clock } from "../application/ports.ts";
-import type { Db } from "../db/queries.ts";
-import { installation } from "../db/schema.ts";
-
-export const realClock: Clock = { now: () => new Date() };
+import type { Clock } from "../src/application/ports.ts";
+import type { Db } from "../src/db/queries.ts";
+import { installation } from "../src/db/schema.ts";
 
 /** Local mode's clock. It keeps running from the time it is set to, and commands on the same database share it. */
 export class SettableClock implements Clock {

@@ -1,14 +1,11 @@
-import { buyLocally, describeLocalAccount, sendLocalEvent } from "../application/billing/localStore.ts";
-import type { Context } from "../application/ports.ts";
-import type { SettableClock } from "../infrastructure/clock.ts";
-import { readOutbox } from "../infrastructure/senders.ts";
-import { OK, type Handlers, type LocalEndpoint } from "./handlers.ts";
+import type { Context } from "../src/application/ports.ts";
+import { OK, type Handlers, type LocalEndpoint } from "../src/http/handlers.ts";
+import type { SettableClock } from "./clock.ts";
+import { readOutbox } from "./outbox.ts";
+import { buyLocally, describeLocalAccount, sendLocalEvent } from "./store.ts";
 
-export function localHandlers(
-  context: Context,
-  clock: SettableClock,
-  ingest: () => Promise<void>,
-): Handlers<LocalEndpoint> {
+export function localHandlers(context: Context, ingest: () => Promise<void>): Handlers<LocalEndpoint> {
+  const clock = context.clock as SettableClock;
   return {
     async localClock({ body }) {
       await clock.set(body.now === null ? null : new Date(body.now));

@@ -1,1 +1,0 @@
-export { LocalControlsScreen as default } from "@/screens/local/LocalControlsScreen";

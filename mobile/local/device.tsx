@@ -1,0 +1,29 @@
+// Local mode's stand-ins for the phone's store, push service and sign-in. No release includes this folder.
+import type { ReactElement } from "react";
+import { useAllowed } from "@/hooks/useGate";
+import { useObserved } from "@/hooks/useServices";
+import type { OpenDevice } from "@/infrastructure/device";
+import { LocalBilling } from "./billing";
+import { ControlsSheet } from "./ControlsSheet";
+import { openLocalPhone } from "./phone";
+import { PurchaseSheet } from "./PurchaseSheet";
+import { LocalPush } from "./push";
+import { PushBanner } from "./PushBanner";
+import { SignInForm } from "./SignInForm";
+
+export const openDevice: OpenDevice = async (api, deviceId) => {
+  const phone = await openLocalPhone();
+  const billing = new LocalBilling(api, deviceId, phone);
+  const push = new LocalPush(api, `local-${deviceId}`, phone);
+
+  function Overlay(): ReactElement {
+    return (
+      <>
+        {useAllowed("alerts") && <PushBanner push={push} />}
+        {useObserved(phone.controlsShown) && <ControlsSheet billing={billing} phone={phone} />}
+        <PurchaseSheet billing={billing} />
+      </>
+    );
+  }
+  return { billing, push, Overlay, SignIn: SignInForm };
+};

@@ -1,0 +1,49 @@
+import type { OutboxItem } from "@destinos/core";
+import { Observable } from "@/application/observable";
+import type { Api, Push, PushPermission } from "@/application/ports";
+import type { LocalPhone } from "./phone";
+
+export class LocalPush implements Push {
+  /** The push on screen. */
+  readonly shown = new Observable<OutboxItem | null>(null);
+  private readonly handlers = new Set<(gazetteItemId: string) => void>();
+
+  constructor(
+    private readonly api: Api,
+    private readonly token: string,
+    private readonly phone: LocalPhone,
+  ) {}
+
+  async requestPermission(): Promise<PushPermission> {
+    return this.phone.state.get().notificationsAllowed ? "granted" : "denied";
+  }
+
+  async getToken(): Promise<string> {
+    return this.token;
+  }
+
+  onOpen(handler: (gazetteItemId: string) => void): () => void {
+    this.handlers.add(handler);
+    return () => this.handlers.delete(handler);
+  }
+
+  async openSettings(): Promise<void> {
+    this.phone.controlsShown.set(true);
+  }
+
+  /** Shows the next push that the server has recorded for this device. */
+  async poll(): Promise<void> {
+    const { items } = await this.api("localOutbox", { query: { to: this.token } });
+    if (!this.shown.get())
+      this.shown.set(
+        items[items.findIndex(({ id }) => id === this.phone.state.get().lastPushId) + 1] ?? null,
+      );
+  }
+
+  close(open: boolean): void {
+    const push = this.shown.get();
+    this.phone.state.update({ lastPushId: push?.id ?? null });
+    this.shown.set(null);
+    if (open && push?.gazetteItemId) for (const handler of this.handlers) handler(push.gazetteItemId);
+  }
+}
