@@ -1,14 +1,12 @@
 import debounce from "lodash.debounce";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { DEBOUNCE_MS } from "@/application/typing";
 
-/** The value, once it has stopped changing. */
-export function useDebounced<T>(value: T): T {
-  const [settled, setSettled] = useState(value);
-  const settle = useMemo(() => debounce(setSettled, DEBOUNCE_MS), []);
-  useEffect(() => {
-    settle(value);
-    return settle.cancel;
-  }, [settle, value]);
-  return settled;
+/** Runs the work once typing has paused, unless the screen has gone. */
+export function useDebounced<Values extends unknown[]>(
+  work: (...values: Values) => void,
+): (...values: Values) => void {
+  const later = useMemo(() => debounce(work, DEBOUNCE_MS), [work]);
+  useEffect(() => later.cancel, [later]);
+  return later;
 }

@@ -29,6 +29,21 @@ const light = {
 
 export type Palette = typeof light;
 
+/** The colours that text and icons may have. */
+export const INKS = [
+  "text",
+  "muted",
+  "accent",
+  "onAccent",
+  "onHero",
+  "onHeroMuted",
+  "success",
+  "warning",
+  "danger",
+  "star",
+] as const;
+export type Ink = (typeof INKS)[number];
+
 const dark: Palette = {
   accent: "#5FB4D9",
   onAccent: "#0B1220",

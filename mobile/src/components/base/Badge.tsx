@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { layout, round, size, space, themed, usePalette } from "@/theme";
 import { Txt } from "./Txt";
@@ -28,7 +28,13 @@ export function Dot({ colour }: { colour: string | undefined }): ReactElement {
   return <View style={[useStyles().dot, { backgroundColor: colour }]} />;
 }
 
-export function Badge({ label, tone = "info" }: { label: string; tone?: Tone }): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = "info",
+}: {
+  label: string;
+  tone?: Tone;
+}): ReactElement {
   const palette = usePalette();
   const { ink, ground } = TONES[tone];
   return (
@@ -39,4 +45,4 @@ export function Badge({ label, tone = "info" }: { label: string; tone?: Tone }):
       </Txt>
     </View>
   );
-}
+});

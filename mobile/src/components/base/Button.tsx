@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
-import { layout, round, size, space, themed, usePalette } from "@/theme";
+import { layout, round, size, space, themed, usePalette, type Ink } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Touch, type TouchProps } from "./Touch";
-import { Txt, type Ink } from "./Txt";
+import { Txt } from "./Txt";
 
 const INKS = { solid: "onAccent", outline: "accent", plain: "accent", danger: "danger" } as const;
 

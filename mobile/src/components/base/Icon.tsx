@@ -1,12 +1,11 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps, ReactElement } from "react";
-import { size, usePalette } from "@/theme";
-import type { Ink } from "./Txt";
+import { memo, type ComponentProps, type ReactElement } from "react";
+import { size, usePalette, type Ink } from "@/theme";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   ink = "accent",
   points = size.icon,
@@ -16,4 +15,4 @@ export function Icon({
   points?: number;
 }): ReactElement {
   return <Ionicons aria-hidden name={name} size={points} color={usePalette()[ink]} />;
-}
+});

@@ -1,10 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { layout, round, size, space, themed } from "@/theme";
+import { layout, round, size, space, themed, type Ink } from "@/theme";
 import { Card, Heading } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Touch, type TouchProps } from "./Touch";
-import { Txt, type Ink } from "./Txt";
+import { Txt } from "./Txt";
 
 const useStyles = themed((palette) => ({
   group: { gap: space.small, marginTop: space.small },

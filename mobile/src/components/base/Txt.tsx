@@ -1,8 +1,6 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { typeScale, usePalette, type Palette } from "@/theme";
-
-export type Ink = Exclude<keyof Palette, "series">;
+import { INKS, themed, typeScale, type Ink } from "@/theme";
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -10,7 +8,8 @@ interface Props extends TextProps {
 }
 
 const kinds = StyleSheet.create(typeScale);
+const useInks = themed((palette) => Object.fromEntries(INKS.map((ink) => [ink, { color: palette[ink] }])));
 
-export function Txt({ kind = "body", ink = "text", style, ...rest }: Props): ReactElement {
-  return <Text {...rest} style={[kinds[kind], { color: usePalette()[ink] }, style]} />;
-}
+export const Txt = memo(function Txt({ kind = "body", ink = "text", style, ...rest }: Props): ReactElement {
+  return <Text {...rest} style={[kinds[kind], useInks()[ink], style]} />;
+});

@@ -1,5 +1,5 @@
 import { MAX_QUERY_LENGTH } from "@destinos/core";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useWords } from "@/hooks/useWords";
@@ -19,8 +19,11 @@ const styles = StyleSheet.create({
 export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: string): void }): ReactElement {
   const { t } = useWords();
   const [text, setText] = useState("");
-  const query = useDebounced(text);
-  useEffect(() => onSearch(query), [onSearch, query]);
+  const searchLater = useDebounced(onSearch);
+  const change = (typed: string): void => {
+    searchLater(typed);
+    setText(typed);
+  };
   return (
     <View style={styles.box}>
       <Input
@@ -28,7 +31,7 @@ export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: st
         aria-label={`${t("common.search")}: ${hint}`}
         placeholder={hint}
         value={text}
-        onChangeText={setText}
+        onChangeText={change}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         autoCapitalize="none"
@@ -43,7 +46,7 @@ export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: st
           icon="close-circle"
           ink="muted"
           label={t("common.clearSearch")}
-          onPress={() => setText("")}
+          onPress={() => change("")}
           style={styles.clear}
         />
       ) : null}

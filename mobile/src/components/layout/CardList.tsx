@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, RefreshControl, View, type ListRenderItem } from "react-native";
 import { layout, usePalette } from "@/theme";
 import { usePageStyles } from "./Page";
@@ -15,9 +15,20 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-const idOf = ({ id }: { id: string }): string => id;
+/** Cards hold no state, so a new result can reuse those on screen instead of building them again. */
+const placeOf = (_: unknown, index: number): string => `${index}`;
 
-export function CardList<Item extends { id: string }>({
+const FIRST_CARDS = 3;
+
+/** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
+function useTopFirst<Item>(items: Item[]): Item[] {
+  const earlier = useDeferredValue(items);
+  return earlier === items
+    ? items
+    : [...items.slice(0, FIRST_CARDS), ...earlier.slice(FIRST_CARDS, items.length)];
+}
+
+export function CardList<Item>({
   query,
   items,
   renderItem,
@@ -33,12 +44,12 @@ export function CardList<Item extends { id: string }>({
   };
   return (
     <FlatList
-      data={items}
-      keyExtractor={idOf}
+      data={useTopFirst(items)}
+      keyExtractor={placeOf}
       renderItem={renderItem}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={FIRST_CARDS}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={usePageStyles().content}
       refreshControl={

@@ -8,11 +8,10 @@ import {
   type SalaryEstimate,
   type SalaryFields,
 } from "@destinos/core";
-import debounce from "lodash.debounce";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import type { IndexedCatalogue } from "@/hooks/useCatalogue";
-import { DEBOUNCE_MS } from "@/application/typing";
+import { useDebounced } from "@/hooks/useDebounced";
 import { useServices } from "@/hooks/useServices";
 
 export type CalculatorProblem = "level" | "triennia" | "trienniaTotal" | "amount" | "rate";
@@ -56,14 +55,11 @@ export function useCalculator({ salaryTable: table, byId }: IndexedCatalogue, in
     [getValues],
   );
 
-  useEffect(() => {
-    const later = debounce(settle, DEBOUNCE_MS);
-    const stop = subscribe({ formState: { values: true }, callback: later });
-    return () => {
-      stop();
-      later.cancel();
-    };
-  }, [subscribe, settle]);
+  const settleLater = useDebounced(settle);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: settleLater }),
+    [subscribe, settleLater],
+  );
 
   const parsed = useMemo(() => salaryFormSchema.safeParse(fields), [fields]);
   useEffect(() => {

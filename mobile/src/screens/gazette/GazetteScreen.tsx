@@ -35,6 +35,7 @@ export function GazetteScreen(): ReactElement {
   const { items, total } = usePages(query);
   const clear = (): void => {
     setFilter({ kind: filter.kind });
+    setQ("");
     setClearings(clearings + 1);
   };
 

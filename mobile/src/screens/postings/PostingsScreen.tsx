@@ -34,6 +34,7 @@ export function PostingsScreen(): ReactElement {
   const items = useMemo(() => search?.search({ ...filter, q }).items ?? [], [search, filter, q]);
   const clear = (): void => {
     setChosen({ sort: chosen.sort });
+    setQ("");
     setClearings(clearings + 1);
   };
 
