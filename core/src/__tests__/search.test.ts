@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { GazetteSearch, pageOf, PostingSearch, TextIndex } from "../index.ts";
+import { GazetteSearch, newestFirst, pageOf, PostingSearch, TextIndex } from "../index.ts";
 
 const posting = (city, countryId, countryNameEs, countryNameEn, more = {}) => ({
   id: city,
@@ -97,11 +97,15 @@ test("a date range includes both of its ends", () => {
   const day = fc.integer({ min: 10, max: 28 }).map((date) => `2024-03-${date}`);
   fc.assert(
     fc.property(fc.array(day, { maxLength: 150, size: "max" }), day, day, (days, from, to) => {
-      const entries = days.map((publishedOn, index) => ({
-        item: { publishedOn, gazetteRef: `${index}`, places: [], countryIds: [] },
-        related: { text: "", spellings: "" },
+      const gazette = new GazetteSearch();
+      const items = days.map((publishedOn, index) => ({
+        publishedOn,
+        gazetteRef: `${index}`,
+        places: [],
+        countryIds: [],
       }));
-      expect(new GazetteSearch(entries).search({ from, to }).items.map((item) => item.publishedOn)).toEqual(
+      for (const item of items.sort(newestFirst)) gazette.add(item, { text: "", spellings: "" });
+      expect(gazette.search({ from, to }).items.map((item) => item.publishedOn)).toEqual(
         days
           .filter((value) => value >= from && value <= to)
           .sort()

@@ -2,12 +2,6 @@ import type { GazetteFilter, GazetteItem } from "../api/gazette.ts";
 import { compareText } from "../text.ts";
 import { facetsOf, pageOf, TextIndex, type Indexed, type Page, type Paging } from "./textIndex.ts";
 
-export interface GazetteEntry {
-  item: GazetteItem;
-  /** What the annex and the matched postings add to the item's own words. */
-  related: Pick<Indexed, "text" | "spellings">;
-}
-
 export function newestFirst(a: Pick<GazetteItem, "publishedOn" | "gazetteRef">, b: typeof a): number {
   return (
     compareText(b.publishedOn, a.publishedOn) ||
@@ -18,19 +12,17 @@ export function newestFirst(a: Pick<GazetteItem, "publishedOn" | "gazetteRef">, 
 
 /** Searches gazette items, newest first. */
 export class GazetteSearch {
-  private readonly items: GazetteItem[];
-  private readonly index: TextIndex;
+  private readonly items: GazetteItem[] = [];
+  private readonly index = new TextIndex();
 
-  constructor(entries: readonly GazetteEntry[]) {
-    const sorted = [...entries].sort((a, b) => newestFirst(a.item, b.item));
-    this.items = sorted.map(({ item }) => item);
-    this.index = new TextIndex(
-      sorted.map(({ item, related }) => ({
-        text: `${item.gazetteRef} ${item.title} ${item.summary} ${item.places.join(" ")} ${related.text}`,
-        spellings: related.spellings,
-        facets: [`kind:${item.kind}`, ...item.countryIds.map((id) => `country:${id}`)],
-      })),
-    );
+  /** Items are added in the order of `newestFirst`. `related` has the words of the annex and the matched postings. */
+  add(item: GazetteItem, related: Pick<Indexed, "text" | "spellings">): void {
+    this.items.push(item);
+    this.index.add({
+      text: `${item.gazetteRef} ${item.title} ${item.summary} ${item.places.join(" ")} ${related.text}`,
+      spellings: related.spellings,
+      facets: [`kind:${item.kind}`, ...item.countryIds.map((id) => `country:${id}`)],
+    });
   }
 
   /** How many of the newest items pass a test that older items fail. */

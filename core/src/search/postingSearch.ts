@@ -1,4 +1,5 @@
 import type { Posting, PostingFilter, PostingSort } from "../api/postings.ts";
+import { remembered } from "../collections.ts";
 import { compareText, fold, wordsOf } from "../text.ts";
 import { citySpellings, countrySpellings, termSpellings } from "./spellings.ts";
 import { facetsOf, pageOf, TextIndex, type Indexed, type Page, type Paging } from "./textIndex.ts";
@@ -59,11 +60,9 @@ export class PostingSearch {
 
   private orderBy(sort: keyof typeof SORT_VALUE): number[] {
     const value = SORT_VALUE[sort];
-    const order =
-      this.orders.get(sort) ??
-      this.byCity.map((_, position) => position).sort((a, b) => value(this.at(b)) - value(this.at(a)));
-    this.orders.set(sort, order);
-    return order;
+    return remembered(this.orders, sort, () =>
+      this.byCity.map((_, position) => position).sort((a, b) => value(this.at(b)) - value(this.at(a))),
+    );
   }
 
   search(filter: PostingFilter & Paging): Page<Posting> {

@@ -1,5 +1,6 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { TypedFastBitSet } from "typedfastbitset";
+import { remembered } from "../collections.ts";
 import { LINKING_WORDS, wordsOf } from "../text.ts";
 
 export interface Indexed {
@@ -21,63 +22,60 @@ export interface Paging {
   offset?: number;
 }
 
-type Terms = SearchableMap<number[]>;
+/** The positions of the documents that have each word. */
+class Terms {
+  readonly exact = new Map<string, number[]>();
+  private readonly tree = new SearchableMap<number[]>();
+
+  add(text: string, position: number): void {
+    for (const word of wordsOf(text)) {
+      let list = this.exact.get(word);
+      if (!list) {
+        this.exact.set(word, (list = []));
+        this.tree.set(word, list);
+      }
+      if (list[list.length - 1] !== position) list.push(position);
+    }
+  }
+
+  startingWith(prefix: string): number[][] {
+    return [...this.tree.atPrefix(prefix).values()];
+  }
+}
 
 /**
  * A prefix tree of words over documents numbered by position. A query is an intersection of bit
  * sets, so results come in the order that the documents were given, with no scoring or sorting.
  */
 export class TextIndex {
-  private readonly text: Terms = new SearchableMap();
-  private readonly spellings: Terms = new SearchableMap();
+  private readonly text = new Terms();
+  private readonly spellings = new Terms();
   private readonly facets = new Map<string, TypedFastBitSet>();
   /** The bit sets of words that many documents have, which are slow to set one bit at a time. */
   private readonly dense = new Map<number[], TypedFastBitSet>();
-  private readonly size: number;
+  private size = 0;
 
-  constructor(documents: readonly Indexed[]) {
-    this.size = documents.length;
-    this.fill(
-      this.text,
-      documents.map((document) => document.text),
-    );
-    this.fill(
-      this.spellings,
-      documents.map((document) => document.spellings),
-    );
-    documents.forEach((document, position) => {
-      for (const facet of document.facets) {
-        this.facets.set(facet, this.facets.get(facet) ?? new TypedFastBitSet());
-        this.facets.get(facet)?.add(position);
-      }
-    });
+  constructor(documents: readonly Indexed[] = []) {
+    for (const document of documents) this.add(document);
   }
 
-  private fill(terms: Terms, texts: string[]): void {
-    const positions = new Map<string, number[]>();
-    texts.forEach((text, position) => {
-      for (const word of wordsOf(text)) {
-        const list = positions.get(word);
-        if (!list) positions.set(word, [position]);
-        else if (list[list.length - 1] !== position) list.push(position);
-      }
-    });
-    for (const [word, list] of positions) {
-      terms.set(word, list);
-      if (list.length > this.size / 32) this.dense.set(list, new TypedFastBitSet(list));
-    }
+  add({ text, spellings, facets }: Indexed): void {
+    const position = this.size++;
+    this.text.add(text, position);
+    this.spellings.add(spellings, position);
+    for (const facet of facets) remembered(this.facets, facet, () => new TypedFastBitSet()).add(position);
+    this.dense.clear();
   }
 
   private withPrefix(word: string): TypedFastBitSet {
-    const lists = [...this.text.atPrefix(word).values()];
-    if (this.text.has(word)) lists.push(this.spellings.get(word) ?? []);
-    else lists.push(...this.spellings.atPrefix(word).values());
-
+    const spelled = this.text.exact.has(word)
+      ? [this.spellings.exact.get(word) ?? []]
+      : this.spellings.startingWith(word);
     const found = new TypedFastBitSet();
     found.resize(this.size);
-    for (const list of lists) {
-      const bits = this.dense.get(list);
-      if (bits) found.union(bits);
+    for (const list of this.text.startingWith(word).concat(spelled)) {
+      if (list.length > this.size / 32)
+        found.union(remembered(this.dense, list, () => new TypedFastBitSet(list)));
       else for (const position of list) found.add(position);
     }
     return found;

@@ -1,4 +1,4 @@
-import { PostingSearch, type Catalogue, type Posting, type ServiceInfo } from "@destinos/core";
+import { PostingSearch, remembered, type Catalogue, type Posting, type ServiceInfo } from "@destinos/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "./useServices";
 
@@ -13,16 +13,11 @@ const indexed = new WeakMap<Catalogue, IndexedCatalogue>();
 
 /** Every screen shares one index of each catalogue. */
 function withIndex(catalogue: Catalogue): IndexedCatalogue {
-  let known = indexed.get(catalogue);
-  if (!known) {
-    known = {
-      ...catalogue,
-      byId: new Map(catalogue.postings.map((posting) => [posting.id, posting])),
-      search: new PostingSearch(catalogue.postings),
-    };
-    indexed.set(catalogue, known);
-  }
-  return known;
+  return remembered(indexed, catalogue, () => ({
+    ...catalogue,
+    byId: new Map(catalogue.postings.map((posting) => [posting.id, posting])),
+    search: new PostingSearch(catalogue.postings),
+  }));
 }
 
 export function useCatalogue(): UseQueryResult<IndexedCatalogue> {

@@ -1,5 +1,5 @@
 import { gzipSync } from "node:zlib";
-import type { Page } from "@destinos/core";
+import { remembered, type Page } from "@destinos/core";
 import type { CatalogueSnapshot } from "../application/catalogue/snapshot.ts";
 import { digestOf } from "../domain/ids.ts";
 
@@ -9,8 +9,7 @@ const OPENING = Buffer.from('{"items":[');
 /** A snapshot's rows never change, so each is encoded once, with the comma that precedes it in a list. */
 export function encodePage({ items, total }: Page<object>): Buffer {
   const parts = items.map((item, index) => {
-    let encoded = rows.get(item);
-    if (!encoded) rows.set(item, (encoded = Buffer.from(`,${JSON.stringify(item)}`)));
+    const encoded = remembered(rows, item, () => Buffer.from(`,${JSON.stringify(item)}`));
     return index === 0 ? encoded.subarray(1) : encoded;
   });
   return Buffer.concat([OPENING, ...parts, Buffer.from(`],"total":${total}}`)]);
@@ -26,12 +25,10 @@ const catalogues = new WeakMap<CatalogueSnapshot, EncodedCatalogue>();
 
 /** The tag comes from the content, so it is the same on every server and after a run that changed nothing. */
 export function encodeCatalogue(snapshot: CatalogueSnapshot): EncodedCatalogue {
-  let encoded = catalogues.get(snapshot);
-  if (!encoded) {
+  return remembered(catalogues, snapshot, () => {
     const content = { postings: snapshot.postings, salaryTable: snapshot.salaryTable };
     const etag = `"${digestOf(JSON.stringify(content))}"`;
     const plain = Buffer.from(JSON.stringify({ etag, ...content }));
-    catalogues.set(snapshot, (encoded = { etag, plain, gzipped: gzipSync(plain) }));
-  }
-  return encoded;
+    return { etag, plain, gzipped: gzipSync(plain) };
+  });
 }

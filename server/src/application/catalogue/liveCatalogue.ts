@@ -3,7 +3,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
 import { installation, servers } from "../../db/schema.ts";
-import { loadSnapshot, type CatalogueSnapshot } from "./snapshot.ts";
+import { loadSnapshot } from "./loadSnapshot.ts";
+import type { CatalogueSnapshot } from "./snapshot.ts";
 
 const HEARTBEAT_MS = 3000;
 const SEEN_LATELY = gt(servers.seenAt, sql`now() - interval '8 seconds'`);

@@ -1,4 +1,4 @@
-import { compareText, distinct, groupBy, onlyOne, type Posting } from "@destinos/core";
+import { compareText, distinct, groupBy, onlyOne, remembered, type Posting } from "@destinos/core";
 import type { PostFigures } from "../facts.ts";
 import type { Mission } from "../missions.ts";
 import { DEPUTY_POST, HEAD_POST, postNameKey } from "../names.ts";
@@ -32,10 +32,8 @@ function oldestFirst(sightings: Sighting[]): Sighting[] {
  */
 export function joinPosts(sightings: readonly Sighting[]): Post[] {
   const nameKeys = new Map<string, string>();
-  const nameKey = (mission: Mission, name: string): string => {
-    if (!nameKeys.has(name)) nameKeys.set(name, postNameKey(name));
-    return `${mission.key}|${nameKeys.get(name)}`;
-  };
+  const nameKey = (mission: Mission, name: string): string =>
+    `${mission.key}|${remembered(nameKeys, name, () => postNameKey(name))}`;
 
   const posts: Post[] = [];
   for (const [code, group] of groupBy(

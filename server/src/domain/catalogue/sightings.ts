@@ -1,4 +1,4 @@
-import { MAX_LEVEL, phraseOf } from "@destinos/core";
+import { MAX_LEVEL, phraseOf, remembered } from "@destinos/core";
 import type { AnnexRow, ItemFacts, StaffingRow } from "../facts.ts";
 import { cityIn, MissionDirectory, missionTypeIn, type Mission, type Place, type Unit } from "../missions.ts";
 import { titleCase } from "../names.ts";
@@ -53,20 +53,16 @@ export interface GazetteSighting extends Sighting {
 /** Reads where each item's posts are. Headings repeat, so each is located once. */
 export function gazetteSighter(directory: MissionDirectory): (item: ItemFacts) => GazetteSighting[] {
   const located = new Map<string, { mission: Mission | undefined; places: Place[]; abroad: boolean }>();
-  const locate = ({ unit, locality }: AnnexRow) => {
-    const key = `${unit}\n${locality}`;
-    let place = located.get(key);
-    if (!place) {
+  const locate = ({ unit, locality }: AnnexRow) =>
+    remembered(located, `${unit}\n${locality}`, () => {
       const atHome = /^(madrid|espana)\b/.test(phraseOf(locality ?? ""));
       const typed = !atHome && missionTypeIn(unit ?? "") !== null;
       const mission = typed ? directory.locate(unit ?? "", locality) : undefined;
       const places = mission
         ? [mission]
         : directory.placesIn(`${typed ? unit : ""} ${locality ?? ""}`).found.flat();
-      located.set(key, (place = { mission, places, abroad: typed || places.length > 0 }));
-    }
-    return place;
-  };
+      return { mission, places, abroad: typed || places.length > 0 };
+    });
 
   return (item) => {
     const origin = { source: "gazette" as const, on: item.publishedOn, gazetteRef: item.gazetteRef };
