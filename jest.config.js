@@ -1,3 +1,4 @@
+// These run as ES modules, which React Native cannot, so the app has its own mobile/jest.config.js.
 const onNode = (name) => ({
   displayName: name,
   rootDir: name,
@@ -12,16 +13,5 @@ const onNode = (name) => ({
 export default {
   testTimeout: 120_000,
   maxWorkers: "50%",
-  projects: [
-    onNode("core"),
-    { ...onNode("server"), globalSetup: "<rootDir>/testing/prepareDatabase.js" },
-    {
-      displayName: "mobile",
-      rootDir: "mobile",
-      preset: "jest-expo",
-      testMatch: ["**/__tests__/*.test.{ts,tsx}"],
-      moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-      setupFiles: ["<rootDir>/jest.setup.js"],
-    },
-  ],
+  projects: [onNode("core"), { ...onNode("server"), globalSetup: "<rootDir>/testing/prepareDatabase.js" }],
 };

@@ -45,6 +45,7 @@ const commands = {
   jest: () => jest(...args),
   test() {
     jest();
+    run("npm", ["test", "--workspace", "mobile"]);
     buildWeb();
     run("npx", ["playwright", "test"]);
   },

@@ -1,0 +1,79 @@
+import { getItemAsync } from "expo-secure-store";
+import { favouriteIds } from "@/application/favourites";
+import { createServices } from "@/infrastructure/services";
+import { CATALOGUE, LIMA, ME, phoneWith, RABAT, serverAnswers, storedRows, SUBSCRIBER } from "./phone";
+
+const settled = () => jest.advanceTimersByTimeAsync(1);
+const cached = ({ client }, { queryKey }) => client.getQueryData(queryKey);
+beforeEach(() => phoneWith(SUBSCRIBER));
+
+test("storage in format 1 opens whole", async () => {
+  const app = await createServices();
+  expect([app.session.token, app.session.me]).toEqual(["test-session", ME]);
+  expect(app.preferences.get()).toMatchObject({ scheme: "dark", group: "A1", triennia: { A1: 3 } });
+  expect(favouriteIds(app.favourites.state.get(), ME.id)).toEqual([RABAT, LIMA]);
+  expect(app.purchases.held.get()).toMatchObject([{ receipt: "invented-receipt" }]);
+  expect(cached(app, app.queries.catalogue)).toEqual(CATALOGUE);
+  expect(cached(app, app.queries.holders(RABAT)).items).toMatchObject([
+    { displayName: "Persona Ejemplo Actual" },
+  ]);
+  expect(cached(app, app.queries.gazette({ kind: "call", q: "" })).pages[0].total).toBe(1);
+  expect((await storedRows())["device.1"]).toBe(SUBSCRIBER["device.1"]);
+});
+
+test("a damaged cache row is a miss, and damaged favourites are set aside", async () => {
+  await phoneWith({ ...SUBSCRIBER, 'cache.1.["public","info"].0': '{"query', "favourites.1": '{"onDev' });
+  const app = await createServices();
+  expect(cached(app, app.queries.info)).toBeUndefined();
+  expect(cached(app, app.queries.catalogue)).toEqual(CATALOGUE);
+  expect((await storedRows())["favourites.1.unreadable"]).toBe('{"onDev');
+});
+
+test("the cache stays inside Android's limits by dropping its oldest details, never the catalogue", async () => {
+  const { client, queries } = await createServices();
+  const large = { ...CATALOGUE, postings: Array(5000).fill(CATALOGUE.postings[0]) };
+  client.setQueryData(queries.catalogue.queryKey, large);
+  for (let id = 0; id < 60; id++) {
+    await settled();
+    client.setQueryData(queries.job(`${id}`).queryKey, { body: "Oferta según bases. ".repeat(5000) });
+  }
+  await settled();
+
+  const bytes = Object.values(await storedRows()).map((row) => Buffer.byteLength(row));
+  expect(Math.max(...bytes)).toBeLessThan(2_000_000);
+  expect(bytes.reduce((sum, size) => sum + size)).toBeLessThan(6_000_000);
+  const reopened = await createServices();
+  expect(cached(reopened, queries.catalogue).postings).toHaveLength(5000);
+  expect(["0", "59"].map((id) => Boolean(cached(reopened, queries.job(id))))).toEqual([false, true]);
+});
+
+test.each(["signOut", "deleteAccount"])(
+  "%s leaves nothing of the account, even from a reply under way",
+  async (leave) => {
+    const app = await createServices();
+    let answer;
+    serverAnswers({
+      "DELETE /me": { ok: true },
+      [`GET /postings/${LIMA}/holders`]: () => new Promise((resolve) => (answer = resolve)),
+    });
+    void app.client.prefetchQuery(app.queries.holders(LIMA));
+    await app.lifecycle[leave]();
+    answer({ items: [{ displayName: "Persona Ejemplo Tardía" }] });
+    await settled();
+
+    const everything = JSON.stringify([await storedRows(), app.client.getQueriesData({})]);
+    expect(everything).not.toMatch(
+      new RegExp(`${ME.id}|${ME.email}|Persona Ejemplo|colIndex|invented-receipt`),
+    );
+    expect(await getItemAsync("session.1")).toBeNull();
+  },
+);
+
+test("GO locks at its expiry while the app is open and offline", async () => {
+  const app = await createServices();
+  await jest.advanceTimersByTimeAsync(Date.parse(ME.planExpiresAt) - app.session.serverNow() - 1000);
+  expect(app.session.me.plan).toBe("go");
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(app.session.me).toMatchObject({ plan: "free", planStatus: "expired" });
+  expect(JSON.stringify(await storedRows())).not.toContain("Persona Ejemplo");
+});
