@@ -1,7 +1,7 @@
 import { addressedDatabase, cleanUp, later, TestServer } from "../../testing/harness.ts";
 import { call } from "../../testing/inventedPages.ts";
 import { serveOnLoopback } from "../../testing/loopback.ts";
-import { LIMA, RABAT, RABAT_CONSULATE } from "../../testing/somePosts.ts";
+import { LIMA, post, RABAT, RABAT_CONSULATE } from "../../testing/somePosts.ts";
 
 const QUESTION = "¿Qué puestos hay en Rabat?";
 const ask = (client, question = QUESTION) => client.send("POST", "/assistant", { question });
@@ -12,7 +12,12 @@ beforeAll(async () => {
   const env = await addressedDatabase();
   model = later(await serveOnLoopback(() => reply()), (loopback) => loopback.close());
   server = await TestServer.start(env);
-  await server.staffing([RABAT, RABAT_CONSULATE, LIMA]);
+  await server.staffing([
+    RABAT,
+    RABAT_CONSULATE,
+    LIMA,
+    post("Miami", "consulate", "7000009", { name: "VICECONSUL", level: 0 }),
+  ]);
   await server.ingest(call("BOE-A-2024-1", "2024-03-01", [LIMA]));
   hosted = await TestServer.start({
     ...env,
@@ -30,6 +35,13 @@ test.each([
   ["How much does the chancellor at the consulate in Morocco earn?", ["Canciller · Rabat"]],
   ["puestos de visados para el grupo C2", ["Jefe/Jefa de Negociado de Visados · Lima"]],
   ["Which C1 posts pay the most?", ["Canciller · Rabat", "Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["Puestos N18", ["Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["puestos de nivel 20 o superior", ["Canciller · Rabat", "Canciller · Rabat"]],
+  ["posts at level 20 or below", ["Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["plazas entre nivel 17 y 23", ["Jefe/Jefa de Negociado de Visados · Lima", "Canciller · Rabat"]],
+  ["embassy posts outside Morocco", ["Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["¿Qué puestos hay en Lima para funcionarios del Estado?", ["Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["Any posts in the US?", ["Vicecónsul · Miami"]],
   ["¿Hay alguna convocatoria para Perú?", ["BOE-A-2024-1"]],
   ["What are the latest calls?", ["BOE-A-2024-1"]],
   ["Háblame de BOE-A-2024-1", ["BOE-A-2024-1"]],
@@ -44,6 +56,9 @@ test.each([
   "Give me a recipe for paella",
   "convocatorias en Rabat",
   "¿Quién ganó el mundial?",
+  "¿Se usa el euro?",
+  "puestos en la OTAN",
+  "¿Qué nivel tiene el puesto 1234567?",
 ])("no data, at no cost: %s", async (question) => {
   expect((await ask(server.client(), question)).body).toMatchObject({
     text: "No data on that in the platform",

@@ -203,8 +203,10 @@ export class MissionDirectory {
       .found.flat()
       .flatMap((place) => (place.city ? [] : place.countryId));
     const [countryId] = countries;
+    // San Juan is in both the United States and Puerto Rico.
     const fitting = inCity.filter(
-      (mission) => !countryId || countries.includes(mission.countryId) || countryIn(mission.city),
+      (mission) =>
+        !countryId || countries.some((id) => id === mission.countryId || id === countryIn(mission.city)),
     );
     const resident = type === "embassy" && countryId ? this.embassyIn(countryId) : undefined;
     if (resident) return inCity.length === 0 || inCity.includes(resident) ? resident : undefined;

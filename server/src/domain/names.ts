@@ -3,7 +3,7 @@ import { digestOf } from "./ids.ts";
 
 /** The staffing list has no accents. These are the words of its post names that need one. */
 const ACCENTED = new Map(
-  "cónsul técnico técnica área tecnológico informático informática económico económica político política diplomático diplomática jurídico jurídica intérprete médico médica"
+  "cónsul vicecónsul técnico técnica área tecnológico informático informática económico económica político política diplomático diplomática jurídico jurídica intérprete médico médica"
     .split(" ")
     .map((word) => [fold(word), word]),
 );

@@ -5,11 +5,14 @@ import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
 /** What an ordinary Spanish or English question asks for. */
 export interface Question {
   places: Place[];
+  /** "… but not in Rabat". */
+  excluded: Place[];
   missionType?: MissionType;
   group?: Group;
-  level?: number;
+  levelMin?: number;
+  levelMax?: number;
   year?: number;
-  /** Words that occur in the names or codes of postings. */
+  /** Words that name a post, an organisation or a post code. */
   terms: string[];
   gazetteRef?: string;
   gazette: GazetteKind | "any" | null;
@@ -35,11 +38,29 @@ const TOPICS = {
   consulate: /^(consulados?|consulates?)$/,
   permanent_representation: /^(representacion(es)?|representations?)$/,
   filler:
-    /^(que|cual(es)?|cuant[oa]s?|como|donde|cuando|hay|es|son|un|una|unos|unas|se|me|mi|tiene\w*|dime|total|general|este|esta|exterior|extranjero|espana|spain|abroad|what|which|how|where|when|is|are|there|an|all|this|and|with|to|do|does|any|nivel|level|grupo|group|ultim[oa]s?|latest|recent\w*|recientes?|plataforma|platform|madrid)$/,
+    /^(que|cual(es)?|cuant[oa]s?|como|donde|cuando|hay|es|son|un|una|unos|unas|se|me|mi|tiene\w*|dime|total|general|este|esta|exterior|extranjero|espana|spain|abroad|what|which|how|where|when|is|are|there|an|all|this|and|with|to|do|does|any|nivel(es)?|levels?|superior|adelante|least|funcionari[oa]s?|estado|grupo|group|ultim[oa]s?|latest|recent\w*|recientes?|plataforma|platform|madrid)$/,
 };
 type Topic = keyof typeof TOPICS;
 
-export function readQuestion(text: string, snapshot: CatalogueSnapshot): Question {
+const ORGANISATION_OR_CODE =
+  /^(onu|naciones|nations|unesco|fao|otan|nato|ocde|oecd|osce|oea|europea|european|consejo|\d{5,8})$/;
+const LEVELS =
+  /\b(?<floor>(?:desde|a partir del?|al menos|minimo|at least|from) (?:el )?)?(?:nivel(?:es)? |levels? |n ?)(?:entre |between |del? |from )?(?<first>\d\d)\b(?: (?:y |al? |and |to )?(?<last>\d\d)\b| (?:o|or|and|en) (?:(?<up>superior|mas|mayor|adelante|higher|above|more|up)|(?<down>inferior|menos|menor|lower|below|less)))?/;
+const EXCEPT =
+  /\b(?:pero no|que no (?:sea|est[eé])n?|excepto|salvo|fuera de|but not|except|outside|other than)(?= )/i;
+
+function levelsIn(phrase: string): Pick<Question, "levelMin" | "levelMax"> {
+  const { floor, first, last, up, down } = LEVELS.exec(phrase)?.groups ?? {};
+  if (!first) return {};
+  return { levelMin: down ? undefined : +first, levelMax: last ? +last : (floor ?? up) ? undefined : +first };
+}
+
+export function readQuestion(asked: string, snapshot: CatalogueSnapshot): Question {
+  // Once case is dropped, "US" is a pronoun and "se usa" a country.
+  const [text = "", exceptions = ""] = asked
+    .replace(/\bUS\b/g, "USA")
+    .replace(/\bse usa\b/gi, "")
+    .split(EXCEPT);
   const phrase = phraseOf(text);
   const { found, rest } = snapshot.directory.placesIn(text);
   // "México" is the country, and "Roma, Italia" is only the city.
@@ -53,23 +74,25 @@ export function readQuestion(text: string, snapshot: CatalogueSnapshot): Questio
   const topicOf = (word: string): Topic | undefined =>
     (Object.keys(TOPICS) as Topic[]).find((topic) => TOPICS[topic].test(word));
   const topics = new Set(wordsOf(text).map(topicOf));
-  const others = rest.filter((word) => !topicOf(word) && word.length > 2 && !/^\d{1,4}$/.test(word));
+  const others = rest.filter((word) => !topicOf(word) && word.length > 2 && !/^n?\d{1,4}$/.test(word));
   const terms = others.filter(
     (word) =>
-      (word.length > 4 || /^(onu|otan|nato|ocde|oecd|osce|oea|visa|jef[ea])$/.test(word)) &&
-      snapshot.postingSearch.search({ q: word, limit: 0 }).total > 0,
+      ORGANISATION_OR_CODE.test(word) ||
+      (/^(.{5}|visa$|jef[ea]$)/.test(word) &&
+        snapshot.postingSearch.search({ postName: word, limit: 0 }).total > 0),
   );
   const gazetteRef = /\bboe a (\d{4}) (\d+)\b/.exec(phrase)?.slice(1).join("-");
 
   return {
     places,
+    excluded: snapshot.directory.placesIn(exceptions).found.flat(),
     missionType: (["embassy", "consulate", "permanent_representation"] as const).find(
       (type) => topics.has(type) && !/secretari[oa] de embajada/.test(phrase),
     ),
     group: GROUPS.find((group) =>
       new RegExp(`\\b${group.length === 1 ? "(grupo|group) " : ""}${group.toLowerCase()}\\b`).test(phrase),
     ),
-    level: Number(/\b(?:nivel|level) (\d\d)\b/.exec(phrase)?.[1]) || undefined,
+    ...levelsIn(phrase),
     year: gazetteRef ? undefined : Number(/\b20\d\d\b/.exec(phrase)?.[0]) || undefined,
     terms,
     gazetteRef: gazetteRef && `BOE-A-${gazetteRef}`,

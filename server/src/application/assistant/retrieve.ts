@@ -1,4 +1,5 @@
 import { distinct, newestFirst, planAllows, type GazetteItem, type Plan, type Posting } from "@destinos/core";
+import type { Place } from "../../domain/missions.ts";
 import { cityAt, holdersAt } from "../catalogue/details.ts";
 import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
 import type { Context, Evidence } from "../ports.ts";
@@ -8,32 +9,35 @@ import type { Wording } from "./wording.ts";
 const MAX_POSTINGS = 8;
 const MAX_ITEMS = 5;
 
-function narrows({ missionType, group, level, terms }: Question): boolean {
-  return Boolean(missionType ?? group ?? level) || terms.length > 0;
+function narrows({ missionType, group, levelMin, levelMax, terms }: Question): boolean {
+  return Boolean(missionType ?? group ?? levelMin ?? levelMax) || terms.length > 0;
+}
+
+function isWhereAsked({ places, excluded }: Question, isAt: (place: Place) => boolean): boolean {
+  return (places.length === 0 || places.some(isAt)) && !excluded.some(isAt);
 }
 
 function findPostings(question: Question, snapshot: CatalogueSnapshot): Posting[] {
-  const { places, missionType, group, level, terms, bestPaid } = question;
+  const { missionType, group, levelMin, levelMax, terms, bestPaid } = question;
   const { items } = snapshot.postingSearch.search({
     q: terms.join(" "),
     missionType,
     group,
-    levelMin: level,
-    levelMax: level,
+    levelMin,
+    levelMax,
     sort: bestPaid ? "allowance" : "city",
   });
-  return places.length === 0
-    ? items
-    : items.filter((posting) =>
-        places.some(
-          ({ countryId, city }) => countryId === posting.countryId && (!city || city === posting.city),
-        ),
-      );
+  return items.filter((posting) =>
+    isWhereAsked(
+      question,
+      ({ countryId, city }) => countryId === posting.countryId && (!city || city === posting.city),
+    ),
+  );
 }
 
 /** By place and posting, never by free words: those could be a holder's name in a decree's title. */
 function findItems(question: Question, postings: Posting[], snapshot: CatalogueSnapshot): GazetteItem[] {
-  const { gazetteRef, gazette, places, year } = question;
+  const { gazetteRef, gazette, year } = question;
   if (gazetteRef)
     return snapshot.gazetteSearch
       .search({ q: gazetteRef })
@@ -42,12 +46,10 @@ function findItems(question: Question, postings: Posting[], snapshot: CatalogueS
     ? distinct(postings.flatMap(({ id }) => snapshot.itemsAbout(id))).sort(newestFirst)
     : snapshot.gazetteSearch
         .search({})
-        .items.filter(
-          (item) =>
-            places.length === 0 ||
-            places.some(({ countryId, city }) =>
-              city ? item.places.includes(city) : item.countryIds.includes(countryId),
-            ),
+        .items.filter((item) =>
+          isWhereAsked(question, ({ countryId, city }) =>
+            city ? item.places.includes(city) : item.countryIds.includes(countryId),
+          ),
         );
   return candidates.filter(
     (item) =>

@@ -23,6 +23,8 @@ test.each([
   ["Consulado General en Bangalore (India)", null, "consulate IN Bangalore"],
   ["EMBAJADA EN REPÚBLICA DE MOLDAVIA-CHISINAU", null, "embassy MD Chisinau"],
   ["Mis. Perm. España ante Nac. Unid.-N.Y. (USA)", "Nueva York", "permanent_representation US Nueva York"],
+  ["Consulado General en San Juan (Puerto Rico)", null, "consulate US San Juan de Puerto Rico"],
+  ["Consulado General en Santiago de Cuba", null, undefined],
   ["Representación Permanente", "Bruselas", undefined],
   ["Consulado General en Dusseldorff (Alemania)", null, undefined],
   ["Consulado General en Marruecos", null, undefined],

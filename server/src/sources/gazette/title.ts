@@ -9,7 +9,7 @@ export interface ReadTitle extends TitleFacts {
 
 const NOT_TAKEN =
   /\b(procesos? selectivos?|pruebas selectivas|personal laboral|estabilizacion|instituto cervantes|consorcio|mision especial|se asciende|ascensos?|personal directivo)\b/;
-const PROVISION = /\b(libre designacion|concurso)\b/;
+const PROVISION = /\b(libre designacion|concurso|provision de puestos? de trabajo)\b/;
 const HEAD_OF_MISSION =
   /^(embajadora?|encargad[oa] de negocios|representante permanente|delegad[oa] permanente)\b/;
 const DECREES = [
@@ -26,7 +26,7 @@ const DECREES = [
   {
     nature: "dismissal",
     pattern:
-      /\bcese(?:,[^,]{0,60},)? de (?:don|doña|D\.ª?) (?<person>[^,]{3,120}?),? como (?<office>.{5,300}?)\.?$/i,
+      /\bcese(?:,[^,]{0,60},)? de (?:don|doña|D\.ª?) (?<person>[^,]{3,120}?)(?:, [^,]{3,60}?)?,? como (?<office>.{5,300}?)\.?$/i,
   },
 ] as const;
 
@@ -41,7 +41,8 @@ function decreeIn(title: string): Pick<ReadTitle, "nature" | "office" | "person"
 
 function provisionIn(phrase: string): TitleFacts["nature"] | null {
   if (!PROVISION.test(phrase)) return null;
-  if (/\bdesiert[oa]s?\b/.test(phrase)) return "unfilled";
+  const alsoAwards = /\bresuelve\b.* y (se )?declara|\by se (resuelve|adjudica)/.test(phrase);
+  if (/\bdesiert[oa]s?\b/.test(phrase) && !alsoAwards) return "unfilled";
   if (/\b(resuelven?|adjudican?)\b/.test(phrase)) return "award";
   return /\b(convocan?|anuncia|convocatoria)\b/.test(phrase) ? "call" : null;
 }

@@ -11,6 +11,15 @@ test.each([
   [by("se convoca la provisión de puestos de trabajo por el sistema de libre designación"), "call call"],
   [by("se convoca concurso específico para la provisión de puesto de trabajo"), "call call"],
   [by("resuelve parcialmente la convocatoria de libre designación"), "resolution award"],
+  [
+    by("se resuelve la convocatoria para la provisión de puestos de trabajo en el exterior"),
+    "resolution award",
+  ],
+  [by("se resuelve parcialmente el concurso y se declara desierto un puesto"), "resolution award"],
+  [
+    decree("dispone el cese de don Persona Ejemplo, Conde de Prueba, como Embajador de España en Cuba"),
+    "resolution dismissal",
+  ],
   [by("se declaran desiertos puestos de trabajo de libre designación"), "resolution unfilled"],
   [
     by("se corrigen errores en la de 1 de marzo de 2024, por la que se convoca concurso general"),
