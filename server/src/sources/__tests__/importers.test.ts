@@ -66,10 +66,28 @@ test.each([
   [parseStaffingFile, staffing.replace("7000003", "7000001"), "earlier row with other values"],
   [parsePayFile, pay.replace("15%", "15"), "is not a rate"],
   [parsePayFile, pay.replace("triennium,A1,50\n", ""), "no row for triennium A1"],
+  [modules, "city,country,monthly_eur\nLima,PE,", 'column "monthly_eur": is empty'],
   [modules, "city,monthly_eur\nNarnia,1", "not a city with a mission"],
   [parseJobsFile, SAMPLES.jobs[1].replace("2027-01-31", "02/03/2027"), "day or the month first"],
   [parseJobsFile, SAMPLES.jobs[1].replace("https://", "javascript:"), "not an http"],
 ])("a bad file names its cause %#", (parse, text, cause) => expect(parse(file(text))).rejects.toThrow(cause));
+
+test.each(["50239;1109;040", "50239.0;1109.0;40.0", "50.239,00;1.109,00;40,00"])(
+  "codes saved as %s",
+  async (codes) => {
+    const header =
+      "Minis.;C.Dir;País U.;Unidad;Denominación Unidad;Puesto;Denominación Larga;Nivel;C.Específ.;Gr/Sb";
+    expect(await parseStaffingFile(file(`${header}\n${codes};1;VIENA;2;CANCILLER;24;100;A1`))).toMatchObject([
+      { missionType: "consulate", countryId: "AT" },
+    ]);
+  },
+);
+
+test("a module is withdrawn only by saying so", async () => {
+  expect(await modules(file("city,monthly_eur\nLima,Unknown"))).toEqual([
+    { target: "PE:lima", monthlyCents: null },
+  ]);
+});
 
 test("text that is not UTF-8 is refused, not garbled", () => {
   return expect(

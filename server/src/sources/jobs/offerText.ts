@@ -10,7 +10,7 @@ const TITLE =
   /personal laboral(?: \p{L}+){0,2}? (?:en|de|del) (?:la |el )?(.{5,200}?),? (?:con|en) la categor[ií]a (?:de |profesional de )?(.{3,120}?)(?:[.\n]|$| bases\b| 1\b)/iu;
 
 /** Lists of candidates, marks and results carry the offer's title too, and they name people. */
-export function isAboutCandidates(heading: string): boolean {
+function isAboutCandidates(heading: string): boolean {
   return /\b(admitid[oa]s|excluid[oa]s|aprobad[oa]s|(lista(do)?|relacion) (provisional|definitiv[oa]|de (aspirantes|candidat))|calificaciones|puntuaciones|resultados?|acta|adjudicacion)\b/.test(
     phraseOf(heading),
   );

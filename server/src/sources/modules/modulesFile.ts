@@ -5,7 +5,7 @@ import { cityKey } from "../../domain/places.ts";
 import type { SourceFile } from "../table/sheet.ts";
 import { readTable, UniqueRows } from "../table/table.ts";
 
-/** An amount for a posting's id or a city's key. Null withdraws the stored one. */
+/** An amount for a posting's id or a city's key. Null, written "unknown", withdraws the stored one. */
 export interface ModuleRow {
   target: string;
   monthlyCents: number | null;
@@ -46,7 +46,12 @@ export async function parseModulesFile(
     }
     modules.add(
       target,
-      { target, monthlyCents: amount.cents(MAX_MONTHLY_EUR) },
+      {
+        target,
+        monthlyCents: /^unknown$/i.test(amount.text)
+          ? null
+          : amount.need((cell) => cell.cents(MAX_MONTHLY_EUR)),
+      },
       posting.optional() ? posting : city,
     );
   }

@@ -40,7 +40,7 @@ export async function parseStaffingFile(file: SourceFile): Promise<StaffingRow[]
 
   const posts = new UniqueRows<StaffingRow>();
   for (const row of rows) {
-    const ministry = row.ministry.text.replace(/\D/g, "");
+    const ministry = row.ministry.codeOrText().replace(/\D/g, "");
     const ours =
       ministry === FOREIGN_MINISTRY ||
       /asuntos exteriores/.test(phraseOf(`${row.ministry.text} ${row.ministryName.text}`)) ||
@@ -48,10 +48,10 @@ export async function parseStaffingFile(file: SourceFile): Promise<StaffingRow[]
     if (!ours) continue;
     const byDirectorate = /^hospital\b/.test(phraseOf(row.unitName.text))
       ? null
-      : DIRECTORATES[row.directorate.text.replace(/\D/g, "")];
+      : DIRECTORATES[row.directorate.codeOrText().replace(/\D/g, "")];
     const missionType = byDirectorate ?? missionTypeIn(row.unitName.text);
     const countryId =
-      [row.unitCountry.text, row.country.text, row.residence.text.split("-")[0] ?? ""]
+      [row.unitCountry.codeOrText(), row.country.codeOrText(), row.residence.text.split("-")[0] ?? ""]
         .map(readCountry)
         .find(Boolean) ?? null;
     if (!missionType || countryId === "ES") continue;

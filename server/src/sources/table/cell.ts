@@ -55,6 +55,11 @@ export class Cell {
     return this.whole(0, 999_999_999)?.toString() ?? null;
   }
 
+  /** For a column that holds codes or names: "1108", "1.108" and "1108.0" are one code, and other text stays. */
+  codeOrText(): string {
+    return parseDecimal(this.text)?.toString() ?? this.text;
+  }
+
   cents(maxEuros: number): number | null {
     const euros = this.number(maxEuros);
     return euros === null ? null : toCents(euros);
@@ -74,7 +79,7 @@ export class Cell {
   }
 
   country(): string | null {
-    return this.read(readCountry, "a country's ISO code or name");
+    return this.read(() => readCountry(this.codeOrText()), "a country's ISO code or name");
   }
 
   /** Numeric dates put the day first, as in Spain. `dayFirstIsSure` says that the file has shown this to be so. */

@@ -4,7 +4,7 @@ import readWorkbook from "read-excel-file/node";
 import { InputError, reasonOf } from "../../domain/errors.ts";
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
-export const MAX_ROWS = 500_000;
+const MAX_ROWS = 500_000;
 
 export interface SourceFile {
   name: string;
