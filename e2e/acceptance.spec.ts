@@ -117,7 +117,7 @@ async function alertedUser(app) {
   ]);
   writeItems(SANDBOX_DIR, [item]);
   await app.api("POST", "/local/ingest");
-  const pushToken = `local-${JSON.parse(JSON.parse(await app.stored())["device.1"])}`;
+  const pushToken = `local-${await app.deviceId()}`;
   const sent = async () =>
     (await app.api("GET", "/local/outbox")).items.filter(({ to }) => to === app.email || to === pushToken);
   return { item, sent };

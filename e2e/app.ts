@@ -62,6 +62,14 @@ export class App {
     return this.page.getByRole("searchbox").last().fill(text);
   }
 
+  scrollTo(target) {
+    return expect(async () => {
+      await this.page.mouse.move(200, 600);
+      await this.page.mouse.wheel(0, 600);
+      await expect(target).toBeAttached({ timeout: 300 });
+    }).toPass({ intervals: [50] });
+  }
+
   async openFeatured() {
     await this.page.goto(`/postings/${(await this.posting(FEATURED.code)).id}`);
   }
@@ -103,6 +111,10 @@ export class App {
 
   stored() {
     return this.page.evaluate(() => JSON.stringify(localStorage));
+  }
+
+  async deviceId() {
+    return JSON.parse(JSON.parse(await this.stored())["device.1"]);
   }
 
   /** Airplane mode. An installed app still has its own files, so those are served from disk. */

@@ -131,6 +131,20 @@ test("support keeps its text on an error, and asks before discarding it", async 
   await expect(app.text("Your message is sent.")).toBeVisible();
 });
 
+test("a refund that the app has not heard of opens the paywall, and keeps what was typed", async ({
+  app,
+}) => {
+  await app.signInWithGo();
+  await app.button("Priority support").click();
+  await app.field("Subject").fill("A wrong level");
+  await app.field("Message").fill("It should be 24.");
+  await app.api("POST", "/local/store/events", { account: await app.deviceId(), type: "refund" });
+  await app.button("Send").click();
+  await expect(app.heading("Priority support is part of GO")).toBeVisible();
+  await app.button("Close").click();
+  await expect(app.field("Message")).toHaveValue("It should be 24.");
+});
+
 test("a denied permission shows on the bell", async ({ app, page }) => {
   await app.signInWithGo();
   await app.openFeatured();

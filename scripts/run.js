@@ -2,7 +2,7 @@
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import buildServer from "./buildServer.js";
-import { buildWeb, expoExport, install, root, run, webDir } from "./steps.js";
+import { buildWeb, expo, expoExport, install, root, run, webDir } from "./steps.js";
 
 const [command, ...args] = process.argv.slice(2);
 
@@ -41,6 +41,11 @@ const commands = {
   bench() {
     withWebApp();
     return become("dev/bench.js");
+  },
+  typecheck() {
+    // This writes the types of the app's routes.
+    expo(["customize", "tsconfig.json"]);
+    for (const project of ["core", "server", "mobile", "bench"]) run("npx", ["tsc", "-p", project]);
   },
   jest: () => jest(...args),
   test() {

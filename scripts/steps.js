@@ -54,25 +54,21 @@ export function install() {
   });
 }
 
+/** Runs one of Expo's commands with no network. */
+export function expo(args, env) {
+  run("npx", ["expo", ...args], {
+    cwd: join(root, "mobile"),
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
+    quiet: true,
+  });
+}
+
 export function expoExport(platforms, folder, env) {
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-  run(
-    "npx",
-    [
-      "expo",
-      "export",
-      ...platforms.flatMap((name) => ["--platform", name]),
-      "--output-dir",
-      folder,
-      ...bytecode,
-    ],
-    {
-      cwd: join(root, "mobile"),
-      env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1", ...env },
-      quiet: true,
-    },
-  );
+  const targets = platforms.flatMap((name) => ["--platform", name]);
+  // Metro's cache would keep the server address of an earlier build.
+  expo(["export", "--clear", ...targets, "--output-dir", folder, ...bytecode], env);
 }
 
 export function buildWeb() {

@@ -4,7 +4,7 @@ import { parseDecimal, toCents } from "./money.ts";
 import type { SalaryInput } from "./salary.ts";
 
 export const MAX_MONTHLY_EUR = 100_000;
-export const MAX_RATE_PERCENT = 50;
+const MAX_RATE_PERCENT = 50;
 
 /** A typed number, null when left blank. The message is a key that the screen translates. */
 function typedNumber(read: (text: string) => number | null, max: number, message: string) {

@@ -53,6 +53,14 @@ test.each([
   ["embassy in rome", "Roma"],
 ])("%j finds only %s", (q, city) => expect(cities({ q })).toEqual([city]));
 
+test("a country's name does not find another whose formal name contains it", () => {
+  const both = new PostingSearch([
+    posting("Miami", "US", "Estados Unidos", "United States"),
+    posting("Monterrey", "MX", "México", "Mexico"),
+  ]);
+  expect(both.search({ q: "estados unidos" }).items.map(({ city }) => city)).toEqual(["Miami"]);
+});
+
 test("every word must match, and inactive postings are not listed", () => {
   expect([cities({ q: "roma tanger" }), cities({ q: "oslo" }), cities({ q: "北京" })]).toEqual([[], [], []]);
 });

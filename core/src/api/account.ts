@@ -5,7 +5,7 @@ import { givenText, instant } from "./common.ts";
 export const MAX_QUESTION_LENGTH = 500;
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_FAVOURITE_EDITS = 1000;
+const MAX_FAVOURITE_EDITS = 1000;
 
 export const meSchema = z.object({
   id: z.string(),

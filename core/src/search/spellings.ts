@@ -22,7 +22,7 @@ const COUNTRIES: Record<string, string> = {
   KZ: "Kazajstán|Kazakstán",
   MA: "Maroc",
   MK: "Macedonia|Antigua República Yugoslava de Macedonia",
-  MX: "Méjico|Estados Unidos Mexicanos",
+  MX: "Méjico",
   NL: "Holanda|Holland",
   NZ: "Nueva Zelandia",
   PK: "Paquistán",

@@ -63,5 +63,3 @@ export function createQueries(api: Api, client: QueryClient) {
     }),
   };
 }
-
-export type Queries = ReturnType<typeof createQueries>;

@@ -1,5 +1,5 @@
 // The composition root.
-import { Refusal, type OidcProvider } from "@destinos/core";
+import { endpoints, Refusal, type Endpoint, type OidcProvider } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -57,7 +57,13 @@ export async function createServices() {
     token: () => session.token,
     onReachability: (reached) => offline.set(!reached),
     onRefusal({ code }, name) {
-      if (code === "plan_required") void session.refresh();
+      if (code === "plan_required") {
+        // A section that was being read turns into its locked card. An action leads to the Paywall.
+        const { method, needs }: Endpoint = endpoints[name];
+        void session.refresh().then(() => {
+          if (method !== "GET") router.navigate({ pathname: "/paywall", params: { feature: needs } });
+        });
+      }
       if (code !== "unauthorized" || name === "signOut") return;
       void lifecycle.sessionEnded();
       router.navigate({ pathname: "/sign-in", params: { reason: "ended" } });

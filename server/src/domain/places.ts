@@ -58,8 +58,13 @@ export function countryName(id: string, language: "es" | "en" = "es"): string {
   return NAMES.get(id)?.[language] ?? id;
 }
 
-export function namesOfCountry(id: string): string[] {
+export function everydayNamesOf(id: string): string[] {
   return [countryName(id), countryName(id, "en"), ...countrySpellings(id)];
+}
+
+/** Documents also use Mexico's formal name, which a search for "Estados Unidos" must not find. */
+export function namesOfCountry(id: string): string[] {
+  return [...everydayNamesOf(id), ...(id === "MX" ? ["Estados Unidos Mexicanos"] : [])];
 }
 
 const countries = new Phrasebook<string>();

@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../base/Icon";
 import { Touch } from "../base/Touch";
 import { Txt } from "../base/Txt";
 
-export const useInputStyles = themed((palette) => ({
+const useInputStyles = themed((palette) => ({
   box: {
     minHeight: size.control,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, RefreshControl, View, type ListRenderItem } from "react-native";
-import { layout, usePalette } from "@/theme";
+import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
+import { layout, space, usePalette } from "@/theme";
 import { usePageStyles } from "./Page";
 import { Freshness, Waiting, type QueryState } from "./QueryStates";
 
@@ -15,8 +15,16 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-/** Cards hold no state, so a new result can reuse those on screen instead of building them again. */
-const placeOf = (_: unknown, index: number): string => `${index}`;
+/** A card that moves is built again, because a browser reports no new layout for a move and the list would lose its place. */
+const keyOf = ({ id }: { id: string }, index: number): string => `${index} ${id}`;
+
+// The list finds its place by its cells' extents, and stalls in a gap that belongs to none of them.
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  above: { paddingBottom: space.gap },
+  below: { paddingTop: space.gap },
+});
+const Gap = (): ReactElement => <View style={styles.below} />;
 
 const FIRST_CARDS = 3;
 
@@ -28,7 +36,7 @@ function useTopFirst<Item>(items: Item[]): Item[] {
     : [...items.slice(0, FIRST_CARDS), ...earlier.slice(FIRST_CARDS, items.length)];
 }
 
-export function CardList<Item>({
+export function CardList<Item extends { id: string }>({
   query,
   items,
   renderItem,
@@ -45,13 +53,15 @@ export function CardList<Item>({
   return (
     <FlatList
       data={useTopFirst(items)}
-      keyExtractor={placeOf}
+      keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={FIRST_CARDS}
-      maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={5}
+      ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePageStyles().content}
+      contentContainerStyle={[usePageStyles().content, styles.list]}
+      ListHeaderComponentStyle={styles.above}
+      ListFooterComponentStyle={styles.below}
       refreshControl={
         <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={accent} colors={[accent]} />
       }

@@ -61,7 +61,7 @@ async function checkAgainSoon({ db, clock }: Context, key: Key): Promise<void> {
 }
 
 /** The one way into the ledger, for receipts, notifications and reconciliation alike. */
-export async function recordStatement(
+async function recordStatement(
   context: Context,
   store: StoreName,
   statement: StoreStatement,

@@ -11,7 +11,7 @@ import {
   type SalaryTable,
 } from "@destinos/core";
 import { MissionDirectory } from "../../domain/missions.ts";
-import { namesOfCountry } from "../../domain/places.ts";
+import { everydayNamesOf } from "../../domain/places.ts";
 
 /** The public reference data of one moment, in memory. It holds no holder and no city figure. */
 export class CatalogueSnapshot {
@@ -51,7 +51,7 @@ export class CatalogueSnapshot {
       text: [annexWords, ...matched.map(({ text }) => text)].join(" "),
       spellings: distinct([
         ...matched.map(({ spellings }) => spellings),
-        ...item.countryIds.flatMap(namesOfCountry),
+        ...item.countryIds.flatMap(everydayNamesOf),
       ]).join(" "),
     });
   }
