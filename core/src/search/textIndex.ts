@@ -22,6 +22,8 @@ export interface Paging {
   offset?: number;
 }
 
+const COMMON_SHARE = 1 / 128;
+
 /** The positions of the documents that have each word. */
 class Terms {
   readonly exact = new Map<string, number[]>();
@@ -51,8 +53,8 @@ export class TextIndex {
   private readonly text = new Terms();
   private readonly spellings = new Terms();
   private readonly facets = new Map<string, TypedFastBitSet>();
-  /** The bit sets of words that many documents have, which are slow to set one bit at a time. */
-  private readonly dense = new Map<number[], TypedFastBitSet>();
+  /** The bit sets of prefixes that many documents have, which are slow to set one bit at a time. */
+  private readonly common = new Map<string, TypedFastBitSet>();
   private size = 0;
 
   constructor(documents: readonly Indexed[] = []) {
@@ -64,20 +66,20 @@ export class TextIndex {
     this.text.add(text, position);
     this.spellings.add(spellings, position);
     for (const facet of facets) remembered(this.facets, facet, () => new TypedFastBitSet()).add(position);
-    this.dense.clear();
+    this.common.clear();
   }
 
   private withPrefix(word: string): TypedFastBitSet {
+    const known = this.common.get(word);
+    if (known) return known;
     const spelled = this.text.exact.has(word)
       ? [this.spellings.exact.get(word) ?? []]
       : this.spellings.startingWith(word);
     const found = new TypedFastBitSet();
     found.resize(this.size);
-    for (const list of this.text.startingWith(word).concat(spelled)) {
-      if (list.length > this.size / 32)
-        found.union(remembered(this.dense, list, () => new TypedFastBitSet(list)));
-      else for (const position of list) found.add(position);
-    }
+    for (const list of this.text.startingWith(word).concat(spelled))
+      for (const position of list) found.add(position);
+    if (found.size() > this.size * COMMON_SHARE) this.common.set(word, found);
     return found;
   }
 

@@ -15,8 +15,11 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-/** A card that moves is built again, because a browser reports no new layout for a move and the list would lose its place. */
-const keyOf = ({ id }: { id: string }, index: number): string => `${index} ${id}`;
+const FIRST_CARDS = 3;
+
+/** The top cards are reused between results. Others are built again when they move, because a browser reports no layout for a move. */
+const keyOf = ({ id }: { id: string }, index: number): string =>
+  index < FIRST_CARDS ? `${index}` : `${index} ${id}`;
 
 // The list finds its place by its cells' extents, and stalls in a gap that belongs to none of them.
 const styles = StyleSheet.create({
@@ -25,8 +28,6 @@ const styles = StyleSheet.create({
   below: { paddingTop: space.gap },
 });
 const Gap = (): ReactElement => <View style={styles.below} />;
-
-const FIRST_CARDS = 3;
 
 /** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
 function useTopFirst<Item>(items: Item[]): Item[] {
