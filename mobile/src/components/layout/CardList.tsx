@@ -57,6 +57,7 @@ export function CardList<Item extends { id: string }>({
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={FIRST_CARDS}
+      maxToRenderPerBatch={4}
       windowSize={5}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

@@ -102,5 +102,5 @@ export function readPerson(text: string): string | null {
 }
 
 export function readLocality(text: string): string | null {
-  return text.replace(/[. ]+$/, "").slice(0, 200) || null;
+  return text.slice(0, 200).replace(/[. ]+$/, "") || null;
 }
