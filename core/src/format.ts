@@ -1,4 +1,4 @@
-// Written by hand because Hermes' Intl differs between iOS and Android.
+// These do not use Intl, because Hermes' differs between iOS and Android.
 
 export const LANGUAGES = ["es", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
