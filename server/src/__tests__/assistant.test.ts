@@ -41,6 +41,8 @@ test.each([
   ["plazas entre nivel 17 y 23", ["Jefe/Jefa de Negociado de Visados · Lima", "Canciller · Rabat"]],
   ["embassy posts outside Morocco", ["Jefe/Jefa de Negociado de Visados · Lima"]],
   ["¿Qué puestos hay en Lima para funcionarios del Estado?", ["Jefe/Jefa de Negociado de Visados · Lima"]],
+  ["¿Qué puestos hay fuera de Perú de nivel 22?", ["Canciller · Rabat"]],
+  ["Fuera de España, ¿qué puestos hay en Lima?", ["Jefe/Jefa de Negociado de Visados · Lima"]],
   ["Any posts in the US?", ["Vicecónsul · Miami"]],
   ["¿Hay alguna convocatoria para Perú?", ["BOE-A-2024-1"]],
   ["What are the latest calls?", ["BOE-A-2024-1"]],

@@ -47,7 +47,7 @@ const ORGANISATION_OR_CODE =
 const LEVELS =
   /\b(?<floor>(?:desde|a partir del?|al menos|minimo|at least|from) (?:el )?)?(?:nivel(?:es)? |levels? |n ?)(?:entre |between |del? |from )?(?<first>\d\d)\b(?: (?:y |al? |and |to )?(?<last>\d\d)\b| (?:o|or|and|en) (?:(?<up>superior|mas|mayor|adelante|higher|above|more|up)|(?<down>inferior|menos|menor|lower|below|less)))?/;
 const EXCEPT =
-  /\b(?:pero no|que no (?:sea|est[eé])n?|excepto|salvo|fuera de|but not|except|outside|other than)(?= )/i;
+  /\b(?:pero no|que no (?:sea|est[eé])n?|excepto|salvo|fuera de|but not|except|outside|other than)(?= )(?! (?:espa[nñ]a|spain|madrid))/i;
 
 function levelsIn(phrase: string): Pick<Question, "levelMin" | "levelMax"> {
   const { floor, first, last, up, down } = LEVELS.exec(phrase)?.groups ?? {};
@@ -55,21 +55,24 @@ function levelsIn(phrase: string): Pick<Question, "levelMin" | "levelMax"> {
   return { levelMin: down ? undefined : +first, levelMax: last ? +last : (floor ?? up) ? undefined : +first };
 }
 
-export function readQuestion(asked: string, snapshot: CatalogueSnapshot): Question {
-  // Once case is dropped, "US" is a pronoun and "se usa" a country.
-  const [text = "", exceptions = ""] = asked
-    .replace(/\bUS\b/g, "USA")
-    .replace(/\bse usa\b/gi, "")
-    .split(EXCEPT);
-  const phrase = phraseOf(text);
-  const { found, rest } = snapshot.directory.placesIn(text);
-  // "México" is the country, and "Roma, Italia" is only the city.
-  const named = found.flatMap((places) =>
-    places.some((place) => !place.city) ? places.filter((place) => !place.city) : places,
-  );
-  const places = named.filter(
+/** "México" is the country, and "Roma, Italia" is only the city. */
+function placesMeant(text: string, { directory }: CatalogueSnapshot): Place[] {
+  const named = directory
+    .placesIn(text)
+    .found.flatMap((places) =>
+      places.some((place) => !place.city) ? places.filter((place) => !place.city) : places,
+    );
+  return named.filter(
     (place) => place.city || !named.some((other) => other.city && other.countryId === place.countryId),
   );
+}
+
+export function readQuestion(asked: string, snapshot: CatalogueSnapshot): Question {
+  // Once case is dropped, "US" is a pronoun and "se usa" a country.
+  const text = asked.replace(/\bUS\b/g, "USA").replace(/\bse usa\b/gi, "");
+  const phrase = phraseOf(text);
+  const [places = [], ...exceptions] = text.split(EXCEPT).map((part) => placesMeant(part, snapshot));
+  const { rest } = snapshot.directory.placesIn(text);
 
   const topicOf = (word: string): Topic | undefined =>
     (Object.keys(TOPICS) as Topic[]).find((topic) => TOPICS[topic].test(word));
@@ -85,7 +88,7 @@ export function readQuestion(asked: string, snapshot: CatalogueSnapshot): Questi
 
   return {
     places,
-    excluded: snapshot.directory.placesIn(exceptions).found.flat(),
+    excluded: exceptions.flat(),
     missionType: (["embassy", "consulate", "permanent_representation"] as const).find(
       (type) => topics.has(type) && !/secretari[oa] de embajada/.test(phrase),
     ),
