@@ -14,6 +14,7 @@ import { MessageCard } from "@/components/layout/QueryStates";
 import { NoDataYet } from "@/components/NoDataYet";
 import { POLL_WHILE_EMPTY_MS } from "@/hooks/useCatalogue";
 import { usePages } from "@/hooks/usePages";
+import { useSearchText } from "@/hooks/useSearchText";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { DatesChip } from "./DatesChip";
@@ -22,9 +23,8 @@ const renderItem: ListRenderItem<GazetteItem> = ({ item }) => <GazetteCard item=
 
 export function GazetteScreen(): ReactElement {
   const { t, number } = useWords();
-  const [q, setQ] = useState("");
+  const { q, setQ, boxKey, clearSearch } = useSearchText();
   const [filter, setFilter] = useState<GazetteFilter>({ kind: "call" });
-  const [clearings, setClearings] = useState(0);
   const narrowed = Boolean(q.trim() || filter.country || filter.from || filter.to);
   const query = useInfiniteQuery({
     ...useServices().queries.gazette({ ...filter, q: q.trim() }),
@@ -35,8 +35,7 @@ export function GazetteScreen(): ReactElement {
   const { items, total } = usePages(query);
   const clear = (): void => {
     setFilter({ kind: filter.kind });
-    setQ("");
-    setClearings(clearings + 1);
+    clearSearch();
   };
 
   return (
@@ -53,7 +52,7 @@ export function GazetteScreen(): ReactElement {
             value={filter.kind}
             onChange={(kind) => setFilter({ ...filter, kind })}
           />
-          <SearchBox key={clearings} hint={t("gazette.searchHint")} onSearch={setQ} />
+          <SearchBox key={boxKey} hint={t("gazette.searchHint")} onSearch={setQ} />
           <ChipTrack>
             <CountryChip value={filter.country} onChange={(country) => setFilter({ ...filter, country })} />
             <DatesChip range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />

@@ -12,6 +12,7 @@ import { NoDataYet } from "@/components/NoDataYet";
 import { renderPosting } from "@/components/PostingCard";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useAllowed } from "@/hooks/useGate";
+import { useSearchText } from "@/hooks/useSearchText";
 import { useWords } from "@/hooks/useWords";
 import { layout } from "@/theme";
 import { PostingFilters, SortButton } from "./PostingFilters";
@@ -20,9 +21,8 @@ export function PostingsScreen(): ReactElement {
   const { t, number } = useWords();
   const catalogue = useCatalogue();
   const advanced = useAllowed("advancedFilters");
-  const [q, setQ] = useState("");
+  const { q, setQ, boxKey, clearSearch } = useSearchText();
   const [chosen, setChosen] = useState<PostingFilter>({});
-  const [clearings, setClearings] = useState(0);
 
   // Filters that were set under GO stop applying when it lapses.
   const filter = useMemo(
@@ -34,8 +34,7 @@ export function PostingsScreen(): ReactElement {
   const items = useMemo(() => search?.search({ ...filter, q }).items ?? [], [search, filter, q]);
   const clear = (): void => {
     setChosen({ sort: chosen.sort });
-    setQ("");
-    setClearings(clearings + 1);
+    clearSearch();
   };
 
   const title = useMemo(
@@ -62,7 +61,7 @@ export function PostingsScreen(): ReactElement {
       title={title}
       controls={
         <>
-          <SearchBox key={clearings} hint={t("postings.searchHint")} onSearch={setQ} />
+          <SearchBox key={boxKey} hint={t("postings.searchHint")} onSearch={setQ} />
           <PostingFilters filter={filter} onChange={setChosen} />
           {search && (
             <View style={layout.spread}>

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, inArray, isNotNull, isNull, max, or } from "drizzle-orm";
+import { and, between, desc, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
 import { gazetteItems, settledDays } from "../../db/schema.ts";
 import { madridDay, shiftDay } from "../../domain/calendar.ts";
 import { InputError, reasonOf, SourceDown } from "../../domain/errors.ts";
@@ -6,7 +6,7 @@ import { parseDailySummary, type SummaryItem } from "../../sources/gazette/daily
 import { sendAlerts } from "../alerts/sendAlerts.ts";
 import { changeCatalogue } from "../catalogue/rebuild.ts";
 import type { Context, GazetteSource } from "../ports.ts";
-import { readItemPage, storeNewItems, type StoredItem } from "./gazetteItems.ts";
+import { newestItemDay, readItemPage, storeNewItems, type StoredItem } from "./gazetteItems.ts";
 import { recordRun } from "./sourceRuns.ts";
 
 export interface GazetteRange {
@@ -43,8 +43,8 @@ async function daysToRead(
 
 /** A gazette that has moved answers as a day with no issue does. Its days since the newest known item stay to be read. */
 async function doubtEmptyDays({ db }: Context, days: string[]): Promise<void> {
-  const [newest] = await db.select({ day: max(gazetteItems.publishedOn) }).from(gazetteItems);
-  const doubtful = days.filter((day) => day > (newest?.day ?? ""));
+  const newest = (await newestItemDay(db)) ?? "";
+  const doubtful = days.filter((day) => day > newest);
   await db.delete(settledDays).where(inArray(settledDays.day, doubtful));
 }
 

@@ -1,4 +1,4 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, max } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
 import { erasedPeople, gazetteItems, holderMentions } from "../../db/schema.ts";
 import { reasonOf, SourceDown } from "../../domain/errors.ts";
@@ -10,6 +10,11 @@ import { readTitle } from "../../sources/gazette/title.ts";
 import type { Context, GazetteSource } from "../ports.ts";
 
 export type StoredItem = typeof gazetteItems.$inferSelect;
+
+export async function newestItemDay(db: Db): Promise<string | null> {
+  const [newest] = await db.select({ day: max(gazetteItems.publishedOn) }).from(gazetteItems);
+  return newest?.day ?? null;
+}
 
 async function withoutErased(db: Db, mentions: HolderMention[]): Promise<HolderMention[]> {
   const keys = mentions.flatMap(({ name, replaces }) =>

@@ -14,6 +14,7 @@ import { madridDay, shiftDay, yearOf } from "../../domain/calendar.ts";
 import type { Problem } from "../../domain/catalogue/amendments.ts";
 import { assembleCatalogue } from "../../domain/catalogue/assemble.ts";
 import { loadFacts } from "../catalogue/rebuild.ts";
+import { newestItemDay } from "../ingestion/gazetteItems.ts";
 import type { Context } from "../ports.ts";
 
 const SILENT_DAYS = { run: 3, gazette: 21, staffing: 200 };
@@ -29,7 +30,6 @@ export interface Status {
 export async function statusOf({ db, clock }: Context): Promise<Status> {
   const today = madridDay(clock.now());
   const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
-  const [newestItem] = await db.select({ day: max(gazetteItems.publishedOn) }).from(gazetteItems);
   const [newestList] = await db.select({ day: max(staffingLists.asOf) }).from(staffingLists);
   const [pay] = await db.select({ year: max(salaryTables.year) }).from(salaryTables);
   const silentSince = (what: string, day: string | null | undefined, days: number): string[] =>
@@ -61,7 +61,7 @@ export async function statusOf({ db, clock }: Context): Promise<Status> {
       ...runs.flatMap(({ name, lastSuccessAt }) =>
         silentSince(`${name}: no successful run`, lastSuccessAt && madridDay(lastSuccessAt), SILENT_DAYS.run),
       ),
-      ...silentSince("gazette: no item", newestItem?.day, SILENT_DAYS.gazette),
+      ...silentSince("gazette: no item", await newestItemDay(db), SILENT_DAYS.gazette),
       ...silentSince("staffing: no new list", newestList?.day, SILENT_DAYS.staffing),
       ...((pay?.year ?? 0) < yearOf(today) ? [`pay: no table for ${yearOf(today)} yet`] : []),
     ],

@@ -8,7 +8,7 @@ export type Grid = GridCell[][];
 export type Block = string | Grid;
 
 /** No value that is read is this long, and the cut bounds the time that patterns take. */
-const MAX_CELL_LENGTH = 600;
+export const MAX_CELL_LENGTH = 600;
 
 export function textOf(cell: GridCell | undefined): string {
   return cell?.join(" ").slice(0, MAX_CELL_LENGTH) ?? "";

@@ -3,6 +3,7 @@ import { tidyPostCode, type AnnexRow } from "../../domain/facts.ts";
 import { missionTypeIn } from "../../domain/missions.ts";
 import { tidyPersonName } from "../../domain/names.ts";
 import { MAX_YEARLY_ALLOWANCE_EUR } from "../staffing/staffingFile.ts";
+import { MAX_CELL_LENGTH } from "./layout.ts";
 
 export type NamedRow = AnnexRow & { person: string | null };
 
@@ -46,7 +47,7 @@ export function splitPostText(paragraphs: readonly string[]): {
     .map((paragraph) =>
       collapseSpace(
         paragraph
-          .slice(0, 600)
+          .slice(0, MAX_CELL_LENGTH)
           .replace(CODE, "\0")
           .replace(/[\s(–—-]{0,6}\0[\s)–—-]{0,6}/, " "),
       ),
