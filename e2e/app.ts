@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
-import { WEB_DIR } from "./places.ts";
+import { WEB_DIR, withSandbox } from "./sandbox.ts";
 
 export { expect };
 
@@ -13,7 +13,10 @@ export const FEATURED = { code: "7000001", name: "Agregado/Agregada Cultural" };
 export class App {
   email = `${randomUUID()}@example.org`;
 
-  constructor(readonly page) {}
+  constructor(
+    readonly page,
+    readonly sandbox,
+  ) {}
 
   async api(method, path, data?, token?) {
     const headers = { "x-device-id": "arranger", ...(token && { authorization: `Bearer ${token}` }) };
@@ -131,10 +134,13 @@ export class App {
 }
 
 export const test = base.extend({
-  app: async ({ page }, provide) => {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
+  sandbox: [({}, provide) => withSandbox(provide), { scope: "worker", timeout: 300_000 }],
+  baseURL: ({ sandbox }, provide) => provide(sandbox.url),
+  app: async ({ page, sandbox }, provide) => {
     const crashes = [];
     page.on("pageerror", (error) => crashes.push(error.message));
-    const app = new App(page);
+    const app = new App(page, sandbox);
     await provide(app);
     await app.api("POST", "/local/clock", { now: null });
     expect(crashes).toEqual([]);

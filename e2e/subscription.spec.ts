@@ -1,6 +1,4 @@
-import { startIssuer } from "../server/testing/issuer.ts";
 import { expect, test } from "./app.ts";
-import { ISSUER_PORT } from "./places.ts";
 
 test("trial, renewal, grace, cancellation, expiry, then a second purchase with no trial", async ({
   app,
@@ -158,21 +156,16 @@ test("a denied permission shows on the bell", async ({ app, page }) => {
 });
 
 test("signing in through an OpenID provider", async ({ app, page }) => {
-  const issuer = await startIssuer(ISSUER_PORT);
-  try {
-    for (const provider of ["Google", "Apple"]) {
-      await page.goto("/profile");
-      await app.button("Sign in").click();
-      const [popup] = await Promise.all([
-        page.waitForEvent("popup"),
-        app.button(`Continue with ${provider}`).click(),
-      ]);
-      await popup.getByRole("button", { name: "Allow" }).click();
-      await expect(app.text("provider@example.org")).toBeVisible();
-      await app.button("Sign out").click();
-      await expect(app.button("Sign in")).toBeVisible();
-    }
-  } finally {
-    await issuer.close();
+  for (const provider of ["Google", "Apple"]) {
+    await page.goto("/profile");
+    await app.button("Sign in").click();
+    const [popup] = await Promise.all([
+      page.waitForEvent("popup"),
+      app.button(`Continue with ${provider}`).click(),
+    ]);
+    await popup.getByRole("button", { name: "Allow" }).click();
+    await expect(app.text("provider@example.org")).toBeVisible();
+    await app.button("Sign out").click();
+    await expect(app.button("Sign in")).toBeVisible();
   }
 });

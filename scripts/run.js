@@ -51,8 +51,11 @@ const commands = {
   test() {
     jest();
     run("npm", ["test", "--workspace", "mobile"]);
+    commands.e2e();
+  },
+  e2e() {
     buildWeb();
-    run("npx", ["playwright", "test"]);
+    run("npx", ["playwright", "test", ...args]);
   },
   phone: () =>
     run("npx", ["expo", "start", ...args], { cwd: join(root, "mobile"), env: { LOCAL_MODE: "on" } }),
@@ -60,6 +63,8 @@ const commands = {
   package: () => run("npm", ["pack", "--workspace", "server", "--loglevel=error", ...args]),
 };
 
+const TOOL_OF = { sandbox: "sandbox", test: "sandbox", e2e: "sandbox", bench: "bench" };
+
 install();
-await buildServer(["sandbox", "bench"].includes(command) ? command : undefined);
+await buildServer(TOOL_OF[command]);
 await commands[command]();

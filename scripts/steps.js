@@ -67,8 +67,7 @@ export function expoExport(platforms, folder, env) {
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
   const targets = platforms.flatMap((name) => ["--platform", name]);
-  // Metro's cache would keep the server address of an earlier build.
-  expo(["export", "--clear", ...targets, "--output-dir", folder, ...bytecode], env);
+  expo(["export", ...targets, "--output-dir", folder, ...bytecode], env);
 }
 
 export function buildWeb() {
@@ -81,7 +80,9 @@ export function buildWeb() {
       "mobile/src",
       "mobile/local",
       "mobile/assets",
-      "mobile/app.json",
+      ...readdirSync(join(root, "mobile"))
+        .filter((name) => /\.(json|js|ts)$/.test(name))
+        .map((name) => `mobile/${name}`),
     ],
     () => {
       console.error("Building the web app…");

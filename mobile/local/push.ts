@@ -1,6 +1,7 @@
-import type { OutboxItem } from "@destinos/core";
 import { Observable } from "@/application/observable";
-import type { Api, Push, PushPermission } from "@/application/ports";
+import type { Api } from "@/application/ports";
+import type { Push, PushPermission } from "@/application/push";
+import type { OutboxItem } from "@destinos/core";
 import type { LocalPhone } from "./phone";
 
 export class LocalPush implements Push {

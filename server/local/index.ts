@@ -1,6 +1,7 @@
 // Local mode: stand-ins for sign-in, the store, push, mail and the clock. Production never loads this folder.
 import { localEmailSchema, Refusal } from "@destinos/core";
-import type { Identity, StandIns } from "../src/application/ports.ts";
+import type { Identity } from "../src/application/accounts/ports.ts";
+import type { StandIns } from "../src/application/ports.ts";
 import type { Db } from "../src/db/queries.ts";
 import { SettableClock } from "./clock.ts";
 import { recordingSender } from "./outbox.ts";

@@ -1,6 +1,7 @@
 import type { OutboxItem, Page } from "@destinos/core";
 import { eq } from "drizzle-orm";
-import type { Clock, Sender } from "../src/application/ports.ts";
+import type { Sender } from "../src/application/alerts/ports.ts";
+import type { Clock } from "../src/application/ports.ts";
 import type { Db } from "../src/db/queries.ts";
 import { localOutbox } from "../src/db/schema.ts";
 

@@ -1,5 +1,5 @@
 // A stand-in for an app store, for local mode. It renews only when told to.
-import { randomUUID } from "node:crypto";
+import { TZDate } from "@date-fns/tz";
 import {
   mergeFacts,
   Refusal,
@@ -10,15 +10,16 @@ import {
   type PlanId,
   type StorePlan,
 } from "@destinos/core";
-import { TZDate } from "@date-fns/tz";
 import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { addFacts } from "../src/application/billing/ledger.ts";
+import type { Store } from "../src/application/billing/ports.ts";
+import type { Context } from "../src/application/ports.ts";
 import type { Db } from "../src/db/queries.ts";
 import { localReceipts, localStoreAccounts } from "../src/db/schema.ts";
 import { randomToken } from "../src/domain/ids.ts";
-import type { Context, Store } from "../src/application/ports.ts";
-import { addFacts } from "../src/application/billing/ledger.ts";
 
 type Account = typeof localStoreAccounts.$inferSelect;
 

@@ -1,12 +1,12 @@
 // Servers for tests. They run on a copy of an embedded database, or on a new PostgreSQL database if TEST_DATABASE_URL is set.
+import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { sql } from "drizzle-orm";
 import { ingestGazette } from "../src/application/ingestion/gazette.ts";
-import { importStaffing, type StaffingOptions } from "../src/application/ingestion/staffing.ts";
 import type { Importer } from "../src/application/ingestion/imports.ts";
+import { importStaffing, type StaffingOptions } from "../src/application/ingestion/staffing.ts";
 import type { Mode } from "../src/db/schema.ts";
 import { startServer, type RunningServer } from "../src/http/server.ts";
 import { connectTo } from "../src/infrastructure/database/connection.ts";
@@ -16,8 +16,9 @@ import { readSettings } from "../src/infrastructure/settings.ts";
 import { savedSources } from "../src/infrastructure/sources/savedSources.ts";
 import { Client } from "./client.ts";
 import type { InventedItem, InventedPost } from "./inventedPages.ts";
+import { staffingWorkbook } from "./inventedStaffing.ts";
 import { TEST_SETTINGS, type Environment } from "./processes.ts";
-import { staffingWorkbook, writeItems } from "./sourceFolder.ts";
+import { writeItems } from "./sourceFolder.ts";
 
 const undo: (() => unknown)[] = [];
 

@@ -1,6 +1,6 @@
 // A seeded set of invented posts and gazette items at the real missions.
+import { shiftDay } from "@destinos/core";
 import { readFileSync } from "node:fs";
-import { shiftDay } from "../src/domain/calendar.ts";
 import type { Unit } from "../src/domain/missions.ts";
 import { countryName } from "../src/domain/places.ts";
 import { packageFile } from "../src/infrastructure/packageFiles.ts";

@@ -5,6 +5,18 @@ export interface Issuer extends Loopback {
   sign(claims: JWTPayload): Promise<string>;
 }
 
+/** The server's settings that aim both providers at this issuer. */
+export function issuerSettings({ url }: Issuer): Record<string, string> {
+  return Object.fromEntries(
+    ["GOOGLE", "APPLE"].flatMap((name) => [
+      [`${name}_CLIENT_IDS`, "destinos-test"],
+      [`${name}_ISSUER`, url],
+      [`${name}_JWKS_URL`, `${url}/keys`],
+      [`${name}_AUTHORIZE_URL`, `${url}/authorize`],
+    ]),
+  );
+}
+
 /** An OpenID provider that signs in whoever asks, and answers by form post as Apple and Google do. */
 export async function startIssuer(port = 0): Promise<Issuer> {
   const { publicKey, privateKey } = await generateKeyPair("RS256");

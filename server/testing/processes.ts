@@ -4,6 +4,8 @@ import { packageFile } from "../src/infrastructure/packageFiles.ts";
 
 export type Environment = Record<string, string | undefined>;
 
+type Program = "server" | "admin" | "dev/sandbox";
+
 export interface Started {
   child: ChildProcess;
   output(): string;
@@ -21,7 +23,7 @@ export const TEST_SETTINGS = {
 
 /** Runs a built program with these settings only. */
 export function startProgram(
-  program: "server" | "admin",
+  program: Program,
   args: string[],
   env: Environment,
   prefix: string[] = [],
@@ -70,8 +72,9 @@ export async function serverProcess(
   args: string[],
   env: Environment,
   prefix?: string[],
+  program: Program = "server",
 ): Promise<Started & { url: string; stop(signal?: NodeJS.Signals): Promise<unknown> }> {
-  const started = startProgram("server", args, env, prefix);
+  const started = startProgram(program, args, env, prefix);
   const url = await until(() => {
     if (started.child.exitCode !== null) throw new Error(started.output());
     return /(?:API is at|Open) (http:[/\d.:]*\d)/.exec(started.output())?.[1];

@@ -1,12 +1,14 @@
 // The API in memory, filled by real ingestion from invented sources. The browser tests run against it.
+import { madridDay, shiftDay, yearOf } from "@destinos/core";
+import { Command } from "commander";
 import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { Command } from "commander";
-import { importCities, importJobs, importModules, importPay } from "../src/application/ingestion/imports.ts";
+import { importCities } from "../src/application/ingestion/cityImports.ts";
+import { importJobs } from "../src/application/ingestion/jobImports.ts";
+import { importModules, importPay } from "../src/application/ingestion/payImports.ts";
 import type { Context } from "../src/application/ports.ts";
 import { print, runProgram, serveUntilSignal } from "../src/cli/program.ts";
-import { madridDay, shiftDay, yearOf } from "../src/domain/calendar.ts";
 import { startServer } from "../src/http/server.ts";
 import { packageFile } from "../src/infrastructure/packageFiles.ts";
 import { readSettings } from "../src/infrastructure/settings.ts";

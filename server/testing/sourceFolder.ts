@@ -1,8 +1,9 @@
+import { groupBy } from "@destinos/core";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { groupBy } from "@destinos/core";
-import writeWorkbook from "write-excel-file/node";
-import { staffingRows, summaryOfDay, type InventedItem, type InventedPost } from "./inventedPages.ts";
+import { type InventedItem, type InventedPost } from "./inventedPages.ts";
+import { staffingWorkbook } from "./inventedStaffing.ts";
+import { summaryOfDay } from "./inventedSummary.ts";
 
 /** Writes items to a sources folder. Each of their days' summaries is replaced. */
 export function writeItems(folder: string, items: InventedItem[]): string {
@@ -12,10 +13,6 @@ export function writeItems(folder: string, items: InventedItem[]): string {
   for (const { ref, page } of items)
     if (page) writeFileSync(join(folder, "boe/documents", `${ref}.html`), page);
   return folder;
-}
-
-export function staffingWorkbook(posts: InventedPost[]): Promise<Buffer> {
-  return writeWorkbook(staffingRows(posts)).toBuffer();
 }
 
 export async function writeSources(

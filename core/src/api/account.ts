@@ -1,11 +1,10 @@
 import { z } from "zod";
+import { LANGUAGES } from "../format.ts";
 import { BILLING_PERIODS, PLAN_STATUSES, PLANS, STORES } from "../plans.ts";
-import { givenText, instant } from "./common.ts";
-
-export const MAX_QUESTION_LENGTH = 500;
+import { done, givenText, instant, type Endpoint } from "./common.ts";
+import { OIDC_PROVIDERS } from "./service.ts";
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;
-const MAX_FAVOURITE_EDITS = 1000;
 
 export const meSchema = z.object({
   id: z.string(),
@@ -24,33 +23,6 @@ export const meSchema = z.object({
   serverTime: instant,
 });
 export type Me = z.infer<typeof meSchema>;
-
-const favouriteIds = z.array(givenText(100)).max(MAX_FAVOURITE_EDITS).default([]);
-export const favouriteEditsSchema = z.object({ add: favouriteIds, remove: favouriteIds });
-export type FavouriteEdits = z.infer<typeof favouriteEditsSchema>;
-
-export const savedFavouritesSchema = z.object({
-  postingIds: z.array(z.string()),
-  notSaved: z.array(z.string()).describe("Additions that did not fit under the maximum, or name no posting"),
-});
-export type SavedFavourites = z.infer<typeof savedFavouritesSchema>;
-
-export const usageSchema = z.object({
-  remaining: z.int().nullable().describe("Null when there is no limit"),
-  resetsAt: instant,
-  serverTime: instant,
-});
-export type Usage = z.infer<typeof usageSchema>;
-
-export const citationSchema = z.object({
-  type: z.enum(["posting", "gazette"]),
-  id: z.string(),
-  label: z.string(),
-});
-export type Citation = z.infer<typeof citationSchema>;
-
-export const answerSchema = usageSchema.extend({ text: z.string(), citations: z.array(citationSchema) });
-export type Answer = z.infer<typeof answerSchema>;
 
 export const ticketFormSchema = z.object({
   subject: givenText(MAX_SUBJECT_LENGTH),
@@ -73,13 +45,97 @@ export type LocalStoreEvent = (typeof LOCAL_STORE_EVENTS)[number];
 
 export const localEmailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const outboxItemSchema = z.object({
-  id: z.string(),
-  channel: z.enum(["push", "email"]),
-  to: z.string(),
-  subject: z.string(),
-  text: z.string(),
-  gazetteItemId: z.string().nullable(),
-  sentAt: instant,
-});
-export type OutboxItem = z.infer<typeof outboxItemSchema>;
+const storeAccount = givenText(200);
+const language = z.enum(LANGUAGES);
+
+export const accountEndpoints = {
+  startSignIn: {
+    method: "POST",
+    path: "/auth/start",
+    summary: "A single-use nonce and the provider's request values",
+    body: z.object({ provider: z.enum(OIDC_PROVIDERS) }),
+    response: z.object({
+      nonce: z.string(),
+      clientId: z.string(),
+      authorizationEndpoint: z.string(),
+      redirectUri: z.string(),
+    }),
+  },
+  signIn: {
+    method: "POST",
+    path: "/auth/signin",
+    summary: "Exchange a provider's token for a session token",
+    body: z.object({
+      provider: z.enum([...OIDC_PROVIDERS, "local"]),
+      token: givenText(8000),
+      language: language.optional(),
+    }),
+    response: z.object({ token: z.string(), me: meSchema }),
+  },
+  signOut: {
+    method: "POST",
+    path: "/auth/signout",
+    summary: "Revoke this session",
+    needs: "account",
+    response: done,
+  },
+  me: {
+    method: "GET",
+    path: "/me",
+    summary: "The account and its plan",
+    needs: "account",
+    response: meSchema,
+  },
+  updateMe: {
+    method: "PATCH",
+    path: "/me",
+    summary: "Choose alert channels and their language",
+    needs: "account",
+    body: z.object({ emailAlerts: z.boolean(), pushAlerts: z.boolean(), language }).partial(),
+    response: meSchema,
+  },
+  deleteMe: {
+    method: "DELETE",
+    path: "/me",
+    summary: "Delete the account and every row about it",
+    needs: "account",
+    response: done,
+  },
+  verifyReceipt: {
+    method: "POST",
+    path: "/entitlements/verify",
+    summary: "Check a store receipt and update the plan",
+    needs: "account",
+    body: receiptSchema.extend({ transfer: z.boolean().optional() }),
+    response: meSchema,
+  },
+  support: {
+    method: "POST",
+    path: "/support",
+    summary: "Open a priority support ticket",
+    needs: "support",
+    body: ticketFormSchema,
+    response: z.object({ id: z.string() }),
+  },
+  localStoreAccount: {
+    method: "GET",
+    path: "/local/store/account",
+    summary: "A store account's plans on offer and its receipts",
+    query: z.object({ account: storeAccount }),
+    response: z.object({ plans: z.array(storePlanSchema), receipts: z.array(z.string()) }),
+  },
+  localPurchase: {
+    method: "POST",
+    path: "/local/store/purchase",
+    summary: "Buy a plan in the local store",
+    body: z.object({ account: storeAccount, planId: z.enum(BILLING_PERIODS) }),
+    response: z.object({ receipt: z.string() }),
+  },
+  localStoreEvent: {
+    method: "POST",
+    path: "/local/store/events",
+    summary: "Deliver a store notification",
+    body: z.object({ account: storeAccount, type: z.enum(LOCAL_STORE_EVENTS) }),
+    response: done,
+  },
+} as const satisfies Record<string, Endpoint>;

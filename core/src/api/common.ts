@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Feature } from "../plans.ts";
 
 export const MAX_PAGE_SIZE = 200;
 export const DEFAULT_PAGE_SIZE = 20;
@@ -66,4 +67,17 @@ export class Refusal extends Error {
   ) {
     super(message);
   }
+}
+
+/** One route of the API. The server's validation, the OpenAPI document and the app's client come from it. */
+export interface Endpoint {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  summary: string;
+  /** Who may call: anyone unless it says a signed-in account, or a plan with a feature. */
+  needs?: "account" | Feature;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  response: z.ZodType;
 }

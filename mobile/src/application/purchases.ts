@@ -1,6 +1,7 @@
 import { receiptSchema, Refusal, type PlanId, type Receipt } from "@destinos/core";
 import { z } from "zod";
-import type { Api, Billing } from "./ports";
+import type { Billing } from "./billing";
+import type { Api } from "./ports";
 import type { Session } from "./session";
 import type { Stored } from "./stored";
 

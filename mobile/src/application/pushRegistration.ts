@@ -1,6 +1,7 @@
 import { planAllows } from "@destinos/core";
 import { Observable } from "./observable";
-import type { Api, Push, PushPermission } from "./ports";
+import type { Api } from "./ports";
+import type { Push, PushPermission } from "./push";
 import type { Session } from "./session";
 
 /** Keeps the server's push token in step with the plan, the toggle and the phone's permission. */

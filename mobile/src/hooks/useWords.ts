@@ -1,3 +1,5 @@
+import { Unreachable } from "@/application/ports";
+import { translate } from "@/i18n";
 import {
   formatDay,
   formatEuros,
@@ -10,8 +12,6 @@ import {
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
 import { createContext, useContext } from "react";
-import { Unreachable } from "@/application/ports";
-import { i18n } from "@/i18n";
 
 export interface Words {
   t: TFunction;
@@ -30,7 +30,7 @@ export interface Words {
 }
 
 function wordsIn(language: Language): Words {
-  const t = i18n.getFixedT(language);
+  const t = translate[language];
   return {
     t,
     language,

@@ -1,6 +1,48 @@
-import { createInstance } from "i18next";
-import { en } from "./en";
-import { es } from "./es";
+import { translators } from "@destinos/core";
+import { accountEn, accountEs } from "./account";
+import { alertsEn, alertsEs } from "./alerts";
+import { assistantEn, assistantEs } from "./assistant";
+import { calculatorEn, calculatorEs } from "./calculator";
+import { cityEn, cityEs } from "./city";
+import { commonEn, commonEs } from "./common";
+import { favouritesEn, favouritesEs } from "./favourites";
+import { gazetteEn, gazetteEs } from "./gazette";
+import { jobsEn, jobsEs } from "./jobs";
+import { legalEn, legalEs } from "./legal";
+import { planEn, planEs } from "./plan";
+import { postingsEn, postingsEs } from "./postings";
+import { sourcesEn, sourcesEs } from "./sources";
+
+export const en = {
+  ...accountEn,
+  ...alertsEn,
+  ...assistantEn,
+  ...calculatorEn,
+  ...cityEn,
+  ...commonEn,
+  ...favouritesEn,
+  ...gazetteEn,
+  ...jobsEn,
+  ...legalEn,
+  ...planEn,
+  ...postingsEn,
+  ...sourcesEn,
+};
+export const es: typeof en = {
+  ...accountEs,
+  ...alertsEs,
+  ...assistantEs,
+  ...calculatorEs,
+  ...cityEs,
+  ...commonEs,
+  ...favouritesEs,
+  ...gazetteEs,
+  ...jobsEs,
+  ...legalEs,
+  ...planEs,
+  ...postingsEs,
+  ...sourcesEs,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -8,12 +50,4 @@ declare module "i18next" {
   }
 }
 
-export const i18n = createInstance();
-
-// React escapes text itself.
-void i18n.init({
-  resources: { en: { translation: en }, es: { translation: es } },
-  lng: "en",
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+export const translate = translators({ en, es });

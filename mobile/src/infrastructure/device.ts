@@ -1,7 +1,9 @@
+import type { Billing } from "@/application/billing";
+import type { Api } from "@/application/ports";
+import type { Push } from "@/application/push";
 import { openSettings, openURL } from "expo-linking";
 import type { ComponentType } from "react";
 import { Platform } from "react-native";
-import type { Api, Billing, Push } from "@/application/ports";
 
 /** The phone's store and push service. `metro.config.js` can put `local/device.tsx` in this file's place. */
 export interface Device {

@@ -61,7 +61,7 @@ function Frame(): ReactElement {
 function Preferred(): ReactElement {
   const preferences = useObserved(useServices().preferences);
   const [systemScheme, systemLanguage] = [
-    useColorScheme() ?? "light",
+    useColorScheme() === "dark" ? "dark" : "light",
     useLocales()[0]?.languageCode === "es" ? "es" : "en",
   ] as const;
   const scheme = preferences.scheme === "system" ? systemScheme : preferences.scheme;

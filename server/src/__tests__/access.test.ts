@@ -2,7 +2,8 @@ import { addressedDatabase, cleanUp, TestServer } from "../../testing/harness.ts
 import { award, decree } from "../../testing/inventedPages.ts";
 import { admin, startProgram } from "../../testing/processes.ts";
 import { RABAT } from "../../testing/somePosts.ts";
-import { importCities, importJobs } from "../application/ingestion/imports.ts";
+import { importCities } from "../application/ingestion/cityImports.ts";
+import { importJobs } from "../application/ingestion/jobImports.ts";
 
 let server, ids;
 beforeAll(async () => {

@@ -1,9 +1,9 @@
+import { madridDay } from "@destinos/core";
 import { addressedDatabase, cleanUp, later, TestServer } from "../../testing/harness.ts";
 import { call } from "../../testing/inventedPages.ts";
 import { inventWorld } from "../../testing/inventedWorld.ts";
 import { startIssuer } from "../../testing/issuer.ts";
 import { grantGo } from "../application/operator/grants.ts";
-import { madridDay } from "../domain/calendar.ts";
 
 let server, production, issuer, posts, ids;
 beforeAll(async () => {

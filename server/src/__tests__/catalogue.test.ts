@@ -2,7 +2,7 @@ import { cleanUp, TestServer } from "../../testing/harness.ts";
 import { amendment, award, call, decree } from "../../testing/inventedPages.ts";
 import { LIMA, post, RABAT, RABAT_CONSULATE } from "../../testing/somePosts.ts";
 import { changeCatalogue } from "../application/catalogue/rebuild.ts";
-import { importModules } from "../application/ingestion/imports.ts";
+import { importModules } from "../application/ingestion/payImports.ts";
 import {
   correctHolder,
   correctMatch,

@@ -1,4 +1,5 @@
 // KILLS sets how often each test kills the server.
+import { madridDay } from "@destinos/core";
 import { execFileSync } from "node:child_process";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Client } from "../../testing/client.ts";
@@ -10,7 +11,6 @@ import { serverProcess, until } from "../../testing/processes.ts";
 import { RABAT } from "../../testing/somePosts.ts";
 import { writeItems, writeSources } from "../../testing/sourceFolder.ts";
 import { ingestEverything } from "../application/ingestion/daily.ts";
-import { madridDay } from "../domain/calendar.ts";
 import { savedSources } from "../infrastructure/sources/savedSources.ts";
 
 const KILLS = Number(process.env.KILLS ?? 3);

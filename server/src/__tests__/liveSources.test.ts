@@ -1,11 +1,12 @@
 import { PDFDocument } from "pdf-lib";
 import { cleanUp, later, scratch, TestServer } from "../../testing/harness.ts";
 import { call } from "../../testing/inventedPages.ts";
+import { staffingWorkbook } from "../../testing/inventedStaffing.ts";
 import { serveOnLoopback, sourcesResponder } from "../../testing/loopback.ts";
 import { LIMA, RABAT } from "../../testing/somePosts.ts";
-import { staffingWorkbook, writeItems, writeSources } from "../../testing/sourceFolder.ts";
+import { writeItems, writeSources } from "../../testing/sourceFolder.ts";
 import { ingestEverything } from "../application/ingestion/daily.ts";
-import { importJobs } from "../application/ingestion/imports.ts";
+import { importJobs } from "../application/ingestion/jobImports.ts";
 import { statusOf } from "../application/operator/status.ts";
 import { jobPages } from "../db/schema.ts";
 import { readSettings } from "../infrastructure/settings.ts";

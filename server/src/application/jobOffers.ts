@@ -1,7 +1,6 @@
-import { Refusal, type JobOffer, type Page } from "@destinos/core";
+import { madridDay, Refusal, type JobOffer, type Page } from "@destinos/core";
 import { and, eq, not, sql, type SQL } from "drizzle-orm";
 import { jobOffers } from "../db/schema.ts";
-import { madridDay } from "../domain/calendar.ts";
 import type { Context } from "./ports.ts";
 
 /** An offer is open through its deadline day. */

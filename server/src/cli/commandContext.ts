@@ -3,8 +3,9 @@ import { InvalidArgumentError } from "commander";
 import { serversCaughtUp } from "../application/catalogue/liveCatalogue.ts";
 import type { Context } from "../application/ports.ts";
 import { installation } from "../db/schema.ts";
-import { createContext, loadOperatorFiles } from "../infrastructure/context.ts";
+import { createContext } from "../infrastructure/context.ts";
 import { openDatabase, type Database } from "../infrastructure/database/connection.ts";
+import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
 import { readSettings, type Settings } from "../infrastructure/settings.ts";
 import { print } from "./program.ts";
 

@@ -1,21 +1,18 @@
 import { Option, type Command } from "commander";
 import { eq } from "drizzle-orm";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
+import { importCities } from "../application/ingestion/cityImports.ts";
 import { INGESTION_LOCK, ingestStaffing } from "../application/ingestion/daily.ts";
 import { ingestGazette, type GazetteRange } from "../application/ingestion/gazette.ts";
-import {
-  importCities,
-  importJobs,
-  importMissions,
-  importModules,
-  importPay,
-  type Importer,
-} from "../application/ingestion/imports.ts";
+import { importMissions, type Importer } from "../application/ingestion/imports.ts";
+import { importJobs } from "../application/ingestion/jobImports.ts";
 import { ingestJobs } from "../application/ingestion/jobs.ts";
+import { importModules, importPay } from "../application/ingestion/payImports.ts";
+import type { Sources } from "../application/ingestion/ports.ts";
 import { recordRun } from "../application/ingestion/sourceRuns.ts";
 import { importStaffing, type StaffingOptions } from "../application/ingestion/staffing.ts";
 import { inTurn } from "../application/locking.ts";
-import type { Context, Sources } from "../application/ports.ts";
+import type { Context } from "../application/ports.ts";
 import { jobPages } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import { liveSources } from "../infrastructure/sources/liveSources.ts";

@@ -1,18 +1,6 @@
 // Every row about a user references `users`, and goes when the user does.
-import type { Citation, Language, LedgerFact, StoreName } from "@destinos/core";
-import {
-  boolean,
-  date,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  serial,
-  text,
-  unique,
-  uuid,
-} from "drizzle-orm/pg-core";
+import type { Language, LedgerFact, StoreName } from "@destinos/core";
+import { boolean, index, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { moment } from "./columns.ts";
 
 export const users = pgTable(
@@ -47,17 +35,6 @@ export const nonces = pgTable("nonces", {
   expiresAt: moment().notNull(),
 });
 
-export const favourites = pgTable(
-  "favourites",
-  {
-    userId: owner().notNull(),
-    postingId: text().notNull(),
-    position: serial(),
-    createdAt: moment().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.postingId] }), index().on(table.postingId)],
-);
-
 /** The ledger. A store's subscription outlives its owner's account, so that it can be restored. */
 export const subscriptions = pgTable(
   "subscriptions",
@@ -78,31 +55,6 @@ export const subscriptions = pgTable(
   ],
 );
 
-export const assistantUsage = pgTable(
-  "assistant_usage",
-  { subjectKey: text().notNull(), day: date().notNull(), count: integer().notNull(), userId: owner() },
-  (table) => [primaryKey({ columns: [table.subjectKey, table.day] })],
-);
-
-export const devices = pgTable(
-  "devices",
-  { deviceKey: text().primaryKey(), addressKey: text(), firstSeenOn: date().notNull() },
-  (table) => [index().on(table.addressKey)],
-);
-
-export const assistantMessages = pgTable(
-  "assistant_messages",
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    userId: owner(),
-    role: text().$type<"user" | "assistant">().notNull(),
-    text: text().notNull(),
-    citations: jsonb().$type<Pick<Citation, "type" | "id">[]>().notNull(),
-    createdAt: moment().notNull(),
-  },
-  (table) => [index().on(table.userId)],
-);
-
 export const supportTickets = pgTable("support_tickets", {
   id: uuid().primaryKey().defaultRandom(),
   userId: owner().notNull(),
@@ -112,17 +64,3 @@ export const supportTickets = pgTable("support_tickets", {
   status: text().$type<"open" | "answered" | "closed">().notNull().default("open"),
   createdAt: moment().notNull(),
 });
-
-export const alertDeliveries = pgTable(
-  "alert_deliveries",
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    userId: owner().notNull(),
-    gazetteRef: text().notNull(),
-    channel: text().$type<"push" | "email">().notNull(),
-    status: text().$type<"queued" | "sent" | "failed">().notNull().default("queued"),
-    attempts: integer().notNull().default(0),
-    sentAt: moment(),
-  },
-  (table) => [unique().on(table.gazetteRef, table.userId, table.channel), index().on(table.userId)],
-);

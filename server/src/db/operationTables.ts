@@ -1,6 +1,5 @@
-import type { LedgerFact, SourceName } from "@destinos/core";
-import { boolean, integer, jsonb, pgTable, primaryKey, serial, text, bigint } from "drizzle-orm/pg-core";
-import { owner } from "./accountTables.ts";
+import type { SourceName } from "@destinos/core";
+import { bigint, integer, pgTable, text } from "drizzle-orm/pg-core";
 import { moment } from "./columns.ts";
 
 export type Mode = "local" | "production";
@@ -28,37 +27,4 @@ export const sourceRuns = pgTable("source_runs", {
   startedAt: moment().notNull(),
   lastSuccessAt: moment(),
   detail: text().notNull(),
-});
-
-/** The pairs of call and posting that have been checked against favourites. */
-export const alertedMatches = pgTable(
-  "alerted_matches",
-  { gazetteRef: text().notNull(), postingId: text().notNull() },
-  (table) => [primaryKey({ columns: [table.gazetteRef, table.postingId] })],
-);
-
-export const localOutbox = pgTable("local_outbox", {
-  id: text().primaryKey(),
-  position: serial(),
-  userId: owner().notNull(),
-  channel: text().$type<"push" | "email">().notNull(),
-  to: text().notNull(),
-  subject: text().notNull(),
-  text: text().notNull(),
-  gazetteItemId: text(),
-  sentAt: moment().notNull(),
-});
-
-export const localStoreAccounts = pgTable("local_store_accounts", {
-  account: text().primaryKey(),
-  trialUsed: boolean().notNull().default(false),
-  subscriptionId: text(),
-  facts: jsonb().$type<LedgerFact[]>().notNull().default([]),
-});
-
-/** As a real receipt does, each holds what was true when it was issued. */
-export const localReceipts = pgTable("local_receipts", {
-  receipt: text().primaryKey(),
-  subscriptionId: text().notNull(),
-  facts: jsonb().$type<LedgerFact[]>().notNull(),
 });

@@ -1,10 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { phraseOf } from "@destinos/core";
-import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
-import { millisecondsInDay } from "date-fns/constants";
-
-export const MADRID = "Europe/Madrid";
+import { phraseOf, yearOf } from "@destinos/core";
 
 /** A calendar date as YYYY-MM-DD, or null where no such date exists. */
 export function dayOf(year: number, month: number, date: number): string | null {
@@ -15,22 +9,6 @@ export function dayOf(year: number, month: number, date: number): string | null 
     day.getUTCMonth() === month - 1 &&
     day.getUTCDate() === date;
   return exists ? day.toISOString().slice(0, 10) : null;
-}
-
-export function madridDay(now: Date): string {
-  return new TZDate(now, MADRID).toISOString().slice(0, 10);
-}
-
-export function nextMadridMidnight(now: Date): Date {
-  return new Date(startOfDay(addDays(new TZDate(now, MADRID), 1)).getTime());
-}
-
-export function shiftDay(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * millisecondsInDay).toISOString().slice(0, 10);
-}
-
-export function yearOf(day: string): number {
-  return Number(day.slice(0, 4));
 }
 
 const MONTHS = [

@@ -5,16 +5,20 @@ import swagger from "@fastify/swagger";
 import fastify, { type FastifyInstance, type FastifyReply } from "fastify";
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { resolve } from "node:path";
-import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import type { Context } from "../application/ports.ts";
 import { loadLocalMode } from "../infrastructure/localMode.ts";
-import type { Settings } from "../infrastructure/settings.ts";
-import { accountHandlers } from "./accountHandlers.ts";
 import { addressOf, Caller } from "./caller.ts";
 import { errorReplies, sendRefusal } from "./errorReplies.ts";
-import type { Handlers, LocalEndpoint } from "./handlers.ts";
+import type { AppParts, Handlers, LocalEndpoint } from "./handlers.ts";
+import { accountHandlers } from "./handlers/account.ts";
+import { alertsHandlers } from "./handlers/alerts.ts";
+import { assistantHandlers } from "./handlers/assistant.ts";
+import { catalogueHandlers } from "./handlers/catalogue.ts";
+import { citiesHandlers } from "./handlers/cities.ts";
+import { favouritesHandlers } from "./handlers/favourites.ts";
+import { jobsHandlers } from "./handlers/jobs.ts";
+import { serviceHandlers } from "./handlers/service.ts";
 import { addProviderRoutes } from "./providerRoutes.ts";
-import { referenceHandlers } from "./referenceHandlers.ts";
 
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
@@ -26,14 +30,6 @@ const SLOWER: Partial<Record<EndpointName, number>> = {
   ask: 120,
   support: 10,
 };
-
-export interface AppParts {
-  context: Context;
-  catalogue: LiveCatalogue;
-  settings: Settings;
-  testData: boolean;
-  ingest(): Promise<void>;
-}
 
 type AnyHandler = (request: unknown, caller: Caller, reply: FastifyReply) => Promise<unknown>;
 
@@ -63,10 +59,8 @@ function addEndpoint(api: FastifyInstance, context: Context, name: EndpointName,
   });
 }
 
-async function addApi(
-  api: FastifyInstance,
-  { context, catalogue, settings, testData, ingest }: AppParts,
-): Promise<void> {
+async function addApi(api: FastifyInstance, parts: AppParts): Promise<void> {
+  const { context, settings, ingest } = parts;
   if (settings.RATE_LIMIT)
     await api.register(rateLimit, {
       max: REQUESTS_PER_MINUTE,
@@ -82,8 +76,14 @@ async function addApi(
   });
 
   const always: Handlers<Exclude<EndpointName, LocalEndpoint>> = {
-    ...referenceHandlers(context, catalogue, testData),
-    ...accountHandlers(context, catalogue, settings.RATE_LIMIT),
+    ...serviceHandlers(parts),
+    ...catalogueHandlers(parts),
+    ...citiesHandlers(parts),
+    ...jobsHandlers(parts),
+    ...accountHandlers(parts),
+    ...alertsHandlers(parts),
+    ...favouritesHandlers(parts),
+    ...assistantHandlers(parts),
   };
   const local = context.mode === "local" ? (await loadLocalMode()).localHandlers(context, ingest) : {};
   for (const [name, handler] of Object.entries({ ...always, ...local }))

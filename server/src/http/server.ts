@@ -1,12 +1,13 @@
-import type { AddressInfo } from "node:net";
-import type { FastifyInstance } from "fastify";
 import { Refusal } from "@destinos/core";
+import type { FastifyInstance } from "fastify";
+import type { AddressInfo } from "node:net";
 import { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import type { Context } from "../application/ports.ts";
 import { installation, type Mode } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
-import { createContext, loadOperatorFiles } from "../infrastructure/context.ts";
+import { createContext } from "../infrastructure/context.ts";
 import { openDatabase } from "../infrastructure/database/connection.ts";
+import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
 import { Schedule } from "../infrastructure/schedule.ts";
 import { isLoopback, type Settings } from "../infrastructure/settings.ts";
 import { savedSources } from "../infrastructure/sources/savedSources.ts";

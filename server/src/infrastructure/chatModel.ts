@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { AnswerModel } from "../application/ports.ts";
+import type { AnswerModel } from "../application/assistant/ports.ts";
 
 const completionSchema = z.object({
   choices: z.array(z.object({ message: z.object({ content: z.string().trim().min(1) }) })).min(1),

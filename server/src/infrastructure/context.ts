@@ -1,18 +1,14 @@
 // The composition root: which adapter serves each port, by mode and settings.
 import { listingModel } from "../application/assistant/ask.ts";
-import { importMissions, importPay } from "../application/ingestion/imports.ts";
-import { inTurn } from "../application/locking.ts";
 import type { Context } from "../application/ports.ts";
-import { salaryTables, units, type Mode } from "../db/schema.ts";
+import { type Mode } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import { chatModel } from "./chatModel.ts";
 import type { Database } from "./database/connection.ts";
 import { loadLocalMode } from "./localMode.ts";
 import { identityProvider } from "./openId.ts";
-import { packageFile } from "./packageFiles.ts";
 import { allOrNone, type Settings } from "./settings.ts";
 import { smtpSender } from "./smtp.ts";
-import { readSourceFile } from "./sources/savedSources.ts";
 import { appStore } from "./stores/appStore.ts";
 import { playStore } from "./stores/playStore.ts";
 
@@ -36,6 +32,11 @@ export async function createContext(
     mode,
     log,
     publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
+    operator: {
+      name: settings.OPERATOR_NAME ?? null,
+      contact: settings.OPERATOR_CONTACT ?? null,
+      email: settings.OPERATOR_EMAIL ?? null,
+    },
     senders: {
       push: local?.push,
       email: mail ? smtpSender(mail.SMTP_URL, mail.MAIL_FROM) : local?.email,
@@ -59,14 +60,4 @@ export async function createContext(
         })
       : listingModel,
   };
-}
-
-/** Gives a new database the mission directory and the pay table, which have no official feed. */
-export async function loadOperatorFiles(context: Context): Promise<void> {
-  await inTurn(context.locks, "setup", async () => {
-    if (!(await context.db.$count(units)))
-      await importMissions(context, await readSourceFile(packageFile("data", "missions.csv")));
-    if (!(await context.db.$count(salaryTables)))
-      await importPay(context, await readSourceFile(packageFile("data", "pay-2026.csv")));
-  });
 }

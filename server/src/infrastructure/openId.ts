@@ -1,6 +1,7 @@
 import { Refusal, type OidcProvider } from "@destinos/core";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
-import type { Clock, Identity, IdentityProvider } from "../application/ports.ts";
+import type { Identity, IdentityProvider } from "../application/accounts/ports.ts";
+import type { Clock } from "../application/ports.ts";
 import type { Settings } from "./settings.ts";
 
 const PREFIX = { apple: "APPLE", google: "GOOGLE" } as const;

@@ -1,6 +1,7 @@
+import { MADRID } from "@destinos/core";
+import { Cron } from "croner";
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
-import { Cron } from "croner";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
 import { forgetOldUsage } from "../application/assistant/allowance.ts";
 import { reconcile } from "../application/billing/ledger.ts";
@@ -8,7 +9,6 @@ import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import { unlessBusy } from "../application/locking.ts";
 import type { Context } from "../application/ports.ts";
 import type { Mode } from "../db/schema.ts";
-import { MADRID } from "../domain/calendar.ts";
 import { reasonOf } from "../domain/errors.ts";
 import type { DatabaseAddress } from "./database/connection.ts";
 import { packageFile } from "./packageFiles.ts";

@@ -1,15 +1,7 @@
 import { z } from "zod";
 import { InputError } from "../domain/errors.ts";
-
-const address = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ""));
-const list = z.string().transform((text) =>
-  text
-    .split(",")
-    .map((part) => part.trim())
-    .filter(Boolean),
-);
-const milliseconds = z.coerce.number().int().min(0);
-const onOff = z.enum(["on", "off"]).transform((value) => value === "on");
+import { providerSettings } from "./providerSettings.ts";
+import { address, milliseconds, onOff } from "./settingKinds.ts";
 
 /** docs/deployment.md describes each of these. */
 const settingsSchema = z.object({
@@ -21,6 +13,9 @@ const settingsSchema = z.object({
   WEB_DIR: z.string().optional(),
   RATE_LIMIT: onOff.default(true),
   TRUST_PROXY: z.string().optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
+  OPERATOR_EMAIL: z.email().optional(),
 
   BOE_BASE_URL: address.default("https://www.boe.es"),
   STAFFING_BASE_URL: address.default("https://transparencia.gob.es"),
@@ -34,32 +29,7 @@ const settingsSchema = z.object({
   MODEL_API_KEY: z.string().optional(),
   MODEL_TIMEOUT_MS: milliseconds.min(1).default(20_000),
 
-  GOOGLE_CLIENT_IDS: list.optional(),
-  GOOGLE_ISSUER: address.default("https://accounts.google.com"),
-  GOOGLE_JWKS_URL: address.default("https://www.googleapis.com/oauth2/v3/certs"),
-  GOOGLE_AUTHORIZE_URL: address.default("https://accounts.google.com/o/oauth2/v2/auth"),
-  APPLE_CLIENT_IDS: list.optional(),
-  APPLE_ISSUER: address.default("https://appleid.apple.com"),
-  APPLE_JWKS_URL: address.default("https://appleid.apple.com/auth/keys"),
-  APPLE_AUTHORIZE_URL: address.default("https://appleid.apple.com/auth/authorize"),
-
-  PRODUCT_MONTHLY: z.string().default("go.monthly"),
-  PRODUCT_YEARLY: z.string().default("go.yearly"),
-  APP_STORE_BUNDLE_ID: z.string().optional(),
-  APP_STORE_APP_ID: z.coerce.number().int().optional(),
-  APP_STORE_ROOT_CERTS: list.optional(),
-  APP_STORE_SANDBOX: onOff.default(false),
-  APP_STORE_KEY_FILE: z.string().optional(),
-  APP_STORE_KEY_ID: z.string().optional(),
-  APP_STORE_ISSUER_ID: z.string().optional(),
-  APP_STORE_API_URL: address.default("https://api.storekit.apple.com"),
-  APP_STORE_SANDBOX_API_URL: address.default("https://api.storekit-sandbox.apple.com"),
-  PLAY_PACKAGE: z.string().optional(),
-  PLAY_KEY_FILE: z.string().optional(),
-  PLAY_PUSH_AUDIENCE: z.string().optional(),
-  PLAY_PUSH_EMAIL: z.string().optional(),
-  PLAY_TEST_PURCHASES: onOff.default(false),
-  PLAY_API_URL: address.default("https://androidpublisher.googleapis.com"),
+  ...providerSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,6 +1,6 @@
 import { collapseSpace } from "@destinos/core";
 import { createTransport } from "nodemailer";
-import type { Sender } from "../application/ports.ts";
+import type { Sender } from "../application/alerts/ports.ts";
 
 export function smtpSender(url: string, from: string): Sender {
   const transport = createTransport({

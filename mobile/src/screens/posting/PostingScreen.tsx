@@ -13,7 +13,8 @@ import { Freshness, Loaded, Waiting } from "@/components/layout/QueryStates";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
-import { CitySection, HoldersSection } from "./PaidSections";
+import { CitySection } from "./CitySection";
+import { HoldersSection } from "./HoldersSection";
 
 function PostFacts({ posting }: { posting: Posting }): ReactElement {
   const { t, euros, day, country } = useWords();

@@ -1,7 +1,6 @@
 import type { Me, ParsedRequestOf } from "@destinos/core";
 import { and, eq } from "drizzle-orm";
 import { subscriptions, users } from "../../db/schema.ts";
-import { digestOf } from "../../domain/ids.ts";
 import { planOf } from "../billing/entitlement.ts";
 import type { Context } from "../ports.ts";
 import type { User } from "./sessions.ts";
@@ -35,22 +34,6 @@ export async function changePreferences(
 ): Promise<User> {
   if (Object.keys(changes).length > 0) await db.update(users).set(changes).where(eq(users.id, user.id));
   return { ...user, ...changes };
-}
-
-/** A phone's token belongs to the last account that registered it. */
-export async function setPushToken(
-  { db }: Context,
-  userId: string,
-  sessionToken: string,
-  pushToken: string | null,
-): Promise<void> {
-  await db.transaction(async (tx) => {
-    if (pushToken) await tx.update(users).set({ pushToken: null }).where(eq(users.pushToken, pushToken));
-    await tx
-      .update(users)
-      .set({ pushToken, pushSession: digestOf(sessionToken) })
-      .where(eq(users.id, userId));
-  });
 }
 
 /** A store's subscription stays, with no owner, so that its buyer can restore it. */

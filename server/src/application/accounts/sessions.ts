@@ -4,7 +4,8 @@ import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { nonces, sessions, users } from "../../db/schema.ts";
 import { digestOf, randomToken } from "../../domain/ids.ts";
 import { isRealUser } from "../billing/entitlement.ts";
-import type { Context, Identity, IdentityProvider } from "../ports.ts";
+import type { Context } from "../ports.ts";
+import type { Identity, IdentityProvider } from "./ports.ts";
 
 export type User = typeof users.$inferSelect;
 

@@ -1,4 +1,4 @@
-import { FEATURE_PLANS, groupBy, inBatches } from "@destinos/core";
+import { FEATURE_PLANS, groupBy, inBatches, madridDay, shiftDay } from "@destinos/core";
 import { and, eq, gte, inArray, lt, ne, sql, type SQL } from "drizzle-orm";
 import {
   alertDeliveries,
@@ -9,7 +9,6 @@ import {
   postings,
   users,
 } from "../../db/schema.ts";
-import { madridDay, shiftDay } from "../../domain/calendar.ts";
 import { gazetteItemId } from "../../domain/catalogue/holders.ts";
 import { isOnPlan } from "../billing/entitlement.ts";
 import { inTurn } from "../locking.ts";

@@ -1,7 +1,6 @@
-import { FREE_QUESTIONS_PER_DAY, Refusal } from "@destinos/core";
+import { FREE_QUESTIONS_PER_DAY, madridDay, Refusal, shiftDay } from "@destinos/core";
 import { and, eq, inArray, lt, max, sql, type SQL } from "drizzle-orm";
 import { assistantUsage, devices } from "../../db/schema.ts";
-import { madridDay, shiftDay } from "../../domain/calendar.ts";
 import { digestOf } from "../../domain/ids.ts";
 import type { Context } from "../ports.ts";
 

@@ -1,5 +1,6 @@
 import {
   distinct,
+  nextMadridMidnight,
   planAllows,
   Refusal,
   type Answer,
@@ -8,11 +9,11 @@ import {
   type Usage,
 } from "@destinos/core";
 import { assistantMessages } from "../../db/schema.ts";
-import { nextMadridMidnight } from "../../domain/calendar.ts";
 import { reasonOf } from "../../domain/errors.ts";
 import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
-import type { AnswerModel, Context } from "../ports.ts";
+import type { Context } from "../ports.ts";
 import { questionsLeft, reserveQuestion, type Asker } from "./allowance.ts";
+import type { AnswerModel } from "./ports.ts";
 import { retrieve } from "./retrieve.ts";
 import { Wording } from "./wording.ts";
 

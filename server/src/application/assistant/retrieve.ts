@@ -1,8 +1,10 @@
 import { distinct, newestFirst, planAllows, type GazetteItem, type Plan, type Posting } from "@destinos/core";
 import type { Place } from "../../domain/missions.ts";
-import { cityAt, holdersAt } from "../catalogue/details.ts";
+import { holdersAt } from "../catalogue/details.ts";
 import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
-import type { Context, Evidence } from "../ports.ts";
+import { cityAt } from "../cities.ts";
+import type { Context } from "../ports.ts";
+import type { Evidence } from "./ports.ts";
 import { readQuestion, type Question } from "./question.ts";
 import type { Wording } from "./wording.ts";
 

@@ -4,7 +4,8 @@ import { and, eq, lte, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/queries.ts";
 import { subscriptions } from "../../db/schema.ts";
 import { reasonOf } from "../../domain/errors.ts";
-import type { Context, Store, StoreStatement } from "../ports.ts";
+import type { Context } from "../ports.ts";
+import type { Store, StoreStatement } from "./ports.ts";
 
 export type Subscription = typeof subscriptions.$inferSelect;
 type Key = Pick<Subscription, "store" | "id">;

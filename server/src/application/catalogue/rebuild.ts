@@ -1,9 +1,8 @@
-import { isDeepStrictEqual } from "node:util";
-import { groupBy, inBatches } from "@destinos/core";
+import { groupBy, inBatches, madridDay } from "@destinos/core";
 import { inArray, sql } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
 import { BATCH_ROWS, upsertAll, type Db } from "../../db/queries.ts";
 import * as tables from "../../db/schema.ts";
-import { madridDay } from "../../domain/calendar.ts";
 import { assembleCatalogue, type CatalogueFacts } from "../../domain/catalogue/assemble.ts";
 import { directoryOf, type StaffingList } from "../../domain/catalogue/sightings.ts";
 import type { MissionDirectory } from "../../domain/missions.ts";

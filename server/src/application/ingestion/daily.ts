@@ -1,7 +1,8 @@
 import { reasonOf } from "../../domain/errors.ts";
-import type { Context, Sources } from "../ports.ts";
+import type { Context } from "../ports.ts";
 import { ingestGazette } from "./gazette.ts";
 import { ingestJobs } from "./jobs.ts";
+import type { Sources } from "./ports.ts";
 import { recordRun } from "./sourceRuns.ts";
 import { importStaffing } from "./staffing.ts";
 

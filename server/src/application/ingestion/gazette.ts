@@ -1,12 +1,13 @@
+import { madridDay, shiftDay } from "@destinos/core";
 import { and, between, desc, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
 import { gazetteItems, settledDays } from "../../db/schema.ts";
-import { madridDay, shiftDay } from "../../domain/calendar.ts";
 import { InputError, reasonOf, SourceDown } from "../../domain/errors.ts";
 import { parseDailySummary, type SummaryItem } from "../../sources/gazette/dailySummary.ts";
 import { sendAlerts } from "../alerts/sendAlerts.ts";
 import { changeCatalogue } from "../catalogue/rebuild.ts";
-import type { Context, GazetteSource } from "../ports.ts";
+import type { Context } from "../ports.ts";
 import { newestItemDay, readItemPage, storeNewItems, type StoredItem } from "./gazetteItems.ts";
+import type { GazetteSource } from "./ports.ts";
 import { recordRun } from "./sourceRuns.ts";
 
 export interface GazetteRange {

@@ -2,12 +2,13 @@ import { eq, inArray, max } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
 import { erasedPeople, gazetteItems, holderMentions } from "../../db/schema.ts";
 import { reasonOf, SourceDown } from "../../domain/errors.ts";
-import type { HolderMention } from "../../domain/facts.ts";
+import type { HolderMention } from "../../domain/gazetteFacts.ts";
 import { MASKED_NAME, personKey, tidyPersonName } from "../../domain/names.ts";
 import type { SummaryItem } from "../../sources/gazette/dailySummary.ts";
 import { readDocument } from "../../sources/gazette/document.ts";
 import { readTitle } from "../../sources/gazette/title.ts";
-import type { Context, GazetteSource } from "../ports.ts";
+import type { Context } from "../ports.ts";
+import type { GazetteSource } from "./ports.ts";
 
 export type StoredItem = typeof gazetteItems.$inferSelect;
 

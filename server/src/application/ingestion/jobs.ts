@@ -10,7 +10,8 @@ import { parseMissionPage } from "../../sources/jobs/missionPage.ts";
 import { parseOffer, type OfferFacts } from "../../sources/jobs/offerText.ts";
 import { pdfPages, plainLines } from "../../sources/pdfText.ts";
 import { loadDirectory } from "../catalogue/rebuild.ts";
-import type { Context, Sources } from "../ports.ts";
+import type { Context } from "../ports.ts";
+import type { Sources } from "./ports.ts";
 import { recordRun } from "./sourceRuns.ts";
 
 type Fetch = NonNullable<Sources["missionPage"]>;

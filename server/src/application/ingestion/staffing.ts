@@ -1,6 +1,6 @@
+import { madridDay } from "@destinos/core";
 import { desc } from "drizzle-orm";
 import { staffingLists } from "../../db/schema.ts";
-import { madridDay } from "../../domain/calendar.ts";
 import { directoryOf, staffingSightings } from "../../domain/catalogue/sightings.ts";
 import { InputError } from "../../domain/errors.ts";
 import { digestOf } from "../../domain/ids.ts";

@@ -1,4 +1,5 @@
 // Corrections are stored apart from the sources' facts, so they outlive any later ingestion.
+import { madridDay } from "@destinos/core";
 import { eq, inArray, isNotNull, sql } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
 import {
@@ -12,7 +13,6 @@ import {
   postingCorrections,
   postings,
 } from "../../db/schema.ts";
-import { madridDay } from "../../domain/calendar.ts";
 import type { PostingData } from "../../domain/catalogue/postings.ts";
 import { InputError } from "../../domain/errors.ts";
 import { tidyPostCode, type HolderCorrection, type PostingCorrection } from "../../domain/facts.ts";

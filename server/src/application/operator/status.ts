@@ -1,8 +1,7 @@
-import { OIDC_PROVIDERS, type ServiceInfo } from "@destinos/core";
+import { madridDay, shiftDay, yearOf } from "@destinos/core";
 import { count, desc, isNotNull, max } from "drizzle-orm";
 import {
   alertDeliveries,
-  cityValues,
   gazetteItems,
   holders,
   postings,
@@ -10,7 +9,6 @@ import {
   sourceRuns,
   staffingLists,
 } from "../../db/schema.ts";
-import { madridDay, shiftDay, yearOf } from "../../domain/calendar.ts";
 import type { Problem } from "../../domain/catalogue/amendments.ts";
 import { assembleCatalogue } from "../../domain/catalogue/assemble.ts";
 import { loadFacts } from "../catalogue/rebuild.ts";
@@ -67,23 +65,5 @@ export async function statusOf({ db, clock }: Context): Promise<Status> {
     ],
     unreadPages: unread.map(({ gazetteRef, text }) => ({ gazetteRef, text: text ?? "" })),
     unmatchedRows: assembleCatalogue(await loadFacts(db, clock.now())).problems.reverse(),
-  };
-}
-
-/** The part of the status that the app shows. */
-export async function serviceInfo({ db, mode, providers }: Context, testData: boolean): Promise<ServiceInfo> {
-  const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
-  return {
-    mode,
-    testData,
-    sources: runs.map(({ name, state, lastSuccessAt }) => ({
-      name,
-      state,
-      lastSuccessAt: lastSuccessAt?.toISOString() ?? null,
-    })),
-    citySources: (
-      await db.selectDistinct({ source: cityValues.source }).from(cityValues).orderBy(cityValues.source)
-    ).map(({ source }) => source),
-    providers: OIDC_PROVIDERS.filter((name) => providers[name]),
   };
 }

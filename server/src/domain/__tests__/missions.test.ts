@@ -1,5 +1,5 @@
+import { madridDay, nextMadridMidnight } from "@destinos/core";
 import { realMissions } from "../../../testing/inventedWorld.ts";
-import { madridDay, nextMadridMidnight } from "../calendar.ts";
 import { officeOf } from "../catalogue/offices.ts";
 import { MissionDirectory } from "../missions.ts";
 import { postNameKey } from "../names.ts";

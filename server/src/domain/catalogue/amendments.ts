@@ -1,6 +1,7 @@
-import { isDeepStrictEqual } from "node:util";
 import { compareText, groupBy, onlyOne } from "@destinos/core";
-import type { AnnexRow, FigureChange, HolderMention, ItemFacts } from "../facts.ts";
+import { isDeepStrictEqual } from "node:util";
+import type { AnnexRow, FigureChange, HolderMention } from "../gazetteFacts.ts";
+import type { ItemFacts } from "../itemFacts.ts";
 import { isSamePerson } from "../names.ts";
 
 export interface Amended {

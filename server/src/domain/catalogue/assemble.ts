@@ -1,6 +1,8 @@
 import { distinct, groupBy, type Holder } from "@destinos/core";
-import type { AnnexRow, HolderCorrection, ItemFacts } from "../facts.ts";
+import type { HolderCorrection } from "../facts.ts";
+import type { AnnexRow } from "../gazetteFacts.ts";
 import { stableId } from "../ids.ts";
+import type { ItemFacts } from "../itemFacts.ts";
 import type { Place, Unit } from "../missions.ts";
 import { countryName } from "../places.ts";
 import { amend, type Problem } from "./amendments.ts";

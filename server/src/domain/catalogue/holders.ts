@@ -1,5 +1,4 @@
-import { compareText, type Holder } from "@destinos/core";
-import { shiftDay } from "../calendar.ts";
+import { compareText, shiftDay, type Holder } from "@destinos/core";
 import { stableId } from "../ids.ts";
 import { isSamePerson } from "../names.ts";
 

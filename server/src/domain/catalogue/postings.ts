@@ -1,5 +1,4 @@
-import { PAYMENTS_PER_YEAR, roundCents, toEuros, type Posting } from "@destinos/core";
-import { yearOf } from "../calendar.ts";
+import { PAYMENTS_PER_YEAR, roundCents, toEuros, yearOf, type Posting } from "@destinos/core";
 import type { PostingCorrection } from "../facts.ts";
 import { stableId } from "../ids.ts";
 import { cityKey, countryName } from "../places.ts";

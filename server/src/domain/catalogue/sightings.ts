@@ -1,5 +1,7 @@
 import { MAX_LEVEL, phraseOf, remembered } from "@destinos/core";
-import type { AnnexRow, ItemFacts, StaffingRow } from "../facts.ts";
+import type { StaffingRow } from "../facts.ts";
+import type { AnnexRow } from "../gazetteFacts.ts";
+import type { ItemFacts } from "../itemFacts.ts";
 import { cityIn, MissionDirectory, missionTypeIn, type Mission, type Place, type Unit } from "../missions.ts";
 import { titleCase } from "../names.ts";
 import { countryIn, countryName } from "../places.ts";

@@ -1,4 +1,4 @@
-import type { Sources } from "../../application/ports.ts";
+import type { Sources } from "../../application/ingestion/ports.ts";
 import { InputError } from "../../domain/errors.ts";
 import { STAFFING_LANDING_PATH, staffingWorkbookUrl } from "../../sources/staffing/landingPage.ts";
 import type { Settings } from "../settings.ts";

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readdir, readFile, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
-import type { Sources } from "../../application/ports.ts";
+import type { Sources } from "../../application/ingestion/ports.ts";
 import { dayOf } from "../../domain/calendar.ts";
 import { InputError } from "../../domain/errors.ts";
 import { MAX_FILE_BYTES, type SourceFile } from "../../sources/table/sheet.ts";

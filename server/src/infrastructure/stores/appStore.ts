@@ -1,9 +1,10 @@
-import { readFileSync } from "node:fs";
 import { Refusal, type LedgerFact } from "@destinos/core";
 import { X509Certificate } from "@peculiar/x509";
 import { importPKCS8, SignJWT } from "jose";
+import { readFileSync } from "node:fs";
 import { z } from "zod";
-import type { Clock, Store, StoreStatement } from "../../application/ports.ts";
+import type { Store, StoreStatement } from "../../application/billing/ports.ts";
+import type { Clock } from "../../application/ports.ts";
 import { allOrNone, type Settings } from "../settings.ts";
 import { verifyAppleData, type AppleTrust } from "./appleSignature.ts";
 import { callStore, planOfProduct } from "./storeCalls.ts";

@@ -1,8 +1,9 @@
-import { readFileSync } from "node:fs";
 import { Refusal } from "@destinos/core";
 import { importPKCS8, SignJWT } from "jose";
+import { readFileSync } from "node:fs";
 import { z } from "zod";
-import type { Clock, Store, StoreStatement } from "../../application/ports.ts";
+import type { Store, StoreStatement } from "../../application/billing/ports.ts";
+import type { Clock } from "../../application/ports.ts";
 import { InputError } from "../../domain/errors.ts";
 import { idTokenVerifier } from "../openId.ts";
 import { allOrNone, type Settings } from "../settings.ts";

@@ -1,9 +1,8 @@
-import { readFileSync } from "node:fs";
 import { estimateSalary } from "@destinos/core";
-import { staffingRows } from "../../../testing/inventedPages.ts";
+import { readFileSync } from "node:fs";
+import { staffingRows, staffingWorkbook } from "../../../testing/inventedStaffing.ts";
 import { realMissions } from "../../../testing/inventedWorld.ts";
 import { LIMA, RABAT } from "../../../testing/somePosts.ts";
-import { staffingWorkbook } from "../../../testing/sourceFolder.ts";
 import { cityFigures } from "../../domain/cities.ts";
 import { MissionDirectory } from "../../domain/missions.ts";
 import { packageFile } from "../../infrastructure/packageFiles.ts";

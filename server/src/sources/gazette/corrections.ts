@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from "node:util";
 import { distinct, onlyOne, parseGroups } from "@destinos/core";
-import type { FigureChange, HolderMention } from "../../domain/facts.ts";
+import { isDeepStrictEqual } from "node:util";
+import type { FigureChange, HolderMention } from "../../domain/gazetteFacts.ts";
 import { codeIn, readAllowance, readLevel, readPerson } from "./postText.ts";
 
 const PAIR =

@@ -1,5 +1,5 @@
 import { phraseOf, type GazetteNature } from "@destinos/core";
-import type { DocumentFacts, HolderMention } from "../../domain/facts.ts";
+import type { DocumentFacts, HolderMention } from "../../domain/gazetteFacts.ts";
 import { pdfPages } from "../pdfText.ts";
 import { readHeader, type AnnexHeader } from "./annexColumns.ts";
 import { readAnnexProse } from "./annexProse.ts";

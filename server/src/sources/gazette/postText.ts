@@ -1,5 +1,6 @@
 import { collapseSpace, MAX_LEVEL, parseDecimal, PAYMENTS_PER_YEAR, phraseOf, toCents } from "@destinos/core";
-import { tidyPostCode, type AnnexRow } from "../../domain/facts.ts";
+import { tidyPostCode } from "../../domain/facts.ts";
+import { type AnnexRow } from "../../domain/gazetteFacts.ts";
 import { missionTypeIn } from "../../domain/missions.ts";
 import { tidyPersonName } from "../../domain/names.ts";
 import { MAX_YEARLY_ALLOWANCE_EUR } from "../staffing/staffingFile.ts";

@@ -1,5 +1,6 @@
 import { groupBy, phraseOf } from "@destinos/core";
-import type { AnnexRow, ItemFacts } from "../../domain/facts.ts";
+import type { AnnexRow } from "../../domain/gazetteFacts.ts";
+import type { ItemFacts } from "../../domain/itemFacts.ts";
 import { titleCase } from "../../domain/names.ts";
 
 const LISTED_POSTS = 12;

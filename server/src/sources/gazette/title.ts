@@ -1,6 +1,6 @@
 import { phraseOf, type GazetteKind } from "@destinos/core";
 import { spelledDays } from "../../domain/calendar.ts";
-import type { TitleFacts } from "../../domain/facts.ts";
+import type { TitleFacts } from "../../domain/itemFacts.ts";
 
 export interface ReadTitle extends TitleFacts {
   /** The person that a decree names, as written. */

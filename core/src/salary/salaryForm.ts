@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { GROUPS, MAX_LEVEL, MAX_TRIENNIA, MIN_LEVEL } from "./grades.ts";
-import { parseDecimal, toCents } from "./money.ts";
+import { GROUPS, MAX_LEVEL, MAX_TRIENNIA, MIN_LEVEL } from "../grades.ts";
+import { parseDecimal, toCents } from "../money.ts";
 import type { SalaryInput } from "./salary.ts";
 
 export const MAX_MONTHLY_EUR = 100_000;

@@ -1,35 +1,16 @@
-import { CITY_METRICS, type City, type Holder } from "@destinos/core";
+import { type Holder } from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Badge } from "@/components/base/Badge";
-import { Block, Fact, LinkCard } from "@/components/base/Card";
-import { Icon } from "@/components/base/Icon";
+import { Block } from "@/components/base/Card";
 import { Row } from "@/components/base/Rows";
 import { Txt } from "@/components/base/Txt";
 import { openGazetteItem } from "@/components/GazetteCard";
 import { Loaded } from "@/components/layout/QueryStates";
-import { useAllowed, useGate } from "@/hooks/useGate";
+import { useAllowed } from "@/hooks/useGate";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
-import { layout } from "@/theme";
-
-function LockedCard({ feature }: { feature: "holders" | "city" }): ReactElement {
-  const { t } = useWords();
-  const gate = useGate(feature);
-  return (
-    <LinkCard role="button" onPress={() => gate.pass()}>
-      <View style={layout.row}>
-        <Txt kind="section" style={layout.fill}>
-          {t(`${feature}.title`)}
-        </Txt>
-        <Badge label={t("plan.names.go")} />
-        <Icon name="lock-closed" ink="muted" />
-      </View>
-      <Txt ink="muted">{t(`${feature}.locked`)}</Txt>
-    </LinkCard>
-  );
-}
+import { LockedCard } from "./LockedCard";
 
 function HolderRow({
   holder: { displayName, fromDate, toDate, sourceResolutionId },
@@ -92,44 +73,6 @@ export function HoldersSection({ postingId }: { postingId: string }): ReactEleme
   return (
     <Block title={t("holders.title")}>
       <Loaded query={query}>{({ items }) => <HolderList holders={items} />}</Loaded>
-    </Block>
-  );
-}
-
-function CityFigures({ city }: { city: City }): ReactElement {
-  const { t, number } = useWords();
-  if (city.figures.length === 0) return <Txt ink="muted">{t("city.none")}</Txt>;
-  return (
-    <>
-      <Txt kind="label" ink="muted">
-        {t("city.base")}
-      </Txt>
-      {CITY_METRICS.map((metric) => {
-        const figure = city.figures.find((candidate) => candidate.metric === metric);
-        const note =
-          figure &&
-          `${figure.source}, ${figure.year}${figure.excludesHousing ? `. ${t("city.withoutHousing")}` : ""}`;
-        return (
-          <Fact
-            key={metric}
-            label={t(`city.metrics.${metric}`)}
-            value={figure ? number(figure.value, 1) : t("city.noFigure")}
-            note={note}
-          />
-        );
-      })}
-    </>
-  );
-}
-
-export function CitySection({ postingId }: { postingId: string }): ReactElement {
-  const { t } = useWords();
-  const allowed = useAllowed("city");
-  const query = useQuery({ ...useServices().queries.city(postingId), enabled: allowed });
-  if (!allowed) return <LockedCard feature="city" />;
-  return (
-    <Block title={t("city.title")}>
-      <Loaded query={query}>{(city) => <CityFigures city={city} />}</Loaded>
     </Block>
   );
 }

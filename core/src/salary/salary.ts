@@ -1,6 +1,6 @@
-import type { SalaryTable } from "./api/reference.ts";
-import { GROUPS, type Group } from "./grades.ts";
-import { roundCents, toCents } from "./money.ts";
+import type { SalaryTable } from "../api/pay.ts";
+import { GROUPS, type Group } from "../grades.ts";
+import { roundCents, toCents } from "../money.ts";
 
 /** Amounts are monthly, in cents. An unknown allowance or module is null, and is left out. */
 export interface SalaryInput {

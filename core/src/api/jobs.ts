@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { day, idParams, listOf, paging, type Endpoint } from "./common.ts";
+
+export const jobOfferSchema = z.object({
+  id: z.string(),
+  missionName: z.string(),
+  city: z.string(),
+  role: z.string(),
+  deadline: day.nullable(),
+  sourceUrl: z.string(),
+  body: z.string(),
+  status: z.enum(["open", "closed"]),
+});
+export type JobOffer = z.infer<typeof jobOfferSchema>;
+
+export const jobsEndpoints = {
+  jobs: {
+    method: "GET",
+    path: "/jobs",
+    summary: "Offers for local staff",
+    query: z.object({ includeExpired: z.enum(["true", "false"]).optional(), ...paging }),
+    response: listOf(jobOfferSchema),
+  },
+  job: { method: "GET", path: "/jobs/:id", summary: "One offer", params: idParams, response: jobOfferSchema },
+} as const satisfies Record<string, Endpoint>;

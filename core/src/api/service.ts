@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { done, instant, type Endpoint } from "./common.ts";
+
+export const SOURCE_NAMES = ["gazette", "staffing", "jobs"] as const;
+export type SourceName = (typeof SOURCE_NAMES)[number];
+
+export const OIDC_PROVIDERS = ["apple", "google"] as const;
+export type OidcProvider = (typeof OIDC_PROVIDERS)[number];
+
+export const serviceInfoSchema = z.object({
+  mode: z.enum(["local", "production"]),
+  testData: z.boolean(),
+  minAppVersion: z.string().describe("The oldest version of the app that this server supports"),
+  operator: z.object({ name: z.string().nullable(), contact: z.string().nullable() }),
+  sources: z.array(
+    z.object({
+      name: z.enum(SOURCE_NAMES),
+      state: z.enum(["running", "ok", "failed"]),
+      lastSuccessAt: instant.nullable(),
+    }),
+  ),
+  citySources: z.array(z.string()),
+  providers: z.array(z.enum(OIDC_PROVIDERS)),
+});
+export type ServiceInfo = z.infer<typeof serviceInfoSchema>;
+
+export const serviceEndpoints = {
+  health: { method: "GET", path: "/health", summary: "Answers 200 when ready", response: done },
+  info: {
+    method: "GET",
+    path: "/info",
+    summary: "The server's mode, sources and sign-in providers",
+    response: serviceInfoSchema,
+  },
+  localClock: {
+    method: "POST",
+    path: "/local/clock",
+    summary: "Set the clock; null returns to real time",
+    body: z.object({ now: z.iso.datetime({ offset: true }).nullable() }),
+    response: z.object({ now: instant }),
+  },
+  localIngest: {
+    method: "POST",
+    path: "/local/ingest",
+    summary: "Run the daily ingestion now, and wait for it",
+    response: done,
+  },
+} as const satisfies Record<string, Endpoint>;

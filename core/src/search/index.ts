@@ -1,0 +1,4 @@
+export * from "./gazetteSearch.ts";
+export * from "./postingSearch.ts";
+export * from "./spellings.ts";
+export * from "./textIndex.ts";

@@ -1,0 +1,49 @@
+export const sourcesEn = {
+  sources: {
+    loadingTitle: "Data is loading",
+    loading: "The server is reading the official sources. This list fills in by itself.",
+    failedTitle: "A source could not be reached",
+    failed: "The server could not read {{names}}. It will try again.",
+    emptyTitle: "No data yet",
+    empty: "The server has not loaded any from the official sources.",
+    and: " and ",
+    names: {
+      gazette: "the state gazette (BOE)",
+      staffing: "the ministry's staffing list",
+      jobs: "the missions' pages",
+    },
+    title: "Data sources",
+    statement:
+      "Postings, calls, resolutions and offers come from public official sources: the state gazette, and the staffing list and mission pages of the foreign affairs ministry. Pay comes from the finance ministry's table.",
+    boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
+    updated: "Gazette last read on {{date}}.",
+    cities: "City figures: {{names}}.",
+    notAffiliated:
+      "Destinos is not affiliated with the state gazette or the foreign affairs ministry. Only their own publications are official.",
+  },
+};
+
+export const sourcesEs: typeof sourcesEn = {
+  sources: {
+    loadingTitle: "Se están cargando los datos",
+    loading: "El servidor está leyendo las fuentes oficiales. La lista se completará sola.",
+    failedTitle: "No se ha podido consultar una fuente",
+    failed: "El servidor no ha podido leer {{names}}. Volverá a intentarlo.",
+    emptyTitle: "Aún no hay datos",
+    empty: "El servidor todavía no ha cargado ninguno de las fuentes oficiales.",
+    and: " ni ",
+    names: {
+      gazette: "el Boletín Oficial del Estado",
+      staffing: "la relación de puestos de trabajo del ministerio",
+      jobs: "las páginas de las misiones",
+    },
+    title: "Fuentes de los datos",
+    statement:
+      "Los puestos, convocatorias, resoluciones y ofertas proceden de fuentes oficiales públicas: el BOE, y la relación de puestos de trabajo y las páginas de las misiones del Ministerio de Asuntos Exteriores. Las retribuciones proceden de la tabla del Ministerio de Hacienda.",
+    boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
+    updated: "Última lectura del BOE: {{date}}.",
+    cities: "Datos de ciudades: {{names}}.",
+    notAffiliated:
+      "Destinos no tiene relación con el BOE ni con el Ministerio de Asuntos Exteriores. Solo son oficiales sus propias publicaciones.",
+  },
+};

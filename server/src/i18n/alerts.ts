@@ -1,0 +1,3 @@
+export const alertsEn = {};
+
+export const alertsEs: typeof alertsEn = {};

@@ -1,0 +1,3 @@
+export const assistantEn = {};
+
+export const assistantEs: typeof assistantEn = {};

@@ -1,0 +1,14 @@
+import { translators } from "@destinos/core";
+import { alertsEn, alertsEs } from "./alerts.ts";
+import { assistantEn, assistantEs } from "./assistant.ts";
+
+export const en = { ...alertsEn, ...assistantEn };
+export const es: typeof en = { ...alertsEs, ...assistantEs };
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const translate = translators({ en, es });

@@ -1,0 +1,35 @@
+import writeWorkbook from "write-excel-file/node";
+import type { InventedPost } from "./inventedPages.ts";
+
+export function staffingRows(posts: InventedPost[]): (string | number | null)[][] {
+  return [
+    ["RELACION DE PUESTOS DE TRABAJO"],
+    ["DATOS INVENTADOS PARA PRUEBAS"],
+    [
+      "Minis.",
+      "Unidad",
+      "Denominación Unidad",
+      "País U.",
+      "Puesto",
+      "Denominación Larga",
+      "Nivel",
+      "C.Específ.",
+      "Gr/Sb",
+    ],
+    ...posts.map((post) => [
+      50239,
+      post.unitCode,
+      post.unitName,
+      post.country,
+      Number(post.code),
+      post.name,
+      post.level,
+      post.yearlyEur,
+      post.groups.replace("/", ""),
+    ]),
+  ];
+}
+
+export function staffingWorkbook(posts: InventedPost[]): Promise<Buffer> {
+  return writeWorkbook(staffingRows(posts)).toBuffer();
+}
