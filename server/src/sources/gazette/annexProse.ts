@@ -83,6 +83,10 @@ export function readAnnexProse(paragraphs: readonly string[]): NamedRow[] {
     const row = {
       order: Number(fields.order) || null,
       unit: fields.unit ?? unit,
+      headings: [fields.unit ?? unit ?? []].flat(),
+      duties: null,
+      merits: null,
+      corps: null,
       locality: readLocality(fields.locality ?? ""),
       postName: tidyPostName(name),
       postCode: postCode ?? codeIn(fields.code ?? ""),

@@ -74,6 +74,10 @@ export function readAnnexRows(
     annex.rows.push({
       order: Number(/^\d{1,4}/.exec(text("order"))?.[0]) || null,
       unit: headings.unit(),
+      headings: [headings.unit() ?? []].flat(),
+      duties: null,
+      merits: null,
+      corps: null,
       locality: readLocality([text("locality"), text("country")].filter(Boolean).join(" ")),
       postName,
       postCode,

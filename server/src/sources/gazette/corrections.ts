@@ -14,7 +14,10 @@ export function codesIn(text: string): string[] {
   return distinct([...quoted].flatMap(([, digits = ""]) => codeIn(digits) ?? []));
 }
 
-function figuresIn(text: string, context: string): Record<FigureChange["field"], FigureChange["was"]> {
+function figuresIn(
+  text: string,
+  context: string,
+): Record<"level" | "yearlyAllowanceCents" | "postCode" | "groups", FigureChange["was"]> {
   const level = /\bnivel:? ?(\d\d?)\b/i.exec(text)?.[1] ?? (/\bnivel\b/i.test(context) ? text : "");
   return {
     level: readLevel(level),

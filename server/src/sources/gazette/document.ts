@@ -1,4 +1,5 @@
 import { phraseOf, type GazetteNature } from "@destinos/core";
+import { lastDayOf, termIn } from "../../domain/deadlines.ts";
 import type { DocumentFacts, HolderMention } from "../../domain/gazetteFacts.ts";
 import { pdfPages } from "../pdfText.ts";
 import { readHeader, type AnnexHeader } from "./annexColumns.ts";
@@ -75,6 +76,7 @@ export async function readDocument(
   html: string,
   nature: GazetteNature,
   getPdf: () => Promise<Buffer | null>,
+  publishedOn: string | null = null,
 ): Promise<ReadDocument> {
   const { blocks, hasImages } = parseHtmlPage(html);
   const paragraphs = blocks.filter(isText);
@@ -99,10 +101,16 @@ export async function readDocument(
   const awardees = annex.rows.flatMap(({ person }, rowIndex) =>
     person && nature !== "call" ? [{ name: person, rowIndex, replaces: null }] : [],
   );
+  const deadlineText = nature === "call" || nature === "correction" ? deadlineIn(paragraphs) : null;
+  const term = termIn(deadlineText ?? "");
   return {
     facts: {
       rows: annex.rows.map(({ person: _, ...row }) => row),
-      deadlineText: nature === "call" || nature === "correction" ? deadlineIn(paragraphs) : null,
+      deadlineText,
+      closingDates: term && publishedOn ? [{ day: lastDayOf(term, publishedOn), label: null }] : [],
+      extension: null,
+      withdrawn: [],
+      problems: annex.unread,
       mentionedCodes,
       changes: corrections.changes,
       partial,
