@@ -1,13 +1,20 @@
 import { z } from "zod";
-import { idParams, listOf, MAX_PAGE_SIZE, paging, type Endpoint } from "./common.ts";
+import { day, idParams, listOf, MAX_PAGE_SIZE, paging, type Endpoint } from "./common.ts";
 import { gazetteFilterSchema, gazetteItemSchema } from "./gazette.ts";
 import { salaryTableSchema } from "./pay.ts";
-import { holderSchema, postingFilterSchema, postingSchema } from "./postings.ts";
+import { holderSchema, lastCallSchema, postingFilterSchema, postingSchema } from "./postings.ts";
 
+// A field with a default is missing from replies that phones cached in stored format 1.
 export const catalogueSchema = z.object({
   etag: z.string(),
   postings: z.array(postingSchema),
   salaryTable: salaryTableSchema.nullable(),
+  gazetteCountries: z
+    .array(postingSchema.pick({ countryId: true, countryNameEs: true, countryNameEn: true }))
+    .default([])
+    .describe("Every country that has a gazette item"),
+  gazetteMinistries: z.array(z.string()).default([]).describe("Every ministry that has a gazette item"),
+  lastClosedOn: day.nullable().default(null).describe("When the last call closed"),
 });
 export type Catalogue = z.infer<typeof catalogueSchema>;
 
@@ -35,6 +42,7 @@ export const catalogueEndpoints = {
     response: postingSchema.extend({
       calls: z.array(gazetteItemSchema),
       resolutions: z.array(gazetteItemSchema),
+      lastCall: lastCallSchema.nullable().default(null),
     }),
   },
   holders: {
@@ -58,6 +66,12 @@ export const catalogueEndpoints = {
     path: "/gazette/:id",
     summary: "A gazette item, by id or reference, with its postings",
     params: idParams,
-    response: gazetteItemSchema.extend({ matchedPostings: z.array(postingSchema) }),
+    response: gazetteItemSchema.extend({
+      matchedPostings: z.array(postingSchema),
+      related: z.array(gazetteItemSchema).default([]).describe("The other items of its call, oldest first"),
+    }),
   },
 } as const satisfies Record<string, Endpoint>;
+
+export * from "../ministries.ts";
+export * from "../openCalls.ts";

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { GROUPS, MAX_LEVEL, MIN_LEVEL } from "../grades.ts";
+import { FOREIGN_MINISTRY } from "../ministries.ts";
 import { countryCode, day, instant, searchText } from "./common.ts";
+import { ministryId, yesOrNo } from "./filterValues.ts";
 
 export const MISSION_TYPES = ["embassy", "consulate", "permanent_representation"] as const;
 export type MissionType = (typeof MISSION_TYPES)[number];
@@ -8,6 +10,11 @@ export type MissionType = (typeof MISSION_TYPES)[number];
 export const POSTING_SORTS = ["city", "allowance", "level"] as const;
 export type PostingSort = (typeof POSTING_SORTS)[number];
 
+/** How a post is filled. `eventual` is open to career staff and to political appointees alike. */
+export const PROVISIONS = ["libre_designacion", "concurso", "eventual", "decree"] as const;
+export type Provision = (typeof PROVISIONS)[number];
+
+// A field with a default is missing from replies that phones cached in stored format 1.
 export const postingSchema = z.object({
   id: z.string(),
   countryId: z.string(),
@@ -25,6 +32,14 @@ export const postingSchema = z.object({
   abroadModuleEur: z.number().nullable().describe("Monthly"),
   figuresSource: z.enum(["staffing", "gazette", "operator"]),
   figuresDate: day.describe("The date of the allowance's source, or else of the newest source"),
+  ministry: z.string().default(FOREIGN_MINISTRY).describe("An id that outlives the ministry's renamings"),
+  vacant: z.boolean().nullable().default(null).describe("By the staffing list. Vacant does not mean open"),
+  vacantAsOf: day.nullable().default(null).describe("The date of the list that gives the post as vacant"),
+  provision: z.enum(PROVISIONS).nullable().default(null).describe("Nobody applies where it is `decree`"),
+  diplomatsOnly: z.boolean().nullable().default(null),
+  corps: z.string().nullable().default(null).describe("As published: a corps, or a key such as EX11"),
+  closingDays: z.array(day).default([]).describe("Of its calls that were not annulled, earliest first"),
+  openUntil: day.nullable().default(null).describe("The next closing day, today's included"),
   active: z.boolean(),
   updatedAt: instant,
 });
@@ -37,6 +52,11 @@ export const postingFilterSchema = z
     q: searchText,
     country: countryCode,
     missionType: z.enum(MISSION_TYPES),
+    region: z.string().max(40),
+    ministry: ministryId,
+    open: yesOrNo,
+    vacant: yesOrNo,
+    diplomatsOnly: yesOrNo.describe("False leaves out the posts known to be reserved to diplomats"),
     sort: z.enum(POSTING_SORTS),
     group: z.enum(GROUPS).describe("GO only"),
     levelMin: level.describe("GO only"),
@@ -45,6 +65,16 @@ export const postingFilterSchema = z
   })
   .partial();
 export type PostingFilter = z.infer<typeof postingFilterSchema>;
+
+/** What a posting's newest call says about it, in the annex's own words. */
+export const lastCallSchema = z.object({
+  id: z.string(),
+  gazetteRef: z.string(),
+  publishedOn: day,
+  duties: z.string().nullable(),
+  merits: z.string().nullable(),
+});
+export type LastCall = z.infer<typeof lastCallSchema>;
 
 export const holderSchema = z.object({
   id: z.string(),

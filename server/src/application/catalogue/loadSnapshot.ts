@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import { inBatches, newestFirst, type GazetteItem } from "@destinos/core";
+import { gazetteItemSchema, postingSchema, inBatches, newestFirst, type GazetteItem } from "@destinos/core";
 import { desc, eq, inArray } from "drizzle-orm";
 import { BATCH_ROWS, type Db } from "../../db/queries.ts";
 import { gazetteItems, gazetteMatches, postings, salaryTables } from "../../db/schema.ts";
@@ -11,7 +11,7 @@ type ItemRow = typeof gazetteItems.$inferSelect & typeof gazetteMatches.$inferSe
 
 function publicItem(row: ItemRow): GazetteItem {
   const { gazetteRef, kind, nature, publishedOn, title, places, countryIds } = row;
-  return {
+  return gazetteItemSchema.parse({
     id: gazetteItemId(gazetteRef),
     kind,
     nature,
@@ -26,7 +26,7 @@ function publicItem(row: ItemRow): GazetteItem {
     places,
     countryIds,
     ingestedAt: row.ingestedAt.toISOString(),
-  };
+  });
 }
 
 async function loadItems(tx: Db): Promise<ItemRow[]> {
@@ -57,7 +57,9 @@ export async function loadSnapshot(db: Db): Promise<CatalogueSnapshot> {
     { isolationLevel: "repeatable read", accessMode: "read only" },
   );
   const snapshot = new CatalogueSnapshot(
-    postingRows.map(({ data, updatedAt }) => ({ ...data, updatedAt: updatedAt.toISOString() })),
+    postingRows.map(({ data, updatedAt }) =>
+      postingSchema.parse({ ...data, updatedAt: updatedAt.toISOString() }),
+    ),
     table?.data ?? null,
   );
   for (const row of items) {

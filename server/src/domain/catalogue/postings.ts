@@ -1,10 +1,17 @@
-import { PAYMENTS_PER_YEAR, roundCents, toEuros, yearOf, type Posting } from "@destinos/core";
+import {
+  FOREIGN_MINISTRY,
+  PAYMENTS_PER_YEAR,
+  roundCents,
+  toEuros,
+  yearOf,
+  type Posting,
+} from "@destinos/core";
 import type { PostingCorrection } from "../facts.ts";
 import { stableId } from "../ids.ts";
 import { cityKey, countryName } from "../places.ts";
 import { figuresOf, type Post, type Sighting } from "./posts.ts";
 
-export type PostingData = Omit<Posting, "updatedAt">;
+export type PostingData = Omit<Posting, "updatedAt" | "openUntil">;
 
 export interface KeyedPosting {
   key: string;
@@ -49,6 +56,13 @@ export function postingOf(id: string, { mission, sightings }: Post, rules: Posti
     missionType: mission.type,
     missionName: mission.name,
     ...figures,
+    ministry: FOREIGN_MINISTRY,
+    vacant: null,
+    vacantAsOf: null,
+    provision: null,
+    diplomatsOnly: null,
+    corps: null,
+    closingDays: [],
     ...(madeOn && "yearlyAllowanceCents" in corrected && { figuresSource: "operator", figuresDate: madeOn }),
     specificAllowanceEur:
       yearlyAllowanceCents === null ? null : toEuros(roundCents(yearlyAllowanceCents / PAYMENTS_PER_YEAR)),

@@ -24,6 +24,7 @@ export function catalogueHandlers({ context, catalogue }: AppParts): HandlersOf<
       const items = catalogue.snapshot.itemsAbout(params.id);
       return {
         ...catalogue.snapshot.posting(params.id),
+        lastCall: null,
         calls: items.filter(({ kind }) => kind === "call"),
         resolutions: items.filter(({ kind }) => kind === "resolution"),
       };
@@ -35,7 +36,11 @@ export function catalogueHandlers({ context, catalogue }: AppParts): HandlersOf<
     gazette: async ({ query }) => encodePage(catalogue.snapshot.gazetteSearch.search(query)),
     async gazetteItem({ params }) {
       const item = catalogue.snapshot.item(params.id);
-      return { ...item, matchedPostings: item.matchedPostingIds.map((id) => catalogue.snapshot.posting(id)) };
+      return {
+        ...item,
+        related: [],
+        matchedPostings: item.matchedPostingIds.map((id) => catalogue.snapshot.posting(id)),
+      };
     },
   };
 }
