@@ -1,4 +1,3 @@
-import { numericDate } from "../table/cell.ts";
 import type { SourceFile } from "../table/sheet.ts";
 import { readTable, UniqueRows } from "../table/table.ts";
 import { MAX_OFFER_LENGTH, type OfferFacts } from "./offerText.ts";
@@ -19,7 +18,6 @@ export async function parseJobsFile(file: SourceFile): Promise<ListedOffer[]> {
     required: ["mission", "city", "role", "url"],
     multiline: ["body"],
   });
-  const dayFirstIsSure = rows.some((row) => (numericDate(row.deadline.text)?.[0] ?? 0) > 12);
   const offers = new UniqueRows<ListedOffer>();
   for (const { mission, city, role, deadline, url, body, status } of rows) {
     if (!/^https?:$/.test(URL.parse(url.required())?.protocol ?? ""))
@@ -30,7 +28,7 @@ export async function parseJobsFile(file: SourceFile): Promise<ListedOffer[]> {
       missionName: mission.required(),
       city: city.required(),
       role: role.required(),
-      deadline: deadline.day(dayFirstIsSure),
+      deadline: deadline.day(),
       sourceUrl: url.text,
       body: body.text,
       closed: /closed/i.test(status.text),

@@ -2,6 +2,10 @@ import { hasAmbiguousSeparator, parseDecimal, parseGroups, toCents, type Group }
 import { dayOf, spelledDays } from "../../domain/calendar.ts";
 import { InputError } from "../../domain/errors.ts";
 import { readCountry } from "../../domain/places.ts";
+import { Convention, numericDate } from "./convention.ts";
+
+const AMBIGUOUS_NUMBER =
+  "could be thousands or decimals; write it without a thousands separator, with up to two decimals";
 
 /** One value of an operator's file. Each reader gives null for an empty cell, and an error that names the row and column. */
 export class Cell {
@@ -9,6 +13,7 @@ export class Cell {
     readonly text: string,
     private readonly row: number,
     private readonly column: string,
+    private readonly convention: Convention = new Convention(),
   ) {}
 
   fail(problem: string): never {
@@ -34,12 +39,17 @@ export class Cell {
     return this.need((cell) => cell.optional());
   }
 
+  /** True for "61,538" in a column that has decimal commas. */
+  private hasThreeDecimals(): boolean {
+    return (
+      hasAmbiguousSeparator(this.text) &&
+      this.text.includes(this.convention.decimalMark ?? this.fail(AMBIGUOUS_NUMBER))
+    );
+  }
+
   number(max = Infinity): number | null {
-    if (hasAmbiguousSeparator(this.text))
-      this.fail(
-        "could be thousands or decimals; write it without a thousands separator, with up to two decimals",
-      );
-    const value = this.read(parseDecimal, "a number of 0 or more");
+    const asThousands = this.read(parseDecimal, "a number of 0 or more");
+    const value = asThousands !== null && this.hasThreeDecimals() ? asThousands / 1000 : asThousands;
     return value !== null && value > max ? this.fail(`is over ${max}`) : value;
   }
 
@@ -62,6 +72,8 @@ export class Cell {
 
   cents(maxEuros: number): number | null {
     const euros = this.number(maxEuros);
+    // Money has two decimals, so such a cell breaks its column's convention.
+    if (this.hasThreeDecimals()) this.fail(AMBIGUOUS_NUMBER);
     return euros === null ? null : toCents(euros);
   }
 
@@ -82,22 +94,17 @@ export class Cell {
     return this.read(() => readCountry(this.codeOrText()), "a country's ISO code or name");
   }
 
-  /** Numeric dates put the day first, as in Spain. `dayFirstIsSure` says that the file has shown this to be so. */
-  day(dayFirstIsSure: boolean): string | null {
+  day(): string | null {
     return this.read((text) => {
       const iso = /^(\d{4})[-/.]?(\d\d?)[-/.]?(\d\d?)([T ]|$)/.exec(text);
       if (iso) return dayOf(Number(iso[1]), Number(iso[2]), Number(iso[3]));
-      const [date, month] = numericDate(text) ?? [];
-      if (!date || !month) return spelledDays(text)[0] ?? null;
-      if (!dayFirstIsSure && date !== month && date <= 12 && month <= 12)
-        this.fail("could put the day or the month first; write it as YYYY-MM-DD");
-      return dayOf(numericDate(text)?.[2] ?? 0, month, date);
+      const numbers = numericDate(text);
+      // Spreadsheets shorten the year, as in "31-ene-27".
+      if (!numbers) return spelledDays(text)[0] ?? spelledDays(text.replace(/\b\d\d$/, "20$&"))[0] ?? null;
+      const [first, second, year] = numbers;
+      const order = first === second ? "dayFirst" : this.convention.dateOrder;
+      if (!order) this.fail("could put the day or the month first; write it as YYYY-MM-DD");
+      return order === "dayFirst" ? dayOf(year, second, first) : dayOf(year, first, second);
     }, "a date such as 2027-01-31 or 31/01/2027");
   }
-}
-
-/** The three numbers of "31/01/2027" or "31.1.27", in the order written. */
-export function numericDate(text: string): [number, number, number] | null {
-  const [, first, second, year] = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?: |$)/.exec(text) ?? [];
-  return year ? [Number(first), Number(second), Number(year.padStart(4, "20"))] : null;
 }

@@ -1,86 +1,127 @@
+import { isUtf8 } from "node:buffer";
+import { Readable } from "node:stream";
 import { collapseSpace } from "@destinos/core";
-import { parse } from "csv-parse/sync";
-import readWorkbook from "read-excel-file/node";
+import { parse } from "csv-parse";
 import { InputError, reasonOf } from "../../domain/errors.ts";
+import { textsOf, type Line, type Lines } from "./lines.ts";
+import { workbookSheets } from "./workbook.ts";
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 const MAX_ROWS = 500_000;
+/** Counts empty rows too. It is the height of a sheet in Excel. */
+const MAX_LINES = 1_048_576;
+const HEADER_SEARCH_ROWS = 50;
+const PIECE_BYTES = 64 * 1024;
 
 export interface SourceFile {
   name: string;
   bytes: Buffer;
 }
 
-/** Rows of text cells. Blank rows are kept, so that an index is a spreadsheet's row number less one. */
-export type Sheet = string[][];
-
-function cellText(value: unknown): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  // Four decimals keep a typed number from looking like one with a thousands separator.
-  if (typeof value === "number")
-    return Number.isInteger(value) ? String(value) : value.toFixed(6).replace(/0{1,2}$/, "");
-  return String(value ?? "")
-    .replaceAll("\0", "")
-    .trim();
+/** A row that is not empty, with its values as text. */
+export interface FilledLine extends Line {
+  cells: string[];
 }
 
-function decode(file: SourceFile): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(file.bytes);
-  } catch {
-    throw new InputError(`${file.name} is not UTF-8 text. Save it as "CSV UTF-8" or as .xlsx.`);
-  }
+export const isWorkbook = (file: SourceFile): boolean => /\.xlsx$/i.test(file.name);
+
+function unreadable(file: SourceFile, error: unknown): InputError {
+  return new InputError(
+    `${file.name} is not a readable ${isWorkbook(file) ? ".xlsx workbook" : "table"}: ${reasonOf(error)}`,
+  );
+}
+
+function* piecesOf(bytes: Buffer): Generator<Buffer> {
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) yield bytes.subarray(at, at + PIECE_BYTES);
+}
+
+async function* textLines(bytes: Buffer, delimiter: string): AsyncGenerator<Line> {
+  const parser = parse({
+    delimiter,
+    bom: true,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    max_record_size: 1_000_000,
+  });
+  let number = 0;
+  for await (const values of Readable.from(piecesOf(bytes)).pipe(parser)) yield { number: ++number, values };
 }
 
 /** The ways to read a file: each sheet of a workbook, or a text file under each separator. */
-async function* readings(file: SourceFile, problems: string[]): AsyncGenerator<Sheet> {
+async function readingsOf(file: SourceFile): Promise<Lines[]> {
   if (/\.(xls|ods|numbers)$/i.test(file.name))
     throw new InputError(`${file.name} is in a format that cannot be read. Save it as .xlsx or .csv.`);
-  if (/\.xlsx$/i.test(file.name)) {
-    const sheets = await readWorkbook(file.bytes).catch((error: unknown) => {
-      throw new InputError(`${file.name} is not a readable .xlsx workbook: ${reasonOf(error)}`);
-    });
-    for (const { data } of sheets) yield data.map((row) => row.map(cellText));
-    return;
+  if (isWorkbook(file))
+    return workbookSheets(file.bytes).catch((error: unknown) => Promise.reject(unreadable(file, error)));
+  if (!isUtf8(file.bytes))
+    throw new InputError(`${file.name} is not UTF-8 text. Save it as "CSV UTF-8" or as .xlsx.`);
+  return ["\t", ";", ",", "|"]
+    .filter((delimiter) => file.bytes.includes(delimiter))
+    .map((delimiter) => () => textLines(file.bytes, delimiter));
+}
+
+async function* filledLines(file: SourceFile, lines: Lines, after = 0): AsyncGenerator<FilledLine> {
+  let [seen, filled] = [0, 0];
+  try {
+    for await (const line of lines()) {
+      if (++seen > MAX_LINES || filled > MAX_ROWS) throw new Error(`it has over ${MAX_ROWS} rows`);
+      const cells = textsOf(line);
+      if (line.number <= after || !cells.some(Boolean)) continue;
+      filled++;
+      yield { ...line, cells };
+    }
+  } catch (error) {
+    throw unreadable(file, error);
   }
-  const text = decode(file);
-  for (const delimiter of ["\t", ";", ",", "|"].filter((candidate) => text.includes(candidate))) {
+}
+
+export interface OpenSheet {
+  /** The text of the rows above the header. */
+  title: string;
+  header: FilledLine;
+  /** The rows below it, read as they are asked for. */
+  body: AsyncIterable<FilledLine>;
+}
+
+type HeaderScore = (row: string[]) => number;
+
+/** Opens the reading with the row that looks most like the wanted header. `score` gives 0 for a row that is none. */
+export async function openAtHeader(file: SourceFile, score: HeaderScore): Promise<OpenSheet | null> {
+  let best: OpenSheet | null = null;
+  let bestScore = 0;
+  let problem: unknown;
+  for (const lines of await readingsOf(file)) {
+    const above: string[] = [];
     try {
-      const rows: string[][] = parse(text, {
-        delimiter,
-        record_delimiter: ["\r\n", "\n", "\r"],
-        relax_column_count: true,
-        relax_quotes: true,
-        to: MAX_ROWS + 1,
-      });
-      yield rows.map((row) => row.map(cellText));
+      for await (const header of filledLines(file, lines)) {
+        const value = score(header.cells.map(collapseSpace));
+        if (value > bestScore) {
+          best = { title: above.join("\n"), header, body: filledLines(file, lines, header.number) };
+          bestScore = value;
+        }
+        above.push(collapseSpace(header.cells.join(" ")));
+        if (above.length === HEADER_SEARCH_ROWS) break;
+      }
     } catch (error) {
-      problems.push(reasonOf(error));
+      // Text that is broken under one separator may be sound under another.
+      problem ??= error;
     }
   }
+  if (!best && problem) throw problem;
+  return best;
 }
 
-const HEADER_SEARCH_ROWS = 50;
-
-export interface FoundSheet {
-  rows: Sheet;
-  headerAt: number;
-}
-
-/** The reading and row that look most like the wanted header. `score` gives 0 for a row that is none. */
+/** A whole small table, for one whose columns are not known by name. An index is a row's number less one. */
 export async function findHeader(
   file: SourceFile,
-  score: (row: string[]) => number,
-): Promise<FoundSheet | null> {
-  const problems: string[] = [];
-  let best: (FoundSheet & { score: number }) | null = null;
-  for await (const rows of readings(file, problems)) {
-    if (rows.length > MAX_ROWS) throw new InputError(`${file.name} has over ${MAX_ROWS} rows.`);
-    for (const [headerAt, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
-      const value = score(row.map(collapseSpace));
-      if (value > (best?.score ?? 0)) best = { rows, headerAt, score: value };
-    }
-  }
-  if (!best && problems[0]) throw new InputError(`${file.name} is not a readable table: ${problems[0]}`);
-  return best;
+  score: HeaderScore,
+): Promise<{ rows: string[][]; headerAt: number } | null> {
+  const sheet = await openAtHeader(file, score);
+  if (!sheet) return null;
+  const headerAt = sheet.header.number - 1;
+  const rows: string[][] = [];
+  rows[headerAt] = sheet.header.cells;
+  for await (const { number, cells } of sheet.body) rows[number - 1] = cells;
+  return { rows: Array.from(rows, (cells = []) => cells), headerAt };
 }
