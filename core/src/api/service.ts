@@ -10,8 +10,13 @@ export type OidcProvider = (typeof OIDC_PROVIDERS)[number];
 export const serviceInfoSchema = z.object({
   mode: z.enum(["local", "production"]),
   testData: z.boolean(),
-  minAppVersion: z.string().describe("The oldest version of the app that this server supports"),
-  operator: z.object({ name: z.string().nullable(), contact: z.string().nullable() }),
+  minAppVersion: z
+    .string()
+    .default("1.0.0")
+    .describe("The oldest version of the app that this server supports"),
+  operator: z
+    .object({ name: z.string().nullable(), contact: z.string().nullable() })
+    .default({ name: null, contact: null }),
   sources: z.array(
     z.object({
       name: z.enum(SOURCE_NAMES),
