@@ -68,6 +68,8 @@ export async function storeNewItems(
         ...facts,
         title,
         publishedOn,
+        department: "MINISTERIO DE ASUNTOS EXTERIORES, UNIÓN EUROPEA Y COOPERACIÓN",
+        reading: titleSaysAll ? ("whole" as const) : ("unread" as const),
         unreadReason: titleSaysAll ? null : "not fetched yet",
         ingestedAt: clock.now(),
       };
@@ -100,7 +102,7 @@ export async function readItemPage(
     read =
       html === null
         ? null
-        : await readDocument(html, item.nature, () => source.pdf(gazetteRef, item.pdfPath));
+        : await readDocument(html, item.nature, () => source.pdf(gazetteRef, item.pdfPath), item.publishedOn);
   } catch (error) {
     await leaveUnread(reasonOf(error));
     return error instanceof SourceDown ? "failed" : "unread";
@@ -112,7 +114,14 @@ export async function readItemPage(
 
   const { facts, mentions, unreadReason } = read;
   await db.transaction(async (tx) => {
-    await tx.update(gazetteItems).set({ document: facts, unreadReason }).where(thisItem);
+    await tx
+      .update(gazetteItems)
+      .set({
+        document: facts,
+        unreadReason,
+        reading: unreadReason ? "unread" : facts.problems.length > 0 ? "partial" : "whole",
+      })
+      .where(thisItem);
     if (item.document) await tx.delete(holderMentions).where(eq(holderMentions.gazetteRef, gazetteRef));
     await saveMentions(tx, gazetteRef, await withoutErased(tx, mentions));
   });

@@ -1,14 +1,30 @@
 import { phraseOf, type GazetteKind } from "@destinos/core";
 import { spelledDays } from "../../domain/calendar.ts";
-import type { TitleFacts } from "../../domain/itemFacts.ts";
+import { CONCURSO_TYPES, type TitleFacts } from "../../domain/itemFacts.ts";
 
 export interface ReadTitle extends TitleFacts {
   /** The person that a decree names, as written. */
   person: string | null;
 }
 
-const NOT_TAKEN =
-  /\b(procesos? selectivos?|pruebas selectivas|personal laboral|estabilizacion|instituto cervantes|consorcio|mision especial|se asciende|ascensos?|personal directivo)\b/;
+function anyOf(...patterns: string[]): RegExp {
+  return new RegExp(`\\b(${patterns.join("|")})\\b`);
+}
+
+const NOT_TAKEN = anyOf(
+  // Entrance exams and promotions
+  "(proceso|procedimiento)s? selectivos?|pruebas selectivas|concurso oposicion|concursos? (de|para el) acceso",
+  "estabilizacion|se asciende|ascensos?",
+  // Contracts, and ambassadors at large
+  "personal (laboral|directivo)|instituto cervantes|consorcio|mision especial",
+  // Steps of a call that offer and award nothing
+  "composicion|comision de valoracion|resuelve provisionalmente|plazo (de|para la) resolucion|plazo para resolver",
+  // Teachers, soldiers, police, court staff and local officials, whose posts are outside the staffing lists
+  "docentes?|profesor(es|ado)|asesor(es|as) (as )?tecnic[oa]s",
+  "personal militar|militares de|cuerpo de la guardia civil|cuerpo nacional de policia|policia nacional",
+  "carrera (judicial|fiscal)|ministerio fiscal|notarias|registros de la propiedad",
+  "cuerpos? .{0,160}administracion de justicia|habilitacion de caracter nacional",
+);
 const PROVISION = /\b(libre designacion|concurso|provision de puestos? de trabajo)\b/;
 const HEAD_OF_MISSION =
   /^(embajadora?|encargad[oa] de negocios|representante permanente|delegad[oa] permanente)\b/;
@@ -47,10 +63,16 @@ function provisionIn(phrase: string): TitleFacts["nature"] | null {
   return /\b(convocan?|anuncia|convocatoria)\b/.test(phrase) ? "call" : null;
 }
 
+function procedureIn(phrase: string): Pick<TitleFacts, "procedure" | "concursoType"> {
+  if (phrase.includes("libre designacion")) return { procedure: "libre_designacion", concursoType: null };
+  const concursoType = CONCURSO_TYPES.find((type) => phrase.includes(`concurso ${type}`)) ?? null;
+  return { procedure: phrase.includes("concurso") ? "concurso" : null, concursoType };
+}
+
 /** Classifies an item by its title. Null for what this product does not take. */
 export function readTitle(title: string, publishedOn: string): ReadTitle | null {
   const phrase = phraseOf(title);
-  if (NOT_TAKEN.test(phrase) || /\b(composicion|comision de valoracion)\b/.test(phrase)) return null;
+  if (NOT_TAKEN.test(phrase)) return null;
   const decree = decreeIn(title);
   const base = decree?.nature ?? provisionIn(phrase);
   if (!base) return null;
@@ -59,14 +81,19 @@ export function readTitle(title: string, publishedOn: string): ReadTitle | null 
   const baseKind: GazetteKind = base === "call" ? "call" : "resolution";
   const annuls = /\b(anulan?|dejan? sin efecto|revocan?)\b/.test(phrase);
   const corrects = /\b(correccion|corrigen?|rectifican?|modifican?|amplia)\b/.test(phrase);
+  const amends = annuls || corrects;
+  // A title's dates go back in time: its own, that of the item it amends, and that of the call.
   const days = spelledDays(title, publishedOn);
-  const unsigned = phrase.startsWith("correccion");
+  const [signedOn = null, ...cited] = phrase.startsWith("correccion") ? [null, ...days] : days;
+  const citesCall = !decree && (amends || base !== "call");
   return {
     kind: annuls ? "resolution" : baseKind,
     nature: annuls ? "annulment" : corrects ? "correction" : base,
-    signedOn: unsigned ? null : (days[0] ?? null),
-    citedOn: annuls || corrects ? (days[unsigned ? 0 : 1] ?? null) : null,
-    citedKind: annuls || corrects ? baseKind : null,
+    signedOn,
+    citedOn: amends ? (cited[0] ?? null) : null,
+    citedKind: amends ? baseKind : null,
+    callSignedOn: citesCall ? (cited[amends && base !== "call" ? 1 : 0] ?? null) : null,
+    ...(decree ? { procedure: "decree", concursoType: null } : procedureIn(phrase)),
     office: decree?.office ?? null,
     person: decree?.person ?? null,
   };
