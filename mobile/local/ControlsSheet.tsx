@@ -1,12 +1,13 @@
 import { LOCAL_STORE_EVENTS, Refusal } from "@destinos/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Button } from "@/components/base/Button";
 import { Notice } from "@/components/base/Notice";
 import { Row, RowGroup, SwitchRow } from "@/components/base/Rows";
 import { Txt } from "@/components/base/Txt";
 import { FormSheet } from "@/components/layout/Sheet";
-import { useObserved, useServices } from "@/hooks/useServices";
+import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { PlanCard } from "@/screens/plan/PlanCard";
 import type { LocalBilling } from "./billing";
@@ -23,18 +24,18 @@ export function ControlsSheet({
   const { t, problem } = useWords();
   const words = useLocalWords();
   const { api, session, purchases, pushRegistration } = useServices();
-  const { pendingPlan, notificationsAllowed } = useObserved(phone.state);
+  const { pendingPlan, notificationsAllowed } = useStore(phone.state);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (work: () => Promise<unknown>) => work().then(() => session.refresh()),
   });
   const allowNotifications = (allowed: boolean): void => {
-    phone.state.update({ notificationsAllowed: allowed });
+    phone.state.setState({ notificationsAllowed: allowed });
     void pushRegistration.sync();
   };
   const nothingBought = error instanceof Refusal && error.code === "not_found";
 
   return (
-    <FormSheet title={words.title} onClose={() => phone.controlsShown.set(false)}>
+    <FormSheet title={words.title} onClose={() => phone.controlsShown.setState(false)}>
       <Txt ink="muted">{words.intro}</Txt>
       <PlanCard />
       {error && <Notice tone="warning" text={nothingBought ? words.noSubscription : problem(error)} />}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Button } from "@/components/base/Button";
 import { Fact } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { FormSheet } from "@/components/layout/Sheet";
-import { useObserved } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import type { LocalBilling } from "./billing";
 import { useLocalWords } from "./words";
@@ -11,7 +11,7 @@ import { useLocalWords } from "./words";
 export function PurchaseSheet({ billing }: { billing: LocalBilling }): ReactElement | null {
   const { t, euros } = useWords();
   const words = useLocalWords();
-  const sheet = useObserved(billing.sheet);
+  const sheet = useStore(billing.sheet);
   if (!sheet) return null;
   const { plan, choose } = sheet;
   return (

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { IconButton } from "@/components/base/Button";
 import { Row } from "@/components/base/Rows";
-import { useObserved } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { layout, round, space, themed } from "@/theme";
 import type { LocalPush } from "./push";
@@ -24,12 +24,12 @@ const useStyles = themed((palette) => ({
 export function PushBanner({ push }: { push: LocalPush }): ReactElement | null {
   const styles = useStyles();
   const { t } = useWords();
-  const shown = useObserved(push.shown);
+  const shown = useStore(push.shown);
   useEffect(() => {
     const timer = setInterval(() => push.poll().catch(() => undefined), POLL_MS);
     return () => {
       clearInterval(timer);
-      push.shown.set(null);
+      push.shown.setState(null);
     };
   }, [push]);
   return (

@@ -1,8 +1,8 @@
 // Local mode's stand-ins for the phone's store, push service and sign-in. No release includes this folder.
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { useAllowed } from "@/hooks/useGate";
-import { useObserved } from "@/hooks/useServices";
-import type { OpenDevice } from "@/infrastructure/device";
+import type { OpenDevice } from "@/infrastructure/deviceParts";
 import { LocalBilling } from "./billing";
 import { ControlsSheet } from "./ControlsSheet";
 import { openLocalPhone } from "./phone";
@@ -20,7 +20,7 @@ export const openDevice: OpenDevice = async (api, deviceId) => {
     return (
       <>
         {useAllowed("alerts") && <PushBanner push={push} />}
-        {useObserved(phone.controlsShown) && <ControlsSheet billing={billing} phone={phone} />}
+        {useStore(phone.controlsShown) && <ControlsSheet billing={billing} phone={phone} />}
         <PurchaseSheet billing={billing} />
       </>
     );

@@ -1,8 +1,8 @@
 import { BILLING_PERIODS } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import { Observable } from "@/application/observable";
-import { Stored } from "@/application/stored";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { openKeptStore, type KeptStore } from "@/application/keptStore";
 
 const stateSchema = z.object({
   pendingPlan: z.enum(BILLING_PERIODS).nullable(),
@@ -12,14 +12,14 @@ const stateSchema = z.object({
 
 /** What a real phone keeps outside the app. */
 export interface LocalPhone {
-  state: Stored<z.infer<typeof stateSchema>>;
-  controlsShown: Observable<boolean>;
+  state: KeptStore<z.infer<typeof stateSchema>>;
+  controlsShown: StoreApi<boolean>;
 }
 
 export async function openLocalPhone(): Promise<LocalPhone> {
   const initial = { pendingPlan: null, notificationsAllowed: true, lastPushId: null };
   return {
-    state: await Stored.open(AsyncStorage, "local.1", stateSchema, initial),
-    controlsShown: new Observable(false),
+    state: await openKeptStore(AsyncStorage, "local.1", stateSchema, initial),
+    controlsShown: createStore<boolean>(() => false),
   };
 }

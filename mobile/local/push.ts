@@ -1,12 +1,12 @@
-import { Observable } from "@/application/observable";
 import type { Api } from "@/application/ports";
 import type { Push, PushPermission } from "@/application/push";
 import type { OutboxItem } from "@destinos/core";
+import { createStore } from "zustand/vanilla";
 import type { LocalPhone } from "./phone";
 
 export class LocalPush implements Push {
   /** The push on screen. */
-  readonly shown = new Observable<OutboxItem | null>(null);
+  readonly shown = createStore<OutboxItem | null>(() => null);
   private readonly handlers = new Set<(gazetteItemId: string) => void>();
 
   constructor(
@@ -16,7 +16,7 @@ export class LocalPush implements Push {
   ) {}
 
   async requestPermission(): Promise<PushPermission> {
-    return this.phone.state.get().notificationsAllowed ? "granted" : "denied";
+    return this.phone.state.getState().notificationsAllowed ? "granted" : "denied";
   }
 
   async getToken(): Promise<string> {
@@ -29,22 +29,22 @@ export class LocalPush implements Push {
   }
 
   async openSettings(): Promise<void> {
-    this.phone.controlsShown.set(true);
+    this.phone.controlsShown.setState(true);
   }
 
   /** Shows the next push that the server has recorded for this device. */
   async poll(): Promise<void> {
     const { items } = await this.api("localOutbox", { query: { to: this.token } });
-    if (!this.shown.get())
-      this.shown.set(
-        items[items.findIndex(({ id }) => id === this.phone.state.get().lastPushId) + 1] ?? null,
+    if (!this.shown.getState())
+      this.shown.setState(
+        items[items.findIndex(({ id }) => id === this.phone.state.getState().lastPushId) + 1] ?? null,
       );
   }
 
   close(open: boolean): void {
-    const push = this.shown.get();
-    this.phone.state.update({ lastPushId: push?.id ?? null });
-    this.shown.set(null);
+    const push = this.shown.getState();
+    this.phone.state.setState({ lastPushId: push?.id ?? null });
+    this.shown.setState(null);
     if (open && push?.gazetteItemId) for (const handler of this.handlers) handler(push.gazetteItemId);
   }
 }

@@ -1,15 +1,21 @@
 // formats/ holds a phone's storage, of invented data, for each released format. Add to it, and never replace a file.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
 import { deleteItemAsync, setItemAsync } from "expo-secure-store";
+import { openDevice } from "@/infrastructure/device";
+import { createServices } from "@/infrastructure/services";
 import format1 from "./formats/storage-1.json";
 
 export const SUBSCRIBER = format1;
 export const { me: ME } = JSON.parse(format1["account.1"]);
 export const { data: CATALOGUE } = JSON.parse(format1['cache.1.["public","catalogue"].0']);
 export const { data: INFO } = JSON.parse(format1['cache.1.["public","info"].0']);
+export const [JOB] = JSON.parse(format1['cache.1.["public","jobs",false].0']).data.pages[0].items;
 export const [RABAT, LIMA] = ["7000001", "7000003"].map(
   (code) => CATALOGUE.postings.find(({ postCode }) => postCode === code).id,
 );
+
+export const openApp = () => createServices(openDevice);
 
 /** Gives the phone this storage and keychain, during the subscriber's trial and with no network. */
 export async function phoneWith({ "session.1": token, ...storage }) {
@@ -20,6 +26,7 @@ export async function phoneWith({ "session.1": token, ...storage }) {
   for (const [key, value] of Object.entries(storage)) await AsyncStorage.setItem(key, value);
   await (token ? setItemAsync("session.1", token) : deleteItemAsync("session.1"));
   serverAnswers({});
+  onlineManager.setOnline(true);
 }
 
 /** Replies by "METHOD /path": a body, or a function of the request's body. Other routes cannot be reached. */

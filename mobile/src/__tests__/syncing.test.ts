@@ -1,9 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
+import { onlineManager } from "@tanstack/react-query";
 import { favouriteIds } from "@/application/favourites";
-import { createServices } from "@/infrastructure/services";
-import { LIMA, ME, phoneWith, RABAT, serverAnswers, SUBSCRIBER } from "./phone";
+import { LIMA, ME, openApp, phoneWith, RABAT, serverAnswers, SUBSCRIBER } from "./phone";
 
-const shown = ({ favourites, session }) => favouriteIds(favourites.state.get(), session.me?.id);
+const shown = ({ favourites, session }) => favouriteIds(favourites.state.getState(), session.me?.id);
 const signIn = ({ session }) => session.signIn({ provider: "google", token: "id-token" });
 
 /** An account whose favourites have this much room. */
@@ -21,13 +21,13 @@ function account(saved, room = 200, me = ME) {
 
 test("edits made offline outlive a restart, and join another phone's", async () => {
   await phoneWith(SUBSCRIBER);
-  const { favourites } = await createServices();
+  const { favourites } = await openApp();
   favourites.toggle(RABAT);
   favourites.toggle("offline");
-  await Promise.all([favourites.sync(), favourites.state.saved()]);
+  await Promise.all([favourites.sync(), jest.advanceTimersByTimeAsync(0)]);
 
   account(new Set([RABAT, "other-phone"]));
-  const app = await createServices();
+  const app = await openApp();
   await app.favourites.sync();
   expect(shown(app)).toEqual(["other-phone", LIMA, "offline"]);
   expect(app.favourites.hasUnsentEdits).toBe(false);
@@ -35,17 +35,17 @@ test("edits made offline outlive a restart, and join another phone's", async () 
 
 test("a guest stops at 200, and a merge keeps on the device what does not fit until there is room", async () => {
   await phoneWith({});
-  const app = await createServices();
+  const app = await openApp();
   const accepted = Array.from({ length: 201 }, (_, index) => app.favourites.toggle(`guest-${index}`));
   expect(accepted.indexOf(false)).toBe(200);
 
   const saved = account(new Set([RABAT]));
   await signIn(app);
   await app.favourites.sync();
-  expect([shown(app).length, app.favourites.state.get().notSaved]).toEqual([201, ["guest-199"]]);
+  expect([shown(app).length, app.favourites.state.getState().notSaved]).toEqual([201, ["guest-199"]]);
   app.favourites.toggle(RABAT);
   await app.favourites.sync();
-  expect([saved.has("guest-199"), app.favourites.state.get().notSaved]).toEqual([true, []]);
+  expect([saved.has("guest-199"), app.favourites.state.getState().notSaved]).toEqual([true, []]);
 });
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
   ["another-user", []],
 ])("after a session ends, its unsent edits go only to the same user (%#)", async (id, expected) => {
   await phoneWith(SUBSCRIBER);
-  const app = await createServices();
+  const app = await openApp();
   await app.lifecycle.sessionEnded();
   expect(shown(app)).toEqual([]);
   const saved = account(new Set(), 200, { ...ME, id });
@@ -68,25 +68,25 @@ test.each([
   [{ code: "unavailable", message: "" }, "unconfirmed", 1],
 ])("a restored receipt is kept until the server has judged it (%#)", async (reply, outcome, held) => {
   await phoneWith({ ...SUBSCRIBER, "receipts.1": "[]" });
-  const { purchases, device } = await createServices();
+  const { purchases, device } = await openApp();
   device.billing.restore = async () => [{ store: "google", receipt: "invented-token" }];
   serverAnswers({ "POST /entitlements/verify": reply });
   expect(await purchases.restore(async () => false)).toBe(outcome);
-  expect((await createServices()).purchases.held.get()).toHaveLength(held);
+  expect((await openApp()).purchases.held.getState().receipts).toHaveLength(held);
 });
 
 test("only our own server is probed, and its answer ends being offline", async () => {
   await phoneWith({});
-  const { start, offline } = await createServices();
+  const { start } = await openApp();
   const stop = start();
   const [report] = NetInfo.addEventListener.mock.lastCall;
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   report({ isConnected: null });
-  expect(offline.get()).toBe(false);
+  expect(onlineManager.isOnline()).toBe(true);
   report({ isConnected: false });
-  expect(offline.get()).toBe(true);
+  expect(onlineManager.isOnline()).toBe(false);
   serverAnswers({ "GET /health": { ok: true } });
   await jest.advanceTimersByTimeAsync(5000);
-  expect(offline.get()).toBe(false);
+  expect(onlineManager.isOnline()).toBe(true);
   stop();
 });

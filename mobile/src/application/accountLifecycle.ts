@@ -1,13 +1,14 @@
 import type { Citation } from "@destinos/core";
 import type { QueryClient } from "@tanstack/react-query";
+import { createStore } from "zustand/vanilla";
 import type { Favourites } from "./favourites";
-import { Observable } from "./observable";
 import type { OfflineCache } from "./offlineCache";
 import type { Api } from "./ports";
 import type { Purchases } from "./purchases";
 import type { PushRegistration } from "./pushRegistration";
 import { PAID, PERSONAL } from "./queries";
 import type { Session } from "./session";
+import type { SignOuts } from "./signOuts";
 
 export interface ChatMessage {
   role: "user" | "assistant";
@@ -18,6 +19,7 @@ export interface ChatMessage {
 interface Parts {
   api: Api;
   session: Session;
+  signOuts: SignOuts;
   favourites: Favourites;
   purchases: Purchases;
   pushRegistration: PushRegistration;
@@ -28,19 +30,16 @@ interface Parts {
 /** What follows from signing in or out, and from gaining or losing GO. */
 export class AccountLifecycle {
   /** In memory only, because an answer may hold data that is part of GO. */
-  readonly chat = new Observable<ChatMessage[]>([]);
+  readonly chat = createStore<{ messages: ChatMessage[] }>(() => ({ messages: [] }));
 
   constructor(private readonly parts: Parts) {}
 
   async open(): Promise<void> {
     const { session, cache, client, favourites, pushRegistration } = this.parts;
     if (session.me?.plan !== "go") await cache.forget(PAID);
-    let before = session.me;
-    session.account.subscribe(() => {
-      const [was, now] = [before, session.me];
-      before = now;
+    session.account.subscribe(({ me: now }, { me: was }) => {
       if (was && (was.id !== now?.id || (was.plan === "go" && now.plan !== "go"))) {
-        this.chat.set([]);
+        this.chat.setState({ messages: [] });
         void cache.forget(PAID);
       }
       if (was?.id !== now?.id || was?.plan !== now?.plan) void client.resetQueries({ queryKey: [PERSONAL] });
@@ -51,11 +50,21 @@ export class AccountLifecycle {
 
   /** Brings the phone and the server up to date with each other. */
   async catchUp(): Promise<void> {
-    const { session, favourites, purchases } = this.parts;
-    await Promise.all([purchases.retryHeld().then(() => session.refresh()), favourites.sync()]);
+    const { session, signOuts, favourites, purchases } = this.parts;
+    await Promise.all([
+      signOuts.send(),
+      purchases.retryHeld().then(() => session.refresh()),
+      favourites.sync(),
+    ]);
   }
 
-  /** The server no longer knows the session. Unsent edits and held receipts wait for the user's return. */
+  /** Sends again whatever the server has not yet taken. With nothing waiting, it makes no request. */
+  async sendWaiting(): Promise<void> {
+    const { signOuts, favourites, purchases } = this.parts;
+    await Promise.all([signOuts.send(), purchases.retryHeld(), favourites.retryUnsaved()]);
+  }
+
+  /** The server does not know the session. Unsent edits and held receipts wait for the user's return. */
   async sessionEnded(): Promise<void> {
     this.parts.favourites.forgetAccount(true);
     await this.parts.session.end();
@@ -64,13 +73,15 @@ export class AccountLifecycle {
   private async forgetAccount(): Promise<void> {
     const { session, favourites, purchases } = this.parts;
     favourites.forgetAccount(false);
-    purchases.held.set([]);
-    await session.end();
+    await Promise.all([purchases.held.setState({ receipts: [] }), session.end()]);
   }
 
+  /** Takes effect on the phone at once, and on the server as soon as it can be reached. */
   async signOut(): Promise<void> {
-    await this.parts.api("signOut", {}).catch(() => undefined);
+    const { session, signOuts } = this.parts;
+    if (session.token) await signOuts.add(session.token);
     await this.forgetAccount();
+    await signOuts.send();
   }
 
   async deleteAccount(): Promise<void> {

@@ -1,8 +1,10 @@
 import { distinct, MAX_FAVOURITES } from "@destinos/core";
+import pLimit from "p-limit";
 import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { KeptStore } from "./keptStore";
 import type { Api } from "./ports";
 import type { Session } from "./session";
-import type { Stored } from "./stored";
 
 const ids = z.array(z.string());
 
@@ -27,29 +29,31 @@ export function favouriteIds({ onDevice, account }: FavouritesState, userId: str
 
 /** Favourites change at once on the phone, and reach the account as edits whenever the server answers. */
 export class Favourites {
-  private turn: Promise<void> = Promise.resolve();
+  /** Whether the last exchange with the server failed. */
+  readonly sending = createStore(() => ({ failed: false }));
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly api: Api,
     private readonly session: Session,
-    readonly state: Stored<FavouritesState>,
+    readonly state: KeptStore<FavouritesState>,
   ) {}
 
   private accountOf(userId: string): NonNullable<FavouritesState["account"]> {
-    const { account } = this.state.get();
+    const { account } = this.state.getState();
     return account?.userId === userId ? account : { userId, saved: [], add: [], remove: [] };
   }
 
   get hasUnsentEdits(): boolean {
-    const { account } = this.state.get();
+    const { account } = this.state.getState();
     return account !== null && account.add.length + account.remove.length > 0;
   }
 
   /** False if the list is full. */
   toggle(id: string): boolean {
     const userId = this.session.me?.id;
-    const { onDevice, notSaved } = this.state.get();
-    const current = favouriteIds(this.state.get(), userId);
+    const { onDevice, notSaved } = this.state.getState();
+    const current = favouriteIds(this.state.getState(), userId);
     const adding = !current.includes(id);
     if (adding && current.length >= MAX_FAVOURITES) return false;
 
@@ -58,10 +62,10 @@ export class Favourites {
       onDevice: [...without(onDevice, [id]), ...(userId ? [] : added)],
       notSaved: without(notSaved, [id]),
     };
-    if (!userId) this.state.update(device);
+    if (!userId) this.state.setState(device);
     else {
       const account = this.accountOf(userId);
-      this.state.set({
+      this.state.setState({
         ...device,
         account: {
           ...account,
@@ -76,22 +80,32 @@ export class Favourites {
 
   /** Sends the waiting edits and takes the account's list. A failure leaves them waiting. */
   sync(): Promise<void> {
-    return (this.turn = this.turn.then(() => this.exchange()).catch(() => undefined));
+    return this.inTurn(() => this.exchange()).then(
+      () => this.sending.setState({ failed: false }),
+      () => this.sending.setState({ failed: true }),
+    );
+  }
+
+  /** Tries again what the disk or the server failed to take. */
+  async retryUnsaved(): Promise<void> {
+    if (this.state.onDisk.getState().failed) await this.state.setState({});
+    const { onDevice, notSaved } = this.state.getState();
+    if (this.hasUnsentEdits || onDevice.length > notSaved.length) await this.sync();
   }
 
   private async exchange(): Promise<void> {
     const userId = this.session.me?.id;
     if (!userId) return;
     const sent = this.accountOf(userId);
-    const add = distinct([...sent.add, ...this.state.get().onDevice]);
+    const add = distinct([...sent.add, ...this.state.getState().onDevice]);
     const reply = await this.api("editFavourites", { body: { add, remove: sent.remove } });
     if (this.session.me?.id !== userId) return;
 
     // Edits made while the request was under way stay waiting.
     const now = this.accountOf(userId);
     const notSaved = without(reply.notSaved, now.remove);
-    this.state.set({
-      onDevice: distinct([...without(this.state.get().onDevice, add), ...notSaved]),
+    this.state.setState({
+      onDevice: distinct([...without(this.state.getState().onDevice, add), ...notSaved]),
       notSaved,
       account: {
         userId,
@@ -104,8 +118,8 @@ export class Favourites {
 
   /** After a session that ended by itself, unsent edits wait for the same user's return. */
   forgetAccount(keepUnsent: boolean): void {
-    const { account } = this.state.get();
-    this.state.update({
+    const { account } = this.state.getState();
+    this.state.setState({
       notSaved: [],
       account: keepUnsent && account && this.hasUnsentEdits ? { ...account, saved: [] } : null,
     });

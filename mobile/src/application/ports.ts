@@ -1,11 +1,13 @@
 // What the app needs from the phone and the network. `infrastructure/` provides it.
 import type { EndpointName, RequestOf, ResponseOf } from "@destinos/core";
 
-/** The server did not answer. */
+/** The server did not answer, or only a proxy in front of it did. */
 export class Unreachable extends Error {}
 
 export interface CallOptions<Name extends EndpointName> {
   signal?: AbortSignal;
+  /** A session to call with, in place of the current one. */
+  token?: string;
   /** A reply already held. The server is asked only whether it has changed. */
   held?: ResponseOf<Name> & { etag: string };
 }

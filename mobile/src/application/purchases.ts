@@ -1,12 +1,16 @@
 import { receiptSchema, Refusal, type PlanId, type Receipt } from "@destinos/core";
 import { z } from "zod";
 import type { Billing } from "./billing";
+import type { KeptStore } from "./keptStore";
 import type { Api } from "./ports";
 import type { Session } from "./session";
-import type { Stored } from "./stored";
 
-/** Receipts that the store has charged for and the server has not yet confirmed. */
-export const heldReceiptsSchema = z.array(receiptSchema.extend({ userId: z.string() }));
+const receiptList = z.array(receiptSchema.extend({ userId: z.string() }));
+
+/** Receipts that the store has charged for and the server has not yet confirmed. Format 1 has the bare list. */
+export const heldReceiptsSchema = z
+  .object({ receipts: receiptList })
+  .or(receiptList.transform((receipts) => ({ receipts })));
 export type HeldReceipts = z.infer<typeof heldReceiptsSchema>;
 
 export type PurchaseOutcome =
@@ -28,7 +32,7 @@ export class Purchases {
     private readonly api: Api,
     private readonly session: Session,
     private readonly billing: Billing,
-    readonly held: Stored<HeldReceipts>,
+    readonly held: KeptStore<HeldReceipts>,
   ) {}
 
   private async verify(
@@ -51,7 +55,9 @@ export class Purchases {
   private async settle(receipt: Receipt, confirm?: ConfirmTransfer): Promise<PurchaseOutcome> {
     const outcome = await this.verify(receipt, confirm);
     if (outcome !== "unconfirmed")
-      this.held.set(this.held.get().filter((other) => other.receipt !== receipt.receipt));
+      await this.held.setState(({ receipts }) => ({
+        receipts: receipts.filter((other) => other.receipt !== receipt.receipt),
+      }));
     return outcome;
   }
 
@@ -59,8 +65,7 @@ export class Purchases {
   async redeem(receipt: Receipt, confirm?: ConfirmTransfer): Promise<PurchaseOutcome> {
     const userId = this.session.me?.id;
     if (!userId) return "unconfirmed";
-    this.held.set([...this.held.get(), { ...receipt, userId }]);
-    await this.held.saved();
+    await this.held.setState(({ receipts }) => ({ receipts: [...receipts, { ...receipt, userId }] }));
     return this.settle(receipt, confirm);
   }
 
@@ -78,7 +83,7 @@ export class Purchases {
   }
 
   async retryHeld(): Promise<void> {
-    for (const receipt of this.held.get())
+    for (const receipt of this.held.getState().receipts)
       if (receipt.userId === this.session.me?.id) await this.settle(receipt);
   }
 }

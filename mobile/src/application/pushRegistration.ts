@@ -1,12 +1,12 @@
 import { planAllows } from "@destinos/core";
-import { Observable } from "./observable";
+import { createStore } from "zustand/vanilla";
 import type { Api } from "./ports";
 import type { Push, PushPermission } from "./push";
 import type { Session } from "./session";
 
 /** Keeps the server's push token in step with the plan, the toggle and the phone's permission. */
 export class PushRegistration {
-  readonly permission = new Observable<PushPermission | null>(null);
+  readonly permission = createStore<PushPermission | null>(() => null);
   private registered: string | null = null;
 
   constructor(
@@ -21,7 +21,7 @@ export class PushRegistration {
     if (!me?.pushAlerts || !planAllows(me.plan, "alerts")) return;
     try {
       const permission = await this.push.requestPermission();
-      this.permission.set(permission);
+      this.permission.setState(permission);
       const pushToken = permission === "granted" ? await this.push.getToken() : null;
       const registration = `${token} ${pushToken}`;
       if (permission === "unavailable" || registration === this.registered) return;

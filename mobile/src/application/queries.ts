@@ -2,15 +2,18 @@ import { DEFAULT_PAGE_SIZE, type Catalogue, type GazetteFilter, type Page } from
 import { infiniteQueryOptions, queryOptions, type QueryClient } from "@tanstack/react-query";
 import type { Api } from "./ports";
 
-/** The first part of a query's key says how it is kept. Other queries stay in memory. */
+// A query's key is its scope, its endpoint's name, and then its id or filter.
+
+/** Kept on the phone. */
 export const PUBLIC = "public";
 /** Kept on the phone only while the plan lasts. */
 export const PAID = "paid";
-/** Dropped when the account changes. */
+/** Kept in memory, until the account changes. */
 export const PERSONAL = "personal";
 
-export const CATALOGUE_KEY = [PUBLIC, "catalogue"];
-export const INFO_KEY = [PUBLIC, "info"];
+const CATALOGUE_KEY = [PUBLIC, "catalogue"];
+/** Most screens use the catalogue and the server's info, and opening one should not fetch them again. */
+const SHARED_STALE_MS = 60_000;
 
 const paged = {
   initialPageParam: 0,
@@ -27,12 +30,18 @@ export function createQueries(api: Api, client: QueryClient) {
         queryFn: ({ signal }) => api<Name>(name, { params: { id } } as never, { signal }),
       });
   return {
-    info: queryOptions({ queryKey: INFO_KEY, queryFn: ({ signal }) => api("info", {}, { signal }) }),
+    info: queryOptions({
+      queryKey: [PUBLIC, "info"],
+      queryFn: ({ signal }) => api("info", {}, { signal }),
+      staleTime: SHARED_STALE_MS,
+    }),
     catalogue: queryOptions({
       queryKey: CATALOGUE_KEY,
       queryFn: ({ signal }) =>
         api("catalogue", {}, { signal, held: client.getQueryData<Catalogue>(CATALOGUE_KEY) }),
-      staleTime: 60_000,
+      staleTime: SHARED_STALE_MS,
+      // The ETag already says whether it changed, and comparing every posting is slow.
+      structuralSharing: false,
     }),
     posting: byId(PUBLIC, "posting"),
     gazetteItem: byId(PUBLIC, "gazetteItem"),
@@ -63,3 +72,5 @@ export function createQueries(api: Api, client: QueryClient) {
     }),
   };
 }
+
+export type Queries = ReturnType<typeof createQueries>;

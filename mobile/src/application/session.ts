@@ -1,14 +1,19 @@
 import { meSchema, type Me, type RequestOf } from "@destinos/core";
 import { z } from "zod";
+import type { KeptStore } from "./keptStore";
 import type { Api, KeyValueStore } from "./ports";
-import type { Stored } from "./stored";
 
 const TOKEN_KEY = "session.1";
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
+export const SIGNED_OUT = { me: null, clockSkew: 0 };
+
 /** `clockSkew` is the server's time less the phone's, so that a plan ends on time whatever the phone's clock says. */
-export const accountSchema = z.object({ me: meSchema, clockSkew: z.number() }).nullable();
-export type Account = z.infer<typeof accountSchema>;
+export const accountSchema: z.ZodType<Account> = z
+  .object({ me: meSchema.nullable(), clockSkew: z.number() })
+  // Format 1 has null after a sign-out.
+  .or(z.null().transform(() => SIGNED_OUT));
+export type Account = { me: Me | null; clockSkew: number };
 
 /** Who is signed in, and on which plan. */
 export class Session {
@@ -18,11 +23,11 @@ export class Session {
   constructor(
     private readonly api: Api,
     private readonly secrets: KeyValueStore,
-    readonly account: Stored<Account>,
+    readonly account: KeptStore<Account>,
   ) {}
 
   get me(): Me | null {
-    return this.account.get()?.me ?? null;
+    return this.account.getState().me;
   }
 
   async open(): Promise<void> {
@@ -33,17 +38,17 @@ export class Session {
   }
 
   serverNow(): number {
-    return Date.now() + (this.account.get()?.clockSkew ?? 0);
+    return Date.now() + this.account.getState().clockSkew;
   }
 
   /** Takes the server's word on the account, unless it is older than what is known or the account has changed since. */
-  accept(me: Me, askedAt = this.account.get()): void {
-    if (this.me?.id !== me.id || askedAt !== this.account.get()) return;
+  accept(me: Me, askedAt = this.account.getState()): void {
+    if (this.me?.id !== me.id || askedAt !== this.account.getState()) return;
     this.store(me);
   }
 
   private store(me: Me): void {
-    this.account.set({ me, clockSkew: Date.parse(me.serverTime) - Date.now() });
+    this.account.setState({ me, clockSkew: Date.parse(me.serverTime) - Date.now() });
     this.watchExpiry();
   }
 
@@ -56,14 +61,14 @@ export class Session {
     if (left > 0)
       this.expiryTimer = setTimeout(() => void this.refresh(), Math.min(left + 1, LONGEST_TIMER_MS));
     else
-      this.account.update({
+      this.account.setState({
         me: { ...me, plan: "free", planStatus: "expired", planExpiresAt: null, trial: false },
       });
   }
 
   async refresh(): Promise<void> {
-    const askedAt = this.account.get();
-    if (askedAt)
+    const askedAt = this.account.getState();
+    if (askedAt.me)
       await this.api("me", {}).then(
         (me) => this.accept(me, askedAt),
         () => this.watchExpiry(),
@@ -80,8 +85,7 @@ export class Session {
   /** Forgets the session on this phone. */
   async end(): Promise<void> {
     this.token = null;
-    this.account.set(null);
-    this.watchExpiry();
-    await Promise.all([this.secrets.removeItem(TOKEN_KEY), this.account.saved()]);
+    clearTimeout(this.expiryTimer);
+    await Promise.all([this.secrets.removeItem(TOKEN_KEY), this.account.setState(SIGNED_OUT)]);
   }
 }

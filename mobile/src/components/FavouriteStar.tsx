@@ -1,11 +1,20 @@
-import { MAX_FAVOURITES, type Posting } from "@destinos/core";
+import type { Posting } from "@destinos/core";
 import type { ReactElement } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
-import { useDialog } from "@/hooks/useDialog";
-import { useIsFavourite } from "@/hooks/useFavourites";
-import { useServices } from "@/hooks/useServices";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useStar, useToggleFavourite } from "@/hooks/useFavourites";
 import { useWords } from "@/hooks/useWords";
-import { IconButton } from "./base/Button";
+import { layout, size } from "@/theme";
+import { Icon } from "./base/Icon";
+import { Touch } from "./base/Touch";
+import { Txt } from "./base/Txt";
+
+const LOOKS = {
+  off: { name: "star-outline", ink: "muted" },
+  saved: { name: "star", ink: "star" },
+  unsaved: { name: "star-half", ink: "warning" },
+} as const;
+
+const styles = StyleSheet.create({ star: { width: size.touch, alignItems: "center" } });
 
 export function FavouriteStar({
   posting,
@@ -14,27 +23,23 @@ export function FavouriteStar({
   posting: Posting;
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
-  const { favourites } = useServices();
   const { t } = useWords();
-  const showDialog = useDialog();
-  const saved = useIsFavourite(posting.id);
-  const toggle = (): void => {
-    if (!favourites.toggle(posting.id))
-      void showDialog({
-        title: t("favourites.fullTitle"),
-        message: t("favourites.full", { max: MAX_FAVOURITES }),
-      });
-  };
-  const label = t(saved ? "favourites.remove" : "favourites.add", {
+  const star = useStar(posting.id);
+  const action = t(star === "off" ? "favourites.add" : "favourites.remove", {
     name: `${posting.postName}, ${posting.city}`,
   });
   return (
-    <IconButton
-      icon={saved ? "star" : "star-outline"}
-      ink={saved ? "star" : "muted"}
-      label={label}
-      onPress={toggle}
-      style={style}
-    />
+    <Touch
+      aria-label={star === "unsaved" ? `${action}. ${t("favourites.notSavedYet")}` : action}
+      onPress={useToggleFavourite(posting.id)}
+      style={[styles.star, style]}
+    >
+      <Icon {...LOOKS[star]} />
+      {star === "unsaved" && (
+        <Txt kind="tab" ink="warning" maxFontSizeMultiplier={1} style={layout.centred}>
+          {t("favourites.notSaved")}
+        </Txt>
+      )}
+    </Touch>
   );
 }

@@ -6,7 +6,7 @@ import { MessageCard } from "./layout/QueryStates";
 /** For an empty database: whether data is on its way, or which source could not be reached. */
 export function NoDataYet({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useWords();
-  const sources = useServiceInfo(true)?.sources ?? [];
+  const sources = useServiceInfo()?.sources ?? [];
   const failed = sources
     .filter(({ state }) => state === "failed")
     .map(({ name }) => t(`sources.names.${name}`));

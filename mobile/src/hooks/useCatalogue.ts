@@ -2,8 +2,6 @@ import { PostingSearch, remembered, type Catalogue, type Posting, type ServiceIn
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "./useServices";
 
-export const POLL_WHILE_EMPTY_MS = 4000;
-
 export interface IndexedCatalogue extends Catalogue {
   byId: Map<string, Posting>;
   search: PostingSearch;
@@ -21,18 +19,9 @@ function withIndex(catalogue: Catalogue): IndexedCatalogue {
 }
 
 export function useCatalogue(): UseQueryResult<IndexedCatalogue> {
-  return useQuery({
-    ...useServices().queries.catalogue,
-    select: withIndex,
-    structuralSharing: false,
-    refetchInterval: ({ state }) => (state.data?.postings.length === 0 ? POLL_WHILE_EMPTY_MS : false),
-  });
+  return useQuery({ ...useServices().queries.catalogue, select: withIndex });
 }
 
-export function useServiceInfo(poll = false): ServiceInfo | undefined {
-  return useQuery({
-    ...useServices().queries.info,
-    staleTime: 60_000,
-    refetchInterval: poll && POLL_WHILE_EMPTY_MS,
-  }).data;
+export function useServiceInfo(): ServiceInfo | undefined {
+  return useQuery(useServices().queries.info).data;
 }

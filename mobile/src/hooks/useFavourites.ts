@@ -1,24 +1,45 @@
-import { useMemo, useSyncExternalStore } from "react";
-import { favouriteIds } from "@/application/favourites";
-import { useMe, useObserved, useServices } from "./useServices";
+import { MAX_FAVOURITES } from "@destinos/core";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { favouriteIds, type FavouritesState } from "@/application/favourites";
+import { useDialog } from "./useDialog";
+import { useServices } from "./useServices";
+import { useWords } from "./useWords";
+
+function useUserId(): string | undefined {
+  return useStore(useServices().session.account, ({ me }) => me?.id);
+}
 
 export function useFavouriteIds(): string[] {
-  const state = useObserved(useServices().favourites.state);
-  const userId = useMe()?.id;
+  const state = useStore(useServices().favourites.state);
+  const userId = useUserId();
   return useMemo(() => favouriteIds(state, userId), [state, userId]);
 }
 
-/** Renders again only when this posting's star changes. */
-export function useIsFavourite(id: string): boolean {
-  const { favourites, session } = useServices();
-  const subscribe = useMemo(
-    () => (listener: () => void) => {
-      const stops = [favourites.state.subscribe(listener), session.account.subscribe(listener)];
-      return () => stops.forEach((stop) => stop());
-    },
-    [favourites, session],
-  );
-  return useSyncExternalStore(subscribe, () =>
-    favouriteIds(favourites.state.get(), session.me?.id).includes(id),
-  );
+/** A star is "unsaved" when the disk or the account has failed to take it. Renders again only when this star changes. */
+export function useStar(id: string): "off" | "saved" | "unsaved" {
+  const { state, sending } = useServices().favourites;
+  const userId = useUserId();
+  const starredIn = (favourites: FavouritesState): boolean => favouriteIds(favourites, userId).includes(id);
+  const starred = useStore(state, starredIn);
+  const turnedDown = useStore(state, ({ notSaved }) => notSaved.includes(id));
+  const unsent = useStore(state, ({ account }) => starred && Boolean(userId) && !account?.saved.includes(id));
+  const sendFailed = useStore(sending, ({ failed }) => failed && unsent);
+  const writeFailed = useStore(state.onDisk, (disk) => disk.failed && starred && !starredIn(disk.state));
+  if (!starred) return "off";
+  return turnedDown || sendFailed || writeFailed ? "unsaved" : "saved";
+}
+
+/** Adds or removes a favourite, and says so if the list is full. */
+export function useToggleFavourite(id: string): () => void {
+  const { favourites } = useServices();
+  const { t } = useWords();
+  const showDialog = useDialog();
+  return () => {
+    if (!favourites.toggle(id))
+      void showDialog({
+        title: t("favourites.fullTitle"),
+        message: t("favourites.full", { max: MAX_FAVOURITES }),
+      });
+  };
 }

@@ -1,6 +1,7 @@
 import { planAllows, type Feature } from "@destinos/core";
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, useRef, useSyncExternalStore } from "react";
+import { useCallback, useRef } from "react";
+import { useStore } from "zustand";
 import { useServices } from "./useServices";
 
 export interface Gate {
@@ -10,10 +11,7 @@ export interface Gate {
 }
 
 export function useAllowed(feature: Feature): boolean {
-  const { session } = useServices();
-  return useSyncExternalStore(session.account.subscribe, () =>
-    planAllows(session.me?.plan ?? "free", feature),
-  );
+  return useStore(useServices().session.account, ({ me }) => planAllows(me?.plan ?? "free", feature));
 }
 
 export function useGate(feature: Feature): Gate {

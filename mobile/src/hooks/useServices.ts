@@ -1,6 +1,7 @@
 import type { Me } from "@destinos/core";
+import { onlineManager } from "@tanstack/react-query";
 import { createContext, useContext, useSyncExternalStore } from "react";
-import type { Observable } from "@/application/observable";
+import { useStore } from "zustand";
 import type { Services } from "@/infrastructure/services";
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -11,14 +12,10 @@ export function useServices(): Services {
   return services;
 }
 
-export function useObserved<T>(observable: Observable<T>): T {
-  return useSyncExternalStore(observable.subscribe, observable.get);
-}
-
 export function useOffline(): boolean {
-  return useObserved(useServices().offline);
+  return useSyncExternalStore(onlineManager.subscribe, () => !onlineManager.isOnline());
 }
 
 export function useMe(): Me | null {
-  return useObserved(useServices().session.account)?.me ?? null;
+  return useStore(useServices().session.account, ({ me }) => me);
 }

@@ -26,6 +26,7 @@ export const postingsEn = {
     locked: "{{name}}, part of GO",
     sort: "Sort by",
     sorts: {
+      closing: "By closing date",
       city: "By city",
       allowance: "By allowance",
       level: "By level",
@@ -96,6 +97,7 @@ export const postingsEs: typeof postingsEn = {
     locked: "{{name}}, parte de GO",
     sort: "Ordenar por",
     sorts: {
+      closing: "Por fecha de cierre",
       city: "Por ciudad",
       allowance: "Por complemento",
       level: "Por nivel",

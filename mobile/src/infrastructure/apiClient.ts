@@ -1,4 +1,6 @@
 import { endpoints, errorSchema, Refusal, type Endpoint, type EndpointName } from "@destinos/core";
+import { onlineManager } from "@tanstack/react-query";
+import { z } from "zod";
 import { Unreachable, type Api } from "@/application/ports";
 
 const TIMEOUT_MS = 15_000;
@@ -6,11 +8,15 @@ const TIMEOUT_MS = 15_000;
 const SLOW: EndpointName[] = ["ask", "verifyReceipt", "localIngest"];
 const SLOW_TIMEOUT_MS = 45_000;
 
+/** A newer server may have codes that this app does not know. */
+const refusalSchema = errorSchema.extend({
+  code: z.string().transform((code) => errorSchema.shape.code.catch("internal").parse(code)),
+});
+
 export interface ApiOptions {
   baseUrl: string;
   deviceId: string;
   token(): string | null;
-  onReachability(reached: boolean): void;
   /** Not called for a request made under a session that has since changed. */
   onRefusal(refusal: Refusal, name: EndpointName): void;
 }
@@ -29,19 +35,26 @@ function pathOf({ path }: Endpoint, { params = {}, query = {} }: AnyRequest): st
   );
 }
 
+/** The server's reply or its `Refusal`. Throws on anything else, such as a proxy's 502 or a captive portal's page. */
+async function replyOf(response: Response): Promise<unknown> {
+  const reply: unknown = await response.json();
+  if (response.ok) return reply;
+  const { code, message } = refusalSchema.parse(reply);
+  return new Refusal(code, message);
+}
+
 export function createApi(options: ApiOptions): Api {
-  return async (name, request, { signal, held } = {}) => {
+  return async (name, request, { signal, held, token = options.token() } = {}) => {
     const endpoint: Endpoint = endpoints[name];
     const { body } = request as AnyRequest;
-    const token = options.token();
+    const startedOffline = !onlineManager.isOnline();
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), SLOW.includes(name) ? SLOW_TIMEOUT_MS : TIMEOUT_MS);
     signal?.addEventListener("abort", () => controller.abort());
 
-    let response: Response;
     let reply: unknown;
     try {
-      response = await fetch(`${options.baseUrl}/api${pathOf(endpoint, request as AnyRequest)}`, {
+      const response = await fetch(`${options.baseUrl}/api${pathOf(endpoint, request as AnyRequest)}`, {
         method: endpoint.method,
         signal: controller.signal,
         body: body === undefined ? undefined : JSON.stringify(body),
@@ -52,26 +65,18 @@ export function createApi(options: ApiOptions): Api {
           ...(held && { "if-none-match": held.etag }),
         },
       });
-      // A success that is not JSON is a captive portal's page, not the server.
-      reply =
-        response.status === 304
-          ? held
-          : await (response.ok ? response.json() : response.json().catch(() => null));
+      reply = response.status === 304 ? held : await replyOf(response);
     } catch {
-      if (!signal?.aborted) options.onReachability(false);
+      if (!signal?.aborted) onlineManager.setOnline(false);
       throw new Unreachable();
     } finally {
       clearTimeout(timer);
     }
 
-    options.onReachability(true);
-    if (response.ok || response.status === 304) return reply as never;
-    const { code, message } = errorSchema.safeParse(reply).data ?? {
-      code: "internal",
-      message: `The server answered ${response.status}.`,
-    };
-    const refusal = new Refusal(code, message);
-    if (token === options.token()) options.onRefusal(refusal, name);
-    throw refusal;
+    // Reconnecting fetches everything again. If any answer counted, one failing route among good ones would loop.
+    if (startedOffline) onlineManager.setOnline(true);
+    if (!(reply instanceof Refusal)) return reply as never;
+    if (token === options.token()) options.onRefusal(reply, name);
+    throw reply;
   };
 }

@@ -1,44 +1,19 @@
 import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import type { Observable } from "@/application/observable";
 
-const PROBE_MS = 5000;
-const CATCH_UP_MS = 60_000;
-
-interface Watch {
-  offline: Observable<boolean>;
-  /** Asks the server for anything. Its answer, not the phone's opinion, ends being offline. */
-  probe(): void;
-  /** Called on reconnecting and on returning to the foreground. */
-  onReturn(): void;
-  catchUp(): void;
-}
-
-/** Follows the network and the app's state until the result is called. */
-export function watchConnectivity({ offline, probe, onReturn, catchUp }: Watch): () => void {
+/** Tells react-query of the network and the foreground. Only the server's answer, to `probe` or any request, ends being offline. */
+export function followPhone(probe: () => void): void {
   // The library's own probe asks Google, which some postings cannot reach.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const inForeground = (work: () => void) => (): void => {
-    if (AppState.currentState !== "background") work();
-  };
-  const timers = [
-    setInterval(
-      inForeground(() => offline.get() && probe()),
-      PROBE_MS,
-    ),
-    setInterval(inForeground(catchUp), CATCH_UP_MS),
-  ];
-  const appState = AppState.addEventListener("change", (state) => state === "active" && onReturn());
-  const stops = [
-    offline.subscribe(() => !offline.get() && onReturn()),
+  onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) offline.set(true);
-      else if (offline.get()) probe();
+      if (isConnected === false) setOnline(false);
+      else if (!onlineManager.isOnline()) probe();
     }),
-  ];
-  return () => {
-    timers.forEach(clearInterval);
-    appState.remove();
-    for (const stop of stops) stop();
-  };
+  );
+  focusManager.setEventListener((setFocused) => {
+    const listener = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+    return () => listener.remove();
+  });
 }

@@ -1,20 +1,8 @@
-import type { Billing } from "@/application/billing";
-import type { Api } from "@/application/ports";
-import type { Push } from "@/application/push";
+// `metro.config.js` can put `local/device.tsx` in this file's place. That one uses the app's hooks and screens, so only
+// AppRoot may import this file: any other importer would close a circle.
 import { openSettings, openURL } from "expo-linking";
-import type { ComponentType } from "react";
 import { Platform } from "react-native";
-
-/** The phone's store and push service. `metro.config.js` can put `local/device.tsx` in this file's place. */
-export interface Device {
-  billing: Billing;
-  push: Push;
-  /** For a device that draws its own sheets and banners. */
-  Overlay?: ComponentType;
-  /** For a device with a sign-in of its own. */
-  SignIn?: ComponentType<{ busy: boolean; onToken(token: string): void }>;
-}
-export type OpenDevice = (api: Api, deviceId: string) => Promise<Device>;
+import type { OpenDevice } from "./deviceParts";
 
 const MANAGEMENT = {
   apple: "https://apps.apple.com/account/subscriptions",

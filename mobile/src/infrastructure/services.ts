@@ -1,52 +1,67 @@
 // The composition root.
 import { endpoints, Refusal, type Endpoint, type OidcProvider } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
-import { z } from "zod";
 import { AccountLifecycle } from "@/application/accountLifecycle";
 import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favourites";
-import { Observable } from "@/application/observable";
+import { startHeartbeat } from "@/application/heartbeat";
+import { openKeptStore } from "@/application/keptStore";
 import { OfflineCache } from "@/application/offlineCache";
 import type { Api } from "@/application/ports";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "@/application/preferences";
 import { heldReceiptsSchema, Purchases } from "@/application/purchases";
 import { PushRegistration } from "@/application/pushRegistration";
 import { createQueries } from "@/application/queries";
-import { accountSchema, Session } from "@/application/session";
-import { Stored } from "@/application/stored";
+import { accountSchema, Session, SIGNED_OUT } from "@/application/session";
+import { SignOuts } from "@/application/signOuts";
 import { createApi } from "./apiClient";
-import { watchConnectivity } from "./connectivity";
-import { openDevice } from "./device";
+import { followPhone } from "./connectivity";
+import type { OpenDevice } from "./deviceParts";
 import { askProvider } from "./openIdSignIn";
 import { secrets } from "./secrets";
 import { serverAddress } from "./serverAddress";
 
-async function openStored() {
-  const [deviceId, preferences, account, favourites, receipts] = await Promise.all([
-    Stored.open(AsyncStorage, "device.1", z.string(), ""),
-    Stored.open(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
-    Stored.open(AsyncStorage, "account.1", accountSchema, null),
-    Stored.open(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
-    Stored.open(AsyncStorage, "receipts.1", heldReceiptsSchema, []),
-  ]);
-  if (!deviceId.get()) deviceId.set(randomUUID());
-  return { deviceId: deviceId.get(), preferences, account, favourites, receipts };
+const DEVICE_KEY = "device.1";
+const RESEND_MS = 30_000;
+
+async function openDeviceId(): Promise<string> {
+  const kept = await AsyncStorage.getItem(DEVICE_KEY);
+  // The row is a JSON string.
+  const known = kept?.match(/^"([\w-]+)"$/)?.[1];
+  if (known) return known;
+  const id = randomUUID();
+  await AsyncStorage.setItem(DEVICE_KEY, JSON.stringify(id)).catch(() => undefined);
+  return id;
 }
 
-export async function createServices() {
+async function openStored() {
+  const [deviceId, preferences, account, favourites, receipts] = await Promise.all([
+    openDeviceId(),
+    openKeptStore(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
+    openKeptStore(AsyncStorage, "account.1", accountSchema, SIGNED_OUT),
+    openKeptStore(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
+    openKeptStore(AsyncStorage, "receipts.1", heldReceiptsSchema, { receipts: [] }),
+  ]);
+  return { deviceId, preferences, account, favourites, receipts };
+}
+
+export async function createServices(openDevice: OpenDevice) {
   const stored = await openStored();
-  const offline = new Observable(false);
   const client = new QueryClient({
     defaultOptions: {
       mutations: { networkMode: "always" },
       queries: {
         gcTime: Infinity,
+        // A request is tried even offline: its failure is shown, and its success ends being offline.
         networkMode: "always",
-        refetchOnWindowFocus: false,
+        refetchOnReconnect: "always",
+        refetchOnWindowFocus: "always",
         retry: (failures, error) =>
-          failures < 1 && !offline.get() && (!(error instanceof Refusal) || error.code === "unavailable"),
+          failures < 1 &&
+          onlineManager.isOnline() &&
+          (!(error instanceof Refusal) || error.code === "unavailable"),
       },
     },
   });
@@ -55,7 +70,6 @@ export async function createServices() {
     baseUrl: serverAddress(),
     deviceId: stored.deviceId,
     token: () => session.token,
-    onReachability: (reached) => offline.set(!reached),
     onRefusal({ code }, name) {
       if (code === "plan_required") {
         // A section that was being read turns into its locked card. An action leads to the Paywall.
@@ -79,6 +93,7 @@ export async function createServices() {
   const lifecycle = new AccountLifecycle({
     api,
     session,
+    signOuts: new SignOuts(api, secrets),
     favourites,
     purchases,
     pushRegistration,
@@ -90,19 +105,17 @@ export async function createServices() {
 
   /** Starts the background work, and gives the function that stops it. */
   function start(): () => void {
-    const catchUp = (): void => void lifecycle.catchUp();
-    catchUp();
+    followPhone(() => void api("health", {}).catch(() => undefined));
+    void lifecycle.catchUp();
+    const resending = setInterval(() => {
+      if (onlineManager.isOnline() && focusManager.isFocused()) void lifecycle.sendWaiting();
+    }, RESEND_MS);
     const stops = [
+      () => clearInterval(resending),
+      onlineManager.subscribe((online) => online && void lifecycle.catchUp()),
+      focusManager.subscribe((focused) => focused && void lifecycle.catchUp()),
+      startHeartbeat(api, client, queries),
       device.push.onOpen((id) => router.push({ pathname: "/gazette/[id]", params: { id } })),
-      watchConnectivity({
-        offline,
-        catchUp,
-        probe: () => void api("health", {}).catch(() => undefined),
-        onReturn() {
-          catchUp();
-          void client.invalidateQueries({}, { cancelRefetch: false });
-        },
-      }),
     ];
     return () => stops.forEach((stop) => stop());
   }
@@ -112,8 +125,11 @@ export async function createServices() {
     askProvider: (provider: OidcProvider) => askProvider(api, provider),
     client,
     queries,
-    offline,
-    preferences: stored.preferences,
+    // The calculator still calls `get` and `update`.
+    preferences: Object.assign(stored.preferences, {
+      get: stored.preferences.getState,
+      update: stored.preferences.setState,
+    }),
     session,
     favourites,
     purchases,

@@ -6,12 +6,14 @@ import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, Platform, useColorScheme, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { DialogHost } from "@/components/layout/DialogHost";
 import { useServiceInfo } from "@/hooks/useCatalogue";
-import { ServicesContext, useMe, useObserved, useServices } from "@/hooks/useServices";
+import { ServicesContext, useMe, useServices } from "@/hooks/useServices";
 import { LanguageContext, useWords } from "@/hooks/useWords";
+import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
 import { layout, SchemeContext, space, themed } from "@/theme";
 
@@ -29,7 +31,7 @@ function Frame(): ReactElement {
   const { t, language } = useWords();
   const info = useServiceInfo();
   const userId = useMe()?.id;
-  const unsaved = useObserved(services.favourites.state.unsaved);
+  const unsaved = useStore(services.favourites.state.onDisk, ({ failed }) => failed);
   const { top, left, right } = useSafeAreaInsets();
 
   useEffect(() => services.start(), [services]);
@@ -59,7 +61,7 @@ function Frame(): ReactElement {
 }
 
 function Preferred(): ReactElement {
-  const preferences = useObserved(useServices().preferences);
+  const preferences = useStore(useServices().preferences);
   const [systemScheme, systemLanguage] = [
     useColorScheme() === "dark" ? "dark" : "light",
     useLocales()[0]?.languageCode === "es" ? "es" : "en",
@@ -83,7 +85,7 @@ export function AppRoot(): ReactElement | null {
   const { t } = useWords();
   const [services, setServices] = useState<Services | "failed" | null>(null);
   useEffect(() => {
-    void createServices()
+    void createServices(openDevice)
       .then(setServices, () => setServices("failed"))
       .finally(SplashScreen.hideAsync);
   }, []);

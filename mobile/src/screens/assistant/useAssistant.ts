@@ -1,12 +1,11 @@
 import { Refusal, type Usage } from "@destinos/core";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { useStore } from "zustand";
 import type { ChatMessage } from "@/application/accountLifecycle";
 import { useOnFocus } from "@/hooks/useOnFocus";
-import { useObserved, useServices } from "@/hooks/useServices";
+import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
-
-const LONGEST_WAIT_MS = 60_000;
 
 export interface Assistant {
   messages: ChatMessage[];
@@ -27,7 +26,7 @@ export function useAssistant(): Assistant {
     ...queries.usage,
     // Asked again at midnight by the server's clock, so that the counter resets while the screen is open.
     refetchInterval: ({ state: { data } }) =>
-      data ? Math.min(LONGEST_WAIT_MS, Date.parse(data.resetsAt) - Date.parse(data.serverTime) + 500) : false,
+      data ? Date.parse(data.resetsAt) - Date.parse(data.serverTime) + 500 : false,
   });
   useOnFocus(() => Promise.all([usage.refetch({ cancelRefetch: false }), session.refresh()]));
 
@@ -36,11 +35,13 @@ export function useAssistant(): Assistant {
       const { token } = session;
       const { text, citations, ...left } = await api("ask", { body: { question, language } });
       if (token !== session.token) return;
-      lifecycle.chat.set([
-        ...lifecycle.chat.get(),
-        { role: "user", text: question, citations: [] },
-        { role: "assistant", text, citations },
-      ]);
+      lifecycle.chat.setState(({ messages }) => ({
+        messages: [
+          ...messages,
+          { role: "user", text: question, citations: [] },
+          { role: "assistant", text, citations },
+        ],
+      }));
       await client.cancelQueries(queries.usage);
       client.setQueryData(queries.usage.queryKey, left);
       setDraft((current) => (current.trim() === question ? "" : current));
@@ -49,7 +50,7 @@ export function useAssistant(): Assistant {
   });
 
   return {
-    messages: useObserved(lifecycle.chat),
+    messages: useStore(lifecycle.chat).messages,
     usage: usage.data,
     draft,
     setDraft,

@@ -12,7 +12,6 @@ import { CardList } from "@/components/layout/CardList";
 import { PageTitle } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { NoDataYet } from "@/components/NoDataYet";
-import { POLL_WHILE_EMPTY_MS } from "@/hooks/useCatalogue";
 import { usePages } from "@/hooks/usePages";
 import { useSearchText } from "@/hooks/useSearchText";
 import { useServices } from "@/hooks/useServices";
@@ -29,8 +28,6 @@ export function GazetteScreen(): ReactElement {
   const query = useInfiniteQuery({
     ...useServices().queries.gazette({ ...filter, q: q.trim() }),
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) =>
-      !narrowed && state.data?.pages[0]?.total === 0 ? POLL_WHILE_EMPTY_MS : false,
   });
   const { items, total } = usePages(query);
   const clear = (): void => {

@@ -1,9 +1,10 @@
 import { FREE_QUESTIONS_PER_DAY, type Me } from "@destinos/core";
 import { millisecondsInDay } from "date-fns/constants";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { HeroCard } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
-import { useMe, useObserved, useServices } from "@/hooks/useServices";
+import { useMe, useServices } from "@/hooks/useServices";
 import { useWords, type Words } from "@/hooks/useWords";
 
 function statusLines({ t, localDay }: Words, me: Me | null, now: number): string[] {
@@ -25,7 +26,7 @@ function statusLines({ t, localDay }: Words, me: Me | null, now: number): string
 /** Shows for as long as the store has charged for something that the server has not confirmed. */
 export function useAwaitsConfirmation(): boolean {
   const userId = useMe()?.id;
-  return useObserved(useServices().purchases.held).some((receipt) => receipt.userId === userId);
+  return useStore(useServices().purchases.held).receipts.some((receipt) => receipt.userId === userId);
 }
 
 export function PlanCard(): ReactElement {

@@ -1,9 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Notice } from "@/components/base/Notice";
 import { RowGroup, SwitchRow } from "@/components/base/Rows";
 import { useGate } from "@/hooks/useGate";
-import { useMe, useObserved, useServices } from "@/hooks/useServices";
+import { useMe, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 
 type Channel = "pushAlerts" | "emailAlerts";
@@ -13,7 +14,7 @@ export function AlertSettings(): ReactElement {
   const { api, session, pushRegistration } = useServices();
   const me = useMe();
   const gate = useGate("alerts");
-  const permission = useObserved(pushRegistration.permission);
+  const permission = useStore(pushRegistration.permission);
   const saving = useMutation({
     mutationFn: (body: Partial<Record<Channel, boolean>>) => api("updateMe", { body }),
     onSuccess: (saved) => session.accept(saved),

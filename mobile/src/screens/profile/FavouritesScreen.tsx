@@ -2,6 +2,7 @@ import { MAX_FAVOURITES } from "@destinos/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Heading } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
 import { Row } from "@/components/base/Rows";
@@ -13,12 +14,12 @@ import { useCatalogue } from "@/hooks/useCatalogue";
 import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
-import { useMe, useObserved, useServices } from "@/hooks/useServices";
+import { useMe, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 
 export function OverflowNotice(): ReactElement | null {
   const { t } = useWords();
-  const count = useObserved(useServices().favourites.state).notSaved.length;
+  const count = useStore(useServices().favourites.state).notSaved.length;
   return count > 0 ? (
     <Notice tone="warning" text={t("favourites.overflow", { count, max: MAX_FAVOURITES })} />
   ) : null;
@@ -29,7 +30,7 @@ function Bell({ deviceOnly }: { deviceOnly: boolean }): ReactElement {
   const me = useMe();
   const gate = useGate("alerts");
   const { pushRegistration, device } = useServices();
-  const permission = useObserved(pushRegistration.permission);
+  const permission = useStore(pushRegistration.permission);
   const reached = (me?.pushAlerts && permission === "granted") || (me?.emailAlerts && me.email);
   const state = deviceOnly
     ? "deviceOnly"
@@ -60,7 +61,7 @@ export function FavouritesScreen(): ReactElement {
   const { t } = useWords();
   const { lifecycle, favourites } = useServices();
   const catalogue = useCatalogue();
-  const { notSaved } = useObserved(favourites.state);
+  const { notSaved } = useStore(favourites.state);
   const ids = useFavouriteIds();
   const signedIn = Boolean(useMe());
   useOnFocus(() => lifecycle.catchUp());

@@ -1,6 +1,7 @@
 import { LANGUAGES } from "@destinos/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Button } from "@/components/base/Button";
 import { Block } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
@@ -13,7 +14,7 @@ import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
 import { usePurchasing } from "@/hooks/usePurchasing";
-import { useMe, useObserved, useOffline, useServices } from "@/hooks/useServices";
+import { useMe, useOffline, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { PlanCard } from "../plan/PlanCard";
 import { AccountActions } from "./AccountActions";
@@ -24,7 +25,7 @@ import { SourcesStatement } from "./SourcesStatement";
 function Appearance(): ReactElement {
   const { t } = useWords();
   const { preferences } = useServices();
-  const current = useObserved(preferences);
+  const current = useStore(preferences);
   const languages = (["system", ...LANGUAGES] as const).map((value) => ({
     value,
     label: t(`profile.languages.${value}`),
@@ -40,7 +41,7 @@ function Appearance(): ReactElement {
           label={t("profile.language")}
           options={languages}
           value={current.language}
-          onChange={(language) => preferences.update({ language })}
+          onChange={(language) => preferences.setState({ language })}
         />
       </Labelled>
       <Labelled label={t("profile.theme")}>
@@ -48,7 +49,7 @@ function Appearance(): ReactElement {
           label={t("profile.theme")}
           options={themes}
           value={current.scheme}
-          onChange={(scheme) => preferences.update({ scheme })}
+          onChange={(scheme) => preferences.setState({ scheme })}
         />
       </Labelled>
     </Block>
