@@ -17,13 +17,17 @@ const SHORT_NAMES = {
   inclusion: { es: "Inclusión y Seguridad Social", en: "Inclusion and Social Security" },
   industria: { es: "Industria y Turismo", en: "Industry and Tourism" },
   interior: { es: "Interior", en: "Interior" },
+  justicia: { es: "Justicia", en: "Justice" },
   "politica-territorial": { es: "Política Territorial", en: "Territorial Policy" },
-  presidencia: { es: "Presidencia y Justicia", en: "Presidency and Justice" },
+  presidencia: { es: "Presidencia", en: "Presidency" },
   sanidad: { es: "Sanidad", en: "Health" },
   trabajo: { es: "Trabajo", en: "Labour" },
   "transformacion-digital": { es: "Transformación Digital", en: "Digital Transformation" },
   "transicion-ecologica": { es: "Transición Ecológica", en: "Ecological Transition" },
   transportes: { es: "Transportes", en: "Transport" },
+  aecid: { es: "Cooperación (AECID)", en: "Cooperation (AECID)" },
+  aeat: { es: "Agencia Tributaria", en: "Tax Agency" },
+  csic: { es: "CSIC", en: "CSIC" },
 } as const;
 
 export type KnownMinistry = keyof typeof SHORT_NAMES;
