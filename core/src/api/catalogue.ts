@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { querySchema } from "../search/query.ts";
 import { day, idParams, listOf, MAX_PAGE_SIZE, paging, type Endpoint } from "./common.ts";
 import { gazetteFilterSchema, gazetteItemSchema } from "./gazette.ts";
 import { salaryTableSchema } from "./pay.ts";
@@ -18,6 +19,7 @@ export const catalogueSchema = z.object({
 });
 export type Catalogue = z.infer<typeof catalogueSchema>;
 
+const howRead = { query: querySchema.optional().describe("How `q` was read") };
 const wholePaging = z.object({ ...paging, limit: paging.limit.unwrap().default(MAX_PAGE_SIZE) });
 
 export const catalogueEndpoints = {
@@ -30,9 +32,9 @@ export const catalogueEndpoints = {
   postings: {
     method: "GET",
     path: "/postings",
-    summary: "Search the active postings",
+    summary: "Search the active postings: by city, or with `q` the best match first",
     query: postingFilterSchema.extend(paging),
-    response: listOf(postingSchema),
+    response: listOf(postingSchema).extend(howRead),
   },
   posting: {
     method: "GET",
@@ -57,9 +59,9 @@ export const catalogueEndpoints = {
   gazette: {
     method: "GET",
     path: "/gazette",
-    summary: "Search calls and resolutions, newest first",
+    summary: "Search calls and resolutions: newest first, or with `q` the best match first",
     query: gazetteFilterSchema.extend(paging),
-    response: listOf(gazetteItemSchema),
+    response: listOf(gazetteItemSchema).extend(howRead),
   },
   gazetteItem: {
     method: "GET",
@@ -72,6 +74,3 @@ export const catalogueEndpoints = {
     }),
   },
 } as const satisfies Record<string, Endpoint>;
-
-export * from "../ministries.ts";
-export * from "../openCalls.ts";

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { FOREIGN_MINISTRY } from "../ministries.ts";
+import { REGIONS } from "../search/regions.ts";
 import { countryCode, day, instant, searchText } from "./common.ts";
 import { ministryId, yesOrNo } from "./filterValues.ts";
 
@@ -67,6 +68,7 @@ export const gazetteFilterSchema = z
     kind: z.enum(GAZETTE_KINDS),
     q: searchText,
     country: countryCode,
+    region: z.enum(REGIONS),
     ministry: ministryId,
     open: yesOrNo,
     from: day,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { GROUPS, MAX_LEVEL, MIN_LEVEL } from "../grades.ts";
 import { FOREIGN_MINISTRY } from "../ministries.ts";
+import { REGIONS } from "../search/regions.ts";
 import { countryCode, day, instant, searchText } from "./common.ts";
 import { ministryId, yesOrNo } from "./filterValues.ts";
 
@@ -34,7 +35,7 @@ export const postingSchema = z.object({
   figuresDate: day.describe("The date of the allowance's source, or else of the newest source"),
   ministry: z.string().default(FOREIGN_MINISTRY).describe("An id that outlives the ministry's renamings"),
   vacant: z.boolean().nullable().default(null).describe("By the staffing list. Vacant does not mean open"),
-  vacantAsOf: day.nullable().default(null).describe("The date of the list that gives the post as vacant"),
+  vacantAsOf: day.nullable().default(null).describe("The date of the staffing list that says so"),
   provision: z.enum(PROVISIONS).nullable().default(null).describe("Nobody applies where it is `decree`"),
   diplomatsOnly: z.boolean().nullable().default(null),
   corps: z.string().nullable().default(null).describe("As published: a corps, or a key such as EX11"),
@@ -52,7 +53,7 @@ export const postingFilterSchema = z
     q: searchText,
     country: countryCode,
     missionType: z.enum(MISSION_TYPES),
-    region: z.string().max(40),
+    region: z.enum(REGIONS),
     ministry: ministryId,
     open: yesOrNo,
     vacant: yesOrNo,

@@ -1,5 +1,6 @@
 import { collapseSpace, distinct, fold, LINKING_WORDS, phraseOf, wordsOf } from "@destinos/core";
 import { digestOf } from "./ids.ts";
+import { personCase } from "./personCase.ts";
 
 /** The staffing list has no accents. These are the words of its post names that need one. */
 const ACCENTED = new Map(
@@ -48,7 +49,7 @@ export function tidyPersonName(text: string): string {
   const [surnames = "", given = ""] = collapseSpace(text.replace(/\S*[\d*]\S*/g, ""))
     .replace(/[. ]+$/, "")
     .split(/ ?, ?/);
-  return titleCase(collapseSpace(`${given} ${surnames}`).replace(/^(don|doña|d\.ª?|dña\.) /i, ""));
+  return personCase(collapseSpace(`${given} ${surnames}`).replace(/^(don|doña|d\.ª?|dña\.) /i, ""));
 }
 
 /** Recognises a person's name again without keeping it. */

@@ -32,11 +32,7 @@ export async function loadFacts(db: Db, now: Date): Promise<CatalogueFacts> {
     await db.select().from(holderMentions).orderBy(holderMentions.position),
     (mention) => mention.gazetteRef,
   );
-  const { gazetteRef, kind, nature, publishedOn, signedOn, citedOn, citedKind, office, document } =
-    gazetteItems;
-  const items = await db
-    .select({ gazetteRef, kind, nature, publishedOn, signedOn, citedOn, citedKind, office, document })
-    .from(gazetteItems);
+  const items = await db.select().from(gazetteItems);
   return {
     today: madridDay(now),
     units: await loadUnits(db),
