@@ -3,6 +3,7 @@ import { dirname, join } from "node:path";
 import { root } from "./steps.js";
 
 const PROGRAMS = {
+  destinos: "server/src/cli/destinos.ts",
   server: "server/src/cli/server.ts",
   admin: "server/src/cli/admin.ts",
   ingestionThread: "server/src/infrastructure/ingestionThread.ts",

@@ -1,4 +1,5 @@
 // The project's commands. Each installs and builds what it needs, so that it works on a fresh clone.
+import { cpSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import buildServer from "./buildServer.js";
@@ -7,9 +8,9 @@ import { buildWeb, expo, expoExport, install, root, run, webDir } from "./steps.
 const [command, ...args] = process.argv.slice(2);
 
 /** Runs a built program in this process, so that it gets this process's signals. */
-async function become(program, ...leading) {
+async function become(program) {
   const file = join(root, "server/dist", program);
-  process.argv = [process.argv[0], file, ...leading, ...args];
+  process.argv = [process.argv[0], file, ...args];
   await import(pathToFileURL(file).href);
 }
 
@@ -29,10 +30,14 @@ const jest = (...more) =>
 const commands = {
   install() {},
   server: () => become("server.js"),
-  admin: () => become("admin.js"),
+  admin() {
+    // In the project, unlike an installed package, there is no doubt where a new database goes.
+    process.env.DATA_DIR ||= ".data";
+    return become("admin.js");
+  },
   start() {
     withWebApp();
-    return become("server.js", "--local");
+    return become("destinos.js");
   },
   sandbox() {
     withWebApp();
@@ -60,7 +65,16 @@ const commands = {
   phone: () =>
     run("npx", ["expo", "start", ...args], { cwd: join(root, "mobile"), env: { LOCAL_MODE: "on" } }),
   export: () => expoExport(["web", "ios", "android"], join(root, "mobile/dist/release")),
-  package: () => run("npm", ["pack", "--workspace", "server", "--loglevel=error", ...args]),
+  build() {
+    buildWeb();
+    const shipped = join(root, "server/dist/web");
+    rmSync(shipped, { recursive: true, force: true });
+    cpSync(webDir, shipped, { recursive: true });
+  },
+  package() {
+    commands.build();
+    run("npm", ["pack", "--workspace", "server", "--loglevel=error", ...args]);
+  },
 };
 
 const TOOL_OF = { sandbox: "sandbox", test: "sandbox", e2e: "sandbox", bench: "bench" };

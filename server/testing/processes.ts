@@ -4,7 +4,7 @@ import { packageFile } from "../src/infrastructure/packageFiles.ts";
 
 export type Environment = Record<string, string | undefined>;
 
-type Program = "server" | "admin" | "dev/sandbox";
+type Program = "destinos" | "server" | "admin" | "dev/sandbox";
 
 export interface Started {
   child: ChildProcess;
@@ -21,7 +21,7 @@ export const TEST_SETTINGS = {
   STAFFING_BASE_URL: NOWHERE,
 };
 
-/** Runs a built program with these settings only. */
+/** Runs a built program with these settings only, in the folder `PWD` if that is one of them. */
 export function startProgram(
   program: Program,
   args: string[],
@@ -35,6 +35,7 @@ export function startProgram(
     ...args,
   ];
   const child = spawn(command, rest, {
+    cwd: env.PWD,
     env: { PATH: process.env.PATH, ...TEST_SETTINGS, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   });
@@ -53,7 +54,8 @@ export async function admin(
   ...args: string[]
 ): Promise<{ code: number | null; output: string }> {
   const { exited, output } = startProgram("admin", args, env);
-  return { code: await exited, output: output() };
+  // Every command first names its database, on standard error.
+  return { code: await exited, output: output().replace(/^Database: .*\n/m, "") };
 }
 
 export async function until<T>(probe: () => T | Promise<T>, timeoutMs = 60_000): Promise<NonNullable<T>> {

@@ -1,20 +1,36 @@
+import { resolve } from "node:path";
 import { day } from "@destinos/core";
 import { InvalidArgumentError } from "commander";
 import { serversCaughtUp } from "../application/catalogue/liveCatalogue.ts";
 import type { Context } from "../application/ports.ts";
 import { installation } from "../db/schema.ts";
+import { InputError } from "../domain/errors.ts";
 import { createContext } from "../infrastructure/context.ts";
-import { openDatabase, type Database } from "../infrastructure/database/connection.ts";
+import { nameOfPostgres, openDatabase, type Database } from "../infrastructure/database/connection.ts";
+import { hasEmbedded } from "../infrastructure/database/embedded.ts";
 import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
 import { readSettings, type Settings } from "../infrastructure/settings.ts";
-import { print } from "./program.ts";
+import { print, printAside } from "./program.ts";
+
+/** Names the database. An operator who forgot DATABASE_URL must not get a new, empty one and a report of success. */
+export function commandSettings(): Settings {
+  const settings = readSettings(process.env);
+  const { DATABASE_URL: url } = settings;
+  const folder = resolve(settings.DATA_DIR);
+  if (!url && !process.env.DATA_DIR && !hasEmbedded(folder))
+    throw new InputError(
+      `There is no database in ${folder}. Set DATABASE_URL for PostgreSQL, or DATA_DIR for an embedded database.`,
+    );
+  printAside(`Database: ${url ? nameOfPostgres(url) : `embedded, in ${folder}`}`);
+  return settings;
+}
 
 /** Runs a command in the mode that its database was last served in, and prints what it returns. */
 export async function withContext(
   work: (context: Context, settings: Settings, database: Database) => Promise<string | void>,
 ): Promise<void> {
-  const settings = readSettings(process.env);
-  const database = await openDatabase(settings, "command", print);
+  const settings = commandSettings();
+  const database = await openDatabase(settings, "command", printAside);
   try {
     const [stored] = await database.db.select().from(installation);
     const context = await createContext(

@@ -1,10 +1,15 @@
-import { once } from "node:events";
 import type { Command } from "commander";
 import { reasonOf } from "../domain/errors.ts";
 import type { RunningServer } from "../http/server.ts";
+import { withoutEscapes } from "../infrastructure/logging.ts";
 
 export function print(line: string): void {
-  process.stdout.write(`${line}\n`);
+  process.stdout.write(`${withoutEscapes(line)}\n`);
+}
+
+/** For what is not a command's result, so that the result can be piped. */
+export function printAside(line: string): void {
+  process.stderr.write(`${withoutEscapes(line)}\n`);
 }
 
 /** Runs a command line. A failure prints its reason and exits with 1. */
@@ -12,19 +17,13 @@ export async function runProgram(program: Command): Promise<void> {
   try {
     await program.showHelpAfterError("Pass --help to see the usage.").parseAsync();
   } catch (error) {
-    process.stderr.write(`${reasonOf(error)}\n`);
+    printAside(reasonOf(error));
     process.exitCode = 1;
   }
 }
 
 export async function serveUntilSignal(server: RunningServer): Promise<void> {
   // A terminal and a parent process may each send the signal, and the second must not cut the shutdown short.
-  const signals = ["SIGINT", "SIGTERM"].map((signal) =>
-    once(
-      process.on(signal, () => undefined),
-      signal,
-    ),
-  );
-  await Promise.race(signals);
+  await new Promise((signalled) => process.on("SIGINT", signalled).on("SIGTERM", signalled));
   await server.stop();
 }

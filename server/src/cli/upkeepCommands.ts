@@ -1,8 +1,7 @@
 import type { Command } from "commander";
 import { InputError } from "../domain/errors.ts";
 import { backUpEmbedded, restoreEmbedded } from "../infrastructure/database/embedded.ts";
-import { readSettings } from "../infrastructure/settings.ts";
-import { withContext } from "./commandContext.ts";
+import { commandSettings, withContext } from "./commandContext.ts";
 import { print } from "./program.ts";
 const NOT_EMBEDDED = "This command covers the embedded database. For PostgreSQL, use pg_dump and pg_restore.";
 
@@ -24,7 +23,7 @@ export function addUpkeepCommands(program: Command): void {
     .description("replace the embedded database with a backup; stop the server first")
     .argument("<file>", "a file that backup wrote")
     .action(async (file: string) => {
-      const settings = readSettings(process.env);
+      const settings = commandSettings();
       if (settings.DATABASE_URL) throw new InputError(NOT_EMBEDDED);
       const kept = await restoreEmbedded(settings.DATA_DIR, file);
       print(`Restored ${file}.${kept ? ` The database that it replaced is kept in ${kept}.` : ""}`);

@@ -7,8 +7,10 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fast
 import { resolve } from "node:path";
 import type { Context } from "../application/ports.ts";
 import { loadLocalMode } from "../infrastructure/localMode.ts";
+import type { Log } from "../infrastructure/logging.ts";
+import { isProxyIn } from "../infrastructure/proxies.ts";
 import { addressOf, Caller } from "./caller.ts";
-import { errorReplies, sendRefusal } from "./errorReplies.ts";
+import { errorReplies, refuseBrokenRequest, sendRefusal } from "./errorReplies.ts";
 import type { AppParts, Handlers, LocalEndpoint } from "./handlers.ts";
 import { accountHandlers } from "./handlers/account.ts";
 import { alertsHandlers } from "./handlers/alerts.ts";
@@ -92,13 +94,14 @@ async function addApi(api: FastifyInstance, parts: AppParts): Promise<void> {
   api.get("/openapi.json", { schema: { summary: "This document" } }, async () => api.swagger());
 }
 
-export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
-  const { settings, context } = parts;
-  const onError = errorReplies(context.log);
+export async function buildApp(parts: AppParts, log: Log): Promise<FastifyInstance> {
+  const { settings } = parts;
+  const onError = errorReplies(log);
   const app = fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: isProxyIn(settings.TRUST_PROXY),
+    clientErrorHandler: refuseBrokenRequest,
     frameworkErrors: onError,
   });
   app

@@ -5,13 +5,15 @@ import { userOfSession, type User } from "../application/accounts/sessions.ts";
 import { planOf } from "../application/billing/entitlement.ts";
 import type { Context } from "../application/ports.ts";
 import { digestOf } from "../domain/ids.ts";
+import { parseAddress } from "../infrastructure/proxies.ts";
 
 const MAX_DEVICE_ID_LENGTH = 128;
 
 /** One IPv6 customer has a whole /64, so that is their address. */
 export function addressOf(request: FastifyRequest): string {
-  if (!request.ip?.includes(":") || !ipaddr.isValid(request.ip)) return request.ip;
-  const address = ipaddr.process(request.ip);
+  const { ip } = request;
+  const address = ip?.includes(":") ? parseAddress(ip) : null;
+  if (!address) return ip;
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();
 }
 

@@ -8,6 +8,7 @@ import { InputError } from "../domain/errors.ts";
 import { createContext } from "../infrastructure/context.ts";
 import { openDatabase } from "../infrastructure/database/connection.ts";
 import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
+import type { Log } from "../infrastructure/logging.ts";
 import { Schedule } from "../infrastructure/schedule.ts";
 import { isLoopback, type Settings } from "../infrastructure/settings.ts";
 import { savedSources } from "../infrastructure/sources/savedSources.ts";
@@ -23,7 +24,7 @@ export interface ServerOptions {
   ingest: boolean;
   /** Keeps the database in memory, marks the data as invented, and adds more of it after each ingestion. */
   sandbox?: (context: Context) => Promise<void>;
-  log: Context["log"];
+  log: Log;
 }
 
 export interface RunningServer {
@@ -44,6 +45,10 @@ function hostFor({ settings, mode, lan }: ServerOptions): string {
   if (mode === "local" && !lan && !isLoopback(host))
     throw new InputError(
       "In local mode anyone can be any user, so HOST must be loopback unless --lan is given.",
+    );
+  if (mode === "production" && !isLoopback(host) && !settings.TRUST_PROXY)
+    throw new InputError(
+      'HOST is not loopback, so set TRUST_PROXY to the addresses of the proxies in front of this server, or to "none". Otherwise all users could share one rate limit.',
     );
   return host;
 }
@@ -81,7 +86,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     // A folder takes seconds, so it is read before the first request. The live backfill takes hours.
     await (options.ingest && from ? ingest() : catalogue.refresh());
 
-    const app = await buildApp({ context, catalogue, settings, testData: Boolean(sandbox), ingest });
+    const app = await buildApp({ context, catalogue, settings, testData: Boolean(sandbox), ingest }, log);
     undo.push(() => app.close());
     await app.listen({ host, port: settings.PORT });
     const url = `http://${host === "0.0.0.0" ? "127.0.0.1" : host.includes(":") ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;

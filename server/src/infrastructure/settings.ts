@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { InputError } from "../domain/errors.ts";
 import { providerSettings } from "./providerSettings.ts";
+import { proxyList } from "./proxies.ts";
 import { address, milliseconds, onOff } from "./settingKinds.ts";
 
 /** docs/deployment.md describes each of these. */
@@ -12,7 +13,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.string().optional(),
   WEB_DIR: z.string().optional(),
   RATE_LIMIT: onOff.default(true),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxyList.optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
   OPERATOR_EMAIL: z.email().optional(),

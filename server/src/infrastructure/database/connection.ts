@@ -9,6 +9,9 @@ import { packageFile } from "../packageFiles.ts";
 import type { Settings } from "../settings.ts";
 import { openEmbedded, startEmbedded } from "./embedded.ts";
 import { advisoryLocks, fileLocks } from "./locks.ts";
+import { watchForFreezing } from "./watchdog.ts";
+
+const CONNECT_TIMEOUT_MS = 4000;
 
 /** Both engines speak the same protocol, so one driver serves them. */
 export type DatabaseAddress = { url: string } | { socketDir: string };
@@ -24,16 +27,23 @@ export function connectTo(address: DatabaseAddress): Database {
   const embedded = "socketDir" in address;
   const config = embedded
     ? { host: address.socketDir, port: 5432, user: "postgres", database: "postgres", ssl: false }
-    : { connectionString: address.url, connectionTimeoutMillis: 10_000 };
+    : { connectionString: address.url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
   // A lost connection fails its own query, and the pool replaces it.
   const ignore = (): void => undefined;
   const pool = new pg.Pool(config).on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  if (!embedded) watchForFreezing(pool, config);
   return {
     db: drizzle(pool, { casing: "snake_case" }),
     locks: embedded ? fileLocks(address.socketDir) : advisoryLocks(config),
     address,
     close: () => pool.end(),
   };
+}
+
+/** The address without its password. */
+export function nameOfPostgres(url: string): string {
+  const { database, host, port } = new pg.Client(url);
+  return `PostgreSQL, ${database} at ${host}:${port}`;
 }
 
 /** Opens and migrates PostgreSQL if DATABASE_URL is set, or else the embedded database. */

@@ -5,8 +5,10 @@ import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { buffer } from "node:stream/consumers";
+import { finished } from "node:stream/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
+import { createGunzip } from "node:zlib";
 import { InputError, reasonOf } from "../../domain/errors.ts";
 import { packageFile } from "../packageFiles.ts";
 import { BACKUP_SOCKET, WIRE_SOCKET, type EmbeddedTask } from "./embeddedTask.ts";
@@ -76,6 +78,10 @@ async function claim(
   }
 }
 
+export function hasEmbedded(dataDir: string): boolean {
+  return existsSync(join(dataDir, "postgres"));
+}
+
 /** Only one process ever opens the folder: two would destroy it. */
 export async function openEmbedded(
   dataDir: string,
@@ -89,7 +95,7 @@ export async function openEmbedded(
     return { socketDir: claimed.servedAt, stop: async () => undefined };
   }
   const folder = join(dataDir, "postgres");
-  if (!existsSync(folder)) await rename(await createIn(dataDir), folder);
+  if (!hasEmbedded(dataDir)) await rename(await createIn(dataDir), folder);
   const { socketDir, stop } = await startEmbedded(folder);
   if (role === "server") await writeFile(join(dataDir, ADDRESS_FILE), socketDir);
   return {
@@ -104,7 +110,18 @@ export async function openEmbedded(
 
 export async function backUpEmbedded(socketDir: string, file: string): Promise<void> {
   if (existsSync(file)) throw new InputError(`${file} exists already. Choose another name.`);
-  await writeFile(file, await buffer(connect(join(socketDir, BACKUP_SOCKET))), { mode: 0o600, flush: true });
+  const partial = `${file}.${process.pid}.partial`;
+  try {
+    const bytes = await buffer(connect(join(socketDir, BACKUP_SOCKET)));
+    // A database that stops midway ends the stream as a whole one does, but what it sent does not unpack.
+    await finished(createGunzip().end(bytes).resume());
+    if (bytes.length === 0) throw new Error("the database sent nothing");
+    await writeFile(partial, bytes, { mode: 0o600, flush: true });
+    await rename(partial, file);
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw new InputError(`No backup was written: ${reasonOf(error)}`);
+  }
 }
 
 /** Gives the folder where the replaced database is kept, if there was one. */
