@@ -24,7 +24,7 @@ export default async function buildServer(tool) {
     bundle: true,
     format: "esm",
     platform: "node",
-    target: "node20",
+    target: "node20.19",
     external: packages.filter((name) => name !== "@destinos/core"),
     write: false,
   });
