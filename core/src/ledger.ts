@@ -17,12 +17,20 @@ export interface PeriodFact extends Fact {
   refunded: boolean;
 }
 
+/** What the store will bill at the next renewal, in the buyer's own currency. */
+export interface Charge {
+  planId: PlanId;
+  amount: number;
+  currency: string;
+}
+
 /** What happens when that period ends. */
 export interface RenewalFact extends Fact {
   kind: "renewal";
   autoRenew: boolean;
   billingIssue: boolean;
   graceUntil: number | null;
+  nextCharge?: Charge;
 }
 
 export type LedgerFact = PeriodFact | RenewalFact;
@@ -34,6 +42,7 @@ export interface Standing {
   trial: boolean;
   autoRenew: boolean;
   billingIssue: boolean;
+  nextCharge?: Charge;
 }
 
 export interface PlanState<Source> {
@@ -46,8 +55,14 @@ export interface PlanState<Source> {
 /** Orders two statements about one period: the newer wins, and on a tie the one that grants less. */
 function precedence(fact: LedgerFact): number[] {
   return fact.kind === "period"
-    ? [fact.signedAt, +fact.refunded, -fact.expiresAt, fact.startsAt, +fact.trial, fact.planId?.length ?? 0]
+    ? [fact.signedAt, +fact.refunded, -fact.expiresAt, fact.startsAt, +fact.trial]
     : [fact.signedAt, -fact.autoRenew, -(fact.graceUntil ?? 0), +fact.billingIssue];
+}
+
+/** The fields that grant nothing. They only break a last tie, so that the order of arrival never matters. */
+function detailsOf(fact: LedgerFact): string {
+  if (fact.kind === "period") return fact.planId ?? "";
+  return [fact.nextCharge?.planId, fact.nextCharge?.amount, fact.nextCharge?.currency].join(" ");
 }
 
 function supersedes(fact: LedgerFact, known: LedgerFact): boolean {
@@ -55,7 +70,7 @@ function supersedes(fact: LedgerFact, known: LedgerFact): boolean {
   const difference = precedence(fact)
     .map((value, index) => value - (theirs[index] ?? 0))
     .find(Boolean);
-  return (difference ?? 0) > 0;
+  return (difference ?? compareText(detailsOf(fact), detailsOf(known))) > 0;
 }
 
 /** Keeps one fact of each kind per period. The result does not depend on order or repetition. */
@@ -91,6 +106,7 @@ export function standingOf(facts: readonly LedgerFact[]): Standing | null {
     trial: trial && !billingIssue,
     autoRenew: renewal?.autoRenew ?? true,
     billingIssue,
+    nextCharge: renewal?.nextCharge,
   };
 }
 

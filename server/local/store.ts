@@ -8,13 +8,14 @@ import {
   type LocalStoreEvent,
   type PeriodFact,
   type PlanId,
+  type RenewalFact,
   type StorePlan,
 } from "@destinos/core";
 import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { addFacts } from "../src/application/billing/ledger.ts";
+import { addFacts } from "../src/application/billing/subscriptions.ts";
 import type { Store } from "../src/application/billing/ports.ts";
 import type { Context } from "../src/application/ports.ts";
 import type { Db } from "../src/db/queries.ts";
@@ -44,8 +45,20 @@ const currentPeriod = ({ facts }: Account): PeriodFact | undefined =>
 const signingTime = ({ facts }: Account, now: number): number =>
   Math.max(now, ...facts.map((fact) => fact.signedAt + 1));
 
-function newPeriod(planId: PlanId | null, signedAt: number, expiresAt: number, trial = false): PeriodFact {
+function renewing({ periodId, planId }: PeriodFact, signedAt: number): RenewalFact {
   return {
+    kind: "renewal",
+    periodId,
+    signedAt,
+    autoRenew: true,
+    billingIssue: false,
+    graceUntil: null,
+    nextCharge: planId ? { planId, amount: PRICES_EUR[planId], currency: "EUR" } : undefined,
+  };
+}
+
+function newPeriod(planId: PlanId | null, signedAt: number, expiresAt: number, trial = false): LedgerFact[] {
+  const period: PeriodFact = {
     kind: "period",
     periodId: randomUUID(),
     planId,
@@ -55,21 +68,15 @@ function newPeriod(planId: PlanId | null, signedAt: number, expiresAt: number, t
     refunded: false,
     signedAt,
   };
+  return [period, renewing(period, signedAt)];
 }
 
 function eventFacts(type: LocalStoreEvent, period: PeriodFact, signedAt: number, now: number): LedgerFact[] {
-  const ending = {
-    kind: "renewal",
-    periodId: period.periodId,
-    signedAt,
-    autoRenew: false,
-    billingIssue: false,
-    graceUntil: null,
-  } as const;
+  const ending = { ...renewing(period, signedAt), autoRenew: false };
   const paidUntil = period.refunded ? now : Math.max(period.expiresAt, now);
   switch (type) {
     case "renew":
-      return [newPeriod(period.planId, signedAt, periodEnd(period.planId, paidUntil))];
+      return newPeriod(period.planId, signedAt, periodEnd(period.planId, paidUntil));
     case "cancel":
       return [ending];
     case "grace":
@@ -127,15 +134,15 @@ export function buyLocally({ db, clock }: Context, name: string, planId: PlanId)
     const active = isActive(account, now);
     if (!active || currentPeriod(account)?.planId !== planId) {
       const trial = planId === "yearly" && mayTry(account, now);
-      const period = newPeriod(
+      const bought = newPeriod(
         planId,
         signingTime(account, now),
         trial ? now + TRIAL_DAYS * millisecondsInDay : periodEnd(planId, now),
         trial,
       );
       const subscription = active
-        ? { facts: [...account.facts, period] }
-        : { subscriptionId: randomUUID(), facts: [period] };
+        ? { facts: [...account.facts, ...bought] }
+        : { subscriptionId: randomUUID(), facts: bought };
       account = { ...account, ...subscription, trialUsed: account.trialUsed || trial };
       await tx.update(localStoreAccounts).set(account).where(eq(localStoreAccounts.account, name));
     }

@@ -3,6 +3,7 @@ import { LANGUAGES } from "../format.ts";
 import { BILLING_PERIODS, PLAN_STATUSES, PLANS, STORES } from "../plans.ts";
 import { done, givenText, instant, type Endpoint } from "./common.ts";
 import { OIDC_PROVIDERS } from "./service.ts";
+
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;
 
@@ -16,9 +17,16 @@ export const meSchema = z.object({
   planStatus: z.enum(PLAN_STATUSES),
   planId: z.enum(BILLING_PERIODS).nullable(),
   autoRenew: z.boolean(),
+  nextCharge: z
+    .object({ planId: z.enum(BILLING_PERIODS), amount: z.number(), currency: z.string() })
+    .nullable()
+    .default(null)
+    .describe("What the store will bill at planExpiresAt, if it renews and the store has said"),
   store: z.enum(STORES).nullable(),
   emailAlerts: z.boolean(),
   pushAlerts: z.boolean(),
+  reminderAlerts: z.boolean().default(true),
+  resultAlerts: z.boolean().default(true),
   createdAt: instant,
   serverTime: instant,
 });
@@ -68,6 +76,9 @@ export const accountEndpoints = {
     body: z.object({
       provider: z.enum([...OIDC_PROVIDERS, "local"]),
       token: givenText(8000),
+      code: givenText(1000)
+        .optional()
+        .describe("Apple's authorization code, which lets deletion revoke access"),
       language: language.optional(),
     }),
     response: z.object({ token: z.string(), me: meSchema }),
@@ -89,9 +100,17 @@ export const accountEndpoints = {
   updateMe: {
     method: "PATCH",
     path: "/me",
-    summary: "Choose alert channels and their language",
+    summary: "Choose the alerts' channels, kinds and language",
     needs: "account",
-    body: z.object({ emailAlerts: z.boolean(), pushAlerts: z.boolean(), language }).partial(),
+    body: z
+      .object({
+        emailAlerts: z.boolean(),
+        pushAlerts: z.boolean(),
+        reminderAlerts: z.boolean(),
+        resultAlerts: z.boolean(),
+        language,
+      })
+      .partial(),
     response: meSchema,
   },
   deleteMe: {
@@ -112,7 +131,7 @@ export const accountEndpoints = {
   support: {
     method: "POST",
     path: "/support",
-    summary: "Open a priority support ticket",
+    summary: "Open a priority support ticket. The same text within a day is the same ticket",
     needs: "support",
     body: ticketFormSchema,
     response: z.object({ id: z.string() }),

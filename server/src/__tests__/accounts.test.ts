@@ -3,7 +3,9 @@ import { addressedDatabase, cleanUp, later, TestServer } from "../../testing/har
 import { call } from "../../testing/inventedPages.ts";
 import { inventWorld } from "../../testing/inventedWorld.ts";
 import { startIssuer } from "../../testing/issuer.ts";
+import { finishDeletions } from "../application/accounts/deletion.ts";
 import { grantGo } from "../application/operator/grants.ts";
+import { listTickets } from "../application/support.ts";
 
 let server, production, issuer, posts, ids;
 beforeAll(async () => {
@@ -131,4 +133,30 @@ test("deleting an account removes every row about the user", async () => {
   expect(await traces()).toHaveLength(9);
   await client.ok("DELETE", "/me");
   expect(await traces()).toEqual([]);
+});
+
+test("for 30 days, only the session that deleted an account is told so", async () => {
+  const phone = await server.user();
+  const tablet = await server.client().signIn(phone.email);
+  await phone.ok("DELETE", "/me");
+  expect(await phone.send("DELETE", "/me")).toMatchObject({ status: 401, body: { code: "account_deleted" } });
+  expect((await phone.send("GET", "/me")).body.code).toBe("account_deleted");
+  expect((await tablet.send("DELETE", "/me")).body.code).toBe("unauthorized");
+  await finishDeletions({ ...server.context, clock: { now: () => new Date(Date.now() + 31 * 86_400_000) } });
+  expect((await phone.send("GET", "/me")).body.code).toBe("unauthorized");
+});
+
+test("a repeated ticket is one ticket, but another text or another user's is not", async () => {
+  const [client, other] = await Promise.all([server.subscriber(), server.subscriber()]);
+  const send = async (sender, message) =>
+    (await sender.ok("POST", "/support", { subject: "Level", message })).id;
+  const repeats = await Promise.all([send(client, "24"), send(client, "24"), send(client, " 24 ")]);
+  const ids = new Set([
+    ...repeats,
+    await send(client, "24"),
+    await send(client, "26"),
+    await send(other, "24"),
+  ]);
+  expect(ids.size).toBe(3);
+  expect((await listTickets(server.context, { withClosed: true })).map(({ id }) => id)).toEqual([...ids]);
 });

@@ -1,18 +1,37 @@
 import { randomUUID } from "node:crypto";
 import type { TicketForm } from "@destinos/core";
-import { eq, ne, sql } from "drizzle-orm";
+import { subDays } from "date-fns/subDays";
+import { and, eq, gt, ne, sql } from "drizzle-orm";
 import { supportTickets, users } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import type { Context } from "./ports.ts";
 
-export async function openTicket(
+/** The same text within a day is the same ticket, so a double tap or a retry after a lost reply adds nothing. */
+export function openTicket(
   { db, clock }: Context,
   userId: string,
   form: TicketForm,
 ): Promise<{ id: string }> {
-  const id = randomUUID();
-  await db.insert(supportTickets).values({ ...form, id, userId, priority: true, createdAt: clock.now() });
-  return { id };
+  const createdAt = clock.now();
+  return db.transaction(async (tx) => {
+    // Locking the user makes simultaneous requests take turns.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const [sent] = await tx
+      .select({ id: supportTickets.id })
+      .from(supportTickets)
+      .where(
+        and(
+          eq(supportTickets.userId, userId),
+          eq(supportTickets.subject, form.subject),
+          eq(supportTickets.message, form.message),
+          gt(supportTickets.createdAt, subDays(createdAt, 1)),
+        ),
+      );
+    if (sent) return sent;
+    const id = randomUUID();
+    await tx.insert(supportTickets).values({ ...form, id, userId, priority: true, createdAt });
+    return { id };
+  });
 }
 
 export type Ticket = typeof supportTickets.$inferSelect & { email: string | null };

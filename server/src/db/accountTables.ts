@@ -1,5 +1,5 @@
 // Every row about a user references `users`, and goes when the user does.
-import type { Language, LedgerFact, StoreName } from "@destinos/core";
+import type { Language, LedgerFact, OidcProvider, StoreName } from "@destinos/core";
 import { boolean, index, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 import { moment } from "./columns.ts";
 
@@ -16,6 +16,10 @@ export const users = pgTable(
     pushSession: text(),
     emailAlerts: boolean().notNull().default(true),
     pushAlerts: boolean().notNull().default(true),
+    reminderAlerts: boolean().notNull().default(true),
+    resultAlerts: boolean().notNull().default(true),
+    /** The secret in the unsubscribe link of the user's mail. */
+    unsubscribeToken: uuid().notNull().defaultRandom().unique(),
     createdAt: moment().notNull(),
   },
   (table) => [unique().on(table.provider, table.subject), index().on(table.pushToken)],
@@ -27,6 +31,26 @@ export const sessions = pgTable(
   "sessions",
   { tokenDigest: text().primaryKey(), userId: owner().notNull(), createdAt: moment().notNull() },
   (table) => [index().on(table.userId)],
+);
+
+/** Sessions that deleted their account, so that a phone that lost the reply can still be told. */
+export const deletedSessions = pgTable("deleted_sessions", {
+  tokenDigest: text().primaryKey(),
+  deletedAt: moment().notNull(),
+});
+
+/** A sign-in provider's refresh tokens. One whose user is gone waits here until the provider has revoked it. */
+export const providerTokens = pgTable(
+  "provider_tokens",
+  {
+    provider: text().$type<OidcProvider>().notNull(),
+    clientId: text().notNull(),
+    subjectDigest: text().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Of no use without the private key, which is not in the database. */
+    refreshToken: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.subjectDigest, table.clientId] }), index().on(table.userId)],
 );
 
 export const nonces = pgTable("nonces", {
@@ -47,6 +71,9 @@ export const subscriptions = pgTable(
     accessUntil: moment().notNull(),
     /** When to ask the store again; null when nothing more can happen. */
     checkAt: moment(),
+    /** Why the last look-up or acknowledgement failed, and since when they have been failing. */
+    fault: text(),
+    faultSince: moment(),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.id] }),

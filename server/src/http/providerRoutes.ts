@@ -10,6 +10,7 @@ import { OK } from "./handlers.ts";
 const callbackSchema = z.object({
   state: z.string().max(200),
   id_token: z.string().max(8000).optional(),
+  code: z.string().max(1000).optional(),
   error: z.string().max(200).optional(),
 });
 

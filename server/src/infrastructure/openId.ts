@@ -2,6 +2,7 @@ import { Refusal, type OidcProvider } from "@destinos/core";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import type { Identity, IdentityProvider } from "../application/accounts/ports.ts";
 import type { Clock } from "../application/ports.ts";
+import { appleRefreshTokens } from "./appleTokens.ts";
 import type { Settings } from "./settings.ts";
 
 const PREFIX = { apple: "APPLE", google: "GOOGLE" } as const;
@@ -38,11 +39,12 @@ export function idTokenVerifier(
     }).catch((error: unknown) => {
       throw error instanceof Refusal ? error : new Refusal("invalid_token", "The token is not valid.");
     });
-    const { sub, email, email_verified: verified, nonce } = payload;
+    const { sub, aud, email, email_verified: verified, nonce } = payload;
     return {
       subject: String(sub),
       verifiedEmail: typeof email === "string" && email && String(verified) === "true" ? email : null,
       nonce: typeof nonce === "string" ? nonce : null,
+      clientId: audience.find((id) => [aud].flat().includes(id)),
     };
   };
 }
@@ -55,9 +57,13 @@ export function identityProvider(
 ): IdentityProvider | undefined {
   const clientIds = settings[`${PREFIX[provider]}_CLIENT_IDS`];
   if (!clientIds?.[0]) return undefined;
+  // On an iPhone, Apple issues its token to the app's bundle id.
+  const bundleIds =
+    provider === "apple" && settings.APP_STORE_BUNDLE_ID ? [settings.APP_STORE_BUNDLE_ID] : [];
   return {
     clientId: clientIds[0],
     authorizationEndpoint: settings[`${PREFIX[provider]}_AUTHORIZE_URL`],
-    verify: idTokenVerifier(settings, provider, clientIds, clock),
+    verify: idTokenVerifier(settings, provider, [...clientIds, ...bundleIds], clock),
+    refreshTokens: provider === "apple" ? appleRefreshTokens(settings, clock) : undefined,
   };
 }

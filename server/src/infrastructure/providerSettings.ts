@@ -11,6 +11,9 @@ export const providerSettings = {
   APPLE_ISSUER: address.default("https://appleid.apple.com"),
   APPLE_JWKS_URL: address.default("https://appleid.apple.com/auth/keys"),
   APPLE_AUTHORIZE_URL: address.default("https://appleid.apple.com/auth/authorize"),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_KEY_FILE: z.string().optional(),
 
   PRODUCT_MONTHLY: z.string().default("go.monthly"),
   PRODUCT_YEARLY: z.string().default("go.yearly"),

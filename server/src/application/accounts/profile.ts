@@ -1,6 +1,6 @@
 import type { Me, ParsedRequestOf } from "@destinos/core";
-import { and, eq } from "drizzle-orm";
-import { subscriptions, users } from "../../db/schema.ts";
+import { eq } from "drizzle-orm";
+import { users } from "../../db/schema.ts";
 import { planOf } from "../billing/entitlement.ts";
 import type { Context } from "../ports.ts";
 import type { User } from "./sessions.ts";
@@ -19,9 +19,12 @@ export async function describeUser(context: Context, user: User): Promise<Me> {
     planStatus: status,
     planId: deciding?.planId ?? null,
     autoRenew: active?.autoRenew ?? false,
+    nextCharge: (active?.autoRenew && active.nextCharge) || null,
     store: store && store !== "operator" ? store : null,
     emailAlerts: user.emailAlerts,
     pushAlerts: user.pushAlerts,
+    reminderAlerts: user.reminderAlerts,
+    resultAlerts: user.resultAlerts,
     createdAt: user.createdAt.toISOString(),
     serverTime: context.clock.now().toISOString(),
   };
@@ -34,14 +37,4 @@ export async function changePreferences(
 ): Promise<User> {
   if (Object.keys(changes).length > 0) await db.update(users).set(changes).where(eq(users.id, user.id));
   return { ...user, ...changes };
-}
-
-/** A store's subscription stays, with no owner, so that its buyer can restore it. */
-export async function deleteUser({ db }: Context, userId: string): Promise<void> {
-  await db.transaction(async (tx) => {
-    await tx
-      .delete(subscriptions)
-      .where(and(eq(subscriptions.userId, userId), eq(subscriptions.store, "operator")));
-    await tx.delete(users).where(eq(users.id, userId));
-  });
 }

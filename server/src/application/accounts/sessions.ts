@@ -1,16 +1,20 @@
-import { Refusal, type Language, type OidcProvider, type ResponseOf } from "@destinos/core";
+import { Refusal, type OidcProvider, type ParsedRequestOf, type ResponseOf } from "@destinos/core";
 import { millisecondsInMinute } from "date-fns/constants";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
-import { nonces, sessions, users } from "../../db/schema.ts";
+import { deletedSessions, nonces, sessions, users } from "../../db/schema.ts";
 import { digestOf, randomToken } from "../../domain/ids.ts";
 import { isRealUser } from "../billing/entitlement.ts";
 import type { Context } from "../ports.ts";
 import type { Identity, IdentityProvider } from "./ports.ts";
+import { keepRefreshToken } from "./providerTokens.ts";
 
 export type User = typeof users.$inferSelect;
 
 export const SIGN_IN_CALLBACK_PATH = "/auth/callback";
-const NONCE_LIFE_MS = 10 * millisecondsInMinute;
+/** The app fetches a nonce before the user taps, and a new one every few minutes. */
+const NONCE_LIFE_MS = 30 * millisecondsInMinute;
+
+const redirectUriOf = ({ publicUrl }: Context): string => `${publicUrl}/api${SIGN_IN_CALLBACK_PATH}`;
 
 function providerNamed({ providers }: Context, name: OidcProvider): IdentityProvider {
   const provider = providers[name];
@@ -30,12 +34,7 @@ export async function startSignIn(
   await context.db
     .insert(nonces)
     .values({ digest: digestOf(nonce), deviceKey, expiresAt: new Date(now.getTime() + NONCE_LIFE_MS) });
-  return {
-    nonce,
-    clientId,
-    authorizationEndpoint,
-    redirectUri: `${context.publicUrl}/api${SIGN_IN_CALLBACK_PATH}`,
-  };
+  return { nonce, clientId, authorizationEndpoint, redirectUri: redirectUriOf(context) };
 }
 
 async function identify(
@@ -66,15 +65,20 @@ async function identify(
 /** Users are keyed by provider and subject. Two with one e-mail address stay apart. */
 export async function signIn(
   context: Context,
-  request: { provider: OidcProvider | "local"; token: string; language?: Language },
+  request: ParsedRequestOf<"signIn">["body"],
   deviceKey: string | null,
 ): Promise<{ token: string; user: User }> {
-  const { subject, verifiedEmail } = await identify(context, request.provider, request.token, deviceKey);
-  const { provider, language } = request;
+  const { subject, verifiedEmail, clientId } = await identify(
+    context,
+    request.provider,
+    request.token,
+    deviceKey,
+  );
+  const { provider, language, code } = request;
   const createdAt = context.clock.now();
   const token = randomToken();
-  return context.db.transaction(async (tx) => {
-    const [user] = (await tx
+  const user = await context.db.transaction(async (tx) => {
+    const [stored] = (await tx
       .insert(users)
       .values({ provider, subject, email: verifiedEmail, language, createdAt })
       .onConflictDoUpdate({
@@ -82,9 +86,12 @@ export async function signIn(
         set: { language, email: sql`coalesce(excluded.email, ${users.email})` },
       })
       .returning()) as [User];
-    await tx.insert(sessions).values({ tokenDigest: digestOf(token), userId: user.id, createdAt });
-    return { token, user };
+    await tx.insert(sessions).values({ tokenDigest: digestOf(token), userId: stored.id, createdAt });
+    return stored;
   });
+  if (provider !== "local" && clientId)
+    await keepRefreshToken(context, user, { provider, clientId, code, redirectUri: redirectUriOf(context) });
+  return { token, user };
 }
 
 export async function userOfSession(context: Context, token: string): Promise<User> {
@@ -93,21 +100,13 @@ export async function userOfSession(context: Context, token: string): Promise<Us
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.tokenDigest, digestOf(token)), isRealUser(context)));
-  if (!row) throw new Refusal("unauthorized", "The session has ended. Sign in again.");
-  return row.user;
+  if (row) return row.user;
+  if (await context.db.$count(deletedSessions, eq(deletedSessions.tokenDigest, digestOf(token))))
+    throw new Refusal("account_deleted", "This account has been deleted.");
+  throw new Refusal("unauthorized", "The session has ended. Sign in again.");
 }
 
-/** Revokes the session, and stops pushes to the phone that set the token through it. */
+/** The phone's pushes end with its session. */
 export async function signOut({ db }: Context, token: string): Promise<void> {
-  await db.transaction(async (tx) => {
-    const [session] = await tx
-      .delete(sessions)
-      .where(eq(sessions.tokenDigest, digestOf(token)))
-      .returning();
-    if (session)
-      await tx
-        .update(users)
-        .set({ pushToken: null })
-        .where(and(eq(users.id, session.userId), eq(users.pushSession, session.tokenDigest)));
-  });
+  await db.delete(sessions).where(eq(sessions.tokenDigest, digestOf(token)));
 }

@@ -2,7 +2,8 @@ import { planAt, type Plan, type PlanState } from "@destinos/core";
 import { and, eq, exists, gt, ne, not, or, sql, type SQL } from "drizzle-orm";
 import { subscriptions, users } from "../../db/schema.ts";
 import type { Context } from "../ports.ts";
-import { reconcileOne, type Subscription } from "./ledger.ts";
+import type { Subscription } from "./subscriptions.ts";
+import { reconcileOne } from "./ledger.ts";
 
 /** Production ignores whatever local mode once stored in its database. */
 const counts = ({ mode }: Context): SQL | undefined =>

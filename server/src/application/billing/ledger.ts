@@ -1,67 +1,49 @@
-import { mergeFacts, Refusal, standingOf, type LedgerFact, type StoreName } from "@destinos/core";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
-import { and, eq, lte, type SQL } from "drizzle-orm";
+// The three ways in which a store's word reaches the ledger: a receipt, a notification, and our own question.
+import { Refusal, STORES, type PeriodFact, type StoreName } from "@destinos/core";
+import { and, eq, inArray, lte } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { Db } from "../../db/queries.ts";
-import { subscriptions } from "../../db/schema.ts";
+import { subscriptions, users } from "../../db/schema.ts";
 import { reasonOf } from "../../domain/errors.ts";
 import type { Context } from "../ports.ts";
-import type { Store, StoreStatement } from "./ports.ts";
-
-export type Subscription = typeof subscriptions.$inferSelect;
-type Key = Pick<Subscription, "store" | "id">;
+import { addFacts, checkAgainSoon, nextCheck, setOwner, type Subscription } from "./subscriptions.ts";
+import { isFinalRefusal, type Store, type StoreStatement } from "./ports.ts";
+import { clearFault, noteFault } from "./storeFaults.ts";
 
 export interface Claim {
   userId: string;
   transfer: boolean;
 }
 
-const RETRY_MS = 10 * millisecondsInMinute;
-/** Both stores retry a failed payment for up to this long. */
-const RECOVERY_MS = 60 * millisecondsInDay;
+const LOOK_UPS_AT_ONCE = 4;
 
-const matching = ({ store, id }: Key): SQL | undefined =>
-  and(eq(subscriptions.store, store), eq(subscriptions.id, id));
+/** An empty period that starts after every other, and so ends a replaced subscription for good. */
+const RETIREMENT: PeriodFact = {
+  kind: "period",
+  periodId: "replaced",
+  planId: null,
+  startsAt: Number.MAX_SAFE_INTEGER,
+  expiresAt: 0,
+  trial: false,
+  refunded: false,
+  signedAt: 0,
+};
 
-/** Daily, and at the moment of expiry. */
-function nextCheck(facts: LedgerFact[], now: number): Date | null {
-  const accessUntil = standingOf(facts)?.accessUntil ?? 0;
-  if (accessUntil > now) return new Date(Math.min(accessUntil, now + millisecondsInDay));
-  const lastEnd = Math.max(
-    accessUntil,
-    ...facts.map((fact) => (fact.kind === "period" ? fact.expiresAt : 0)),
-  );
-  return now - lastEnd < RECOVERY_MS ? new Date(now + millisecondsInDay) : null;
+/** Stores a statement's facts. Gives the owner: its own, or else the replaced subscription's, or else the buyer. */
+async function addStatement(
+  tx: Db,
+  store: StoreName,
+  statement: StoreStatement,
+  now: Date,
+): Promise<string | null> {
+  const { subscriptionId: id, facts, replaces, buyerId } = statement;
+  const own = await addFacts(tx, { store, id }, facts, now);
+  const replaced = replaces ? await addFacts(tx, { store, id: replaces }, [RETIREMENT], now) : null;
+  const owner = own.userId ?? replaced?.userId;
+  if (owner) return owner;
+  return buyerId && (await tx.$count(users, eq(users.id, buyerId))) ? buyerId : null;
 }
 
-/** Merges facts into a subscription, which stays locked until the transaction ends. */
-export async function addFacts(tx: Db, key: Key, added: LedgerFact[], now: Date): Promise<Subscription> {
-  await tx
-    .insert(subscriptions)
-    .values({ ...key, facts: [], accessUntil: new Date(0) })
-    .onConflictDoNothing();
-  const [stored] = await tx.select().from(subscriptions).where(matching(key)).for("update");
-  const facts = mergeFacts([...(stored?.facts ?? []), ...added]);
-  const derived = {
-    facts,
-    accessUntil: new Date(standingOf(facts)?.accessUntil ?? 0),
-    checkAt: nextCheck(facts, now.getTime()),
-  };
-  await tx.update(subscriptions).set(derived).where(matching(key));
-  return { ...key, userId: stored?.userId ?? null, ...derived };
-}
-
-export async function setOwner(tx: Db, key: Key, userId: string): Promise<void> {
-  await tx.update(subscriptions).set({ userId }).where(matching(key));
-}
-
-async function checkAgainSoon({ db, clock }: Context, key: Key): Promise<void> {
-  await db
-    .update(subscriptions)
-    .set({ checkAt: new Date(clock.now().getTime() + RETRY_MS) })
-    .where(matching(key));
-}
-
-/** The one way into the ledger, for receipts, notifications and reconciliation alike. */
 async function recordStatement(
   context: Context,
   store: StoreName,
@@ -70,36 +52,22 @@ async function recordStatement(
 ): Promise<void> {
   const now = context.clock.now();
   const key = { store, id: statement.subscriptionId };
-  const ownedElsewhere = await context.db.transaction(async (tx) => {
-    let { userId } = await addFacts(tx, key, statement.facts, now);
-    if (statement.replaces) {
-      // An empty period that starts after every other retires the old subscription for good.
-      const retirement = {
-        kind: "period",
-        periodId: "replaced",
-        planId: null,
-        startsAt: Number.MAX_SAFE_INTEGER,
-        expiresAt: 0,
-        trial: false,
-        refunded: false,
-        signedAt: 0,
-      } as const;
-      const old = await addFacts(tx, { store, id: statement.replaces }, [retirement], now);
-      userId ??= old.userId;
-    }
-    const refused = claim && userId !== null && userId !== claim.userId && !claim.transfer;
-    const newOwner = claim && !refused ? claim.userId : userId;
-    if (newOwner) await setOwner(tx, key, newOwner);
-    // Stored before the store is told, so that a crash in between is retried.
-    if (statement.acknowledge) await checkAgainSoon({ ...context, db: tx }, key);
-    return refused;
+  const owner = await context.db.transaction(async (tx) => {
+    const known = await addStatement(tx, store, statement, now);
+    const userId = claim?.transfer ? claim.userId : (known ?? claim?.userId);
+    if (userId) await setOwner(tx, key, userId);
+    // The retry is booked before the store is told, so that a crash in between loses nothing.
+    if (statement.askAgain || statement.acknowledge) await checkAgainSoon(tx, key, now);
+    return userId;
   });
-  await statement
-    .acknowledge?.()
-    .catch((error: unknown) =>
-      context.log(`${store}: a purchase is not acknowledged yet. ${reasonOf(error)}`),
-    );
-  if (ownedElsewhere) throw new Refusal("owned_elsewhere", "This subscription belongs to another account.");
+  try {
+    await statement.acknowledge?.();
+    await clearFault(context, key);
+  } catch (error) {
+    await noteFault(context, key, "A purchase is not acknowledged, and is refunded after three days.", error);
+  }
+  if (claim && owner !== claim.userId)
+    throw new Refusal("owned_elsewhere", "This subscription belongs to another account.");
 }
 
 function configured({ stores }: Context, name: StoreName): Store {
@@ -115,7 +83,13 @@ export async function redeemReceipt(
   receipt: string,
   claim: Claim,
 ): Promise<void> {
-  await recordStatement(context, store, await configured(context, store).verifyReceipt(receipt), claim);
+  const statement = await configured(context, store)
+    .verifyReceipt(receipt)
+    .catch((error: unknown) => {
+      if (!isFinalRefusal(error)) context.log(`${store}: A receipt could not be checked. ${reasonOf(error)}`);
+      throw error;
+    });
+  await recordStatement(context, store, statement, claim);
 }
 
 export async function receiveNotification(
@@ -128,26 +102,34 @@ export async function receiveNotification(
     await recordStatement(context, store, statement);
 }
 
-/** Asks the store about one subscription. A store that does not answer leaves it as it is. */
-export async function reconcileOne(context: Context, { store, id }: Key): Promise<void> {
-  const lookUp = store === "operator" ? undefined : context.stores[store]?.lookUp;
-  if (!lookUp || store === "operator") return;
-  await checkAgainSoon(context, { store, id });
+/** Asks the store about one subscription. No error takes away what is stored. */
+export async function reconcileOne(context: Context, subscription: Subscription): Promise<void> {
+  const { store, id, facts } = subscription;
+  if (store === "operator") return;
+  const lookUp = context.stores[store]?.lookUp;
+  if (!lookUp) return;
+  const now = context.clock.now();
+  const checkAtUsualTime = (): Promise<unknown> =>
+    context.db.transaction((tx) => addFacts(tx, subscription, [], now));
+  await checkAgainSoon(context.db, subscription, now);
   try {
     const statements = await lookUp(id);
-    await context.db.transaction((tx) => addFacts(tx, { store, id }, [], context.clock.now()));
+    await checkAtUsualTime();
     for (const statement of statements) await recordStatement(context, store, statement);
   } catch (error) {
-    context.log(`${store}: a subscription could not be checked. ${reasonOf(error)}`);
+    await noteFault(context, subscription, "A subscription could not be checked.", error);
+    const longOver = facts.length > 0 && !nextCheck(facts, now.getTime());
+    if (isFinalRefusal(error) || longOver) await checkAtUsualTime();
   }
 }
 
 /** Catches what notifications missed. Gives the number of subscriptions that were due. */
 export async function reconcile(context: Context): Promise<number> {
+  const askable = STORES.filter((name) => context.stores[name]?.lookUp);
   const due = await context.db
     .select()
     .from(subscriptions)
-    .where(lte(subscriptions.checkAt, context.clock.now()));
-  for (const subscription of due) await reconcileOne(context, subscription);
+    .where(and(inArray(subscriptions.store, askable), lte(subscriptions.checkAt, context.clock.now())));
+  await pLimit(LOOK_UPS_AT_ONCE).map(due, (subscription) => reconcileOne(context, subscription));
   return due.length;
 }

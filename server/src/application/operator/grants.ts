@@ -4,7 +4,7 @@ import { users } from "../../db/schema.ts";
 import { InputError } from "../../domain/errors.ts";
 import type { User } from "../accounts/sessions.ts";
 import { subscriptionsOf } from "../billing/entitlement.ts";
-import { addFacts, setOwner } from "../billing/ledger.ts";
+import { addFacts, setOwner } from "../billing/subscriptions.ts";
 import type { Context } from "../ports.ts";
 
 export async function findUser({ db }: Context, idOrEmail: string): Promise<User> {

@@ -1,5 +1,6 @@
 import { type accountEndpoints } from "@destinos/core";
-import { changePreferences, deleteUser, describeUser } from "../../application/accounts/profile.ts";
+import { deleteUser } from "../../application/accounts/deletion.ts";
+import { changePreferences, describeUser } from "../../application/accounts/profile.ts";
 import { signIn, signOut, startSignIn } from "../../application/accounts/sessions.ts";
 import { redeemReceipt } from "../../application/billing/ledger.ts";
 import { openTicket } from "../../application/support.ts";
@@ -16,7 +17,7 @@ export function accountHandlers({ context }: AppParts): HandlersOf<typeof accoun
     me: async (_, caller) => describeUser(context, await caller.user()),
     updateMe: async ({ body }, caller) =>
       describeUser(context, await changePreferences(context, await caller.user(), body)),
-    deleteMe: async (_, caller) => deleteUser(context, (await caller.user()).id).then(() => OK),
+    deleteMe: async (_, caller) => deleteUser(context, await caller.user(), caller.token).then(() => OK),
     async verifyReceipt({ body }, caller) {
       const user = await caller.user();
       await redeemReceipt(context, body.store, body.receipt, {

@@ -6,10 +6,17 @@ import { cleanUp, later, scratch, TestServer } from "../../../../testing/harness
 import { startIssuer } from "../../../../testing/issuer.ts";
 import { serveOnLoopback } from "../../../../testing/loopback.ts";
 import { reconcile } from "../../../application/billing/ledger.ts";
+import { storeFaults } from "../../../application/billing/storeFaults.ts";
 
 const inDays = (count) => new Date(Date.now() + count * 86_400_000).toISOString();
 const purchases = new Map();
-let server, issuer, client, token, down;
+let server, issuer, client, token, down, errorStatus;
+
+/** An error as Google writes it. */
+const failure = (code, token) => [
+  code,
+  { error: { code, message: `About ${token}`, errors: [{ domain: "androidpublisher" }] } },
+];
 
 beforeAll(async () => {
   const keys = await generateKeyPair("RS256", { extractable: true });
@@ -19,14 +26,15 @@ beforeAll(async () => {
       if (url === "/token")
         return jwtVerify(new URLSearchParams(body).get("assertion"), keys.publicKey, {
           issuer: "robot@example.org",
+          audience: `${play.url}/token`,
         }).then(() => [200, { access_token: "access", expires_in: 3600 }]);
       const [, asked, acknowledging] =
         /^\/androidpublisher\/v3\/applications\/org\.example\.app\/purchases\/subscriptions(?:v2|\/go\.yearly)\/tokens\/([^:]+)(:acknowledge)?$/.exec(
           url,
         ) ?? [];
-      if (headers.authorization !== "Bearer access" || down === (acknowledging ?? "look-up"))
-        return [503, ""];
-      if (!purchases.has(asked)) return [410, ""];
+      if (headers.authorization !== "Bearer access") return failure(401, asked);
+      if (down === (acknowledging ?? "look-up")) return failure(errorStatus, asked);
+      if (!purchases.has(asked)) return failure(410, asked);
       if (acknowledging) purchases.get(asked).acknowledgementState = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED";
       return [200, acknowledging ? "" : purchases.get(asked)];
     }),
@@ -52,7 +60,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(async () => {
-  [client, token, down] = [await server.user(), randomUUID(), null];
+  [client, token, down, errorStatus] = [await server.user(), randomUUID(), null, 503];
   await client.setClock(null);
 });
 afterAll(cleanUp);
@@ -123,15 +131,56 @@ test("an unknown token and a test purchase are refused, and an outage asks for a
   expect((await redeem()).status).toBe(503);
 });
 
-test("the grant is stored first, and its acknowledgement is retried", async () => {
+test.each([
+  [400, "invalid_receipt", 200],
+  [410, "invalid_receipt", 200],
+  [404, "unavailable", 503],
+  [403, "unavailable", 503],
+  [429, "unavailable", 503],
+])("a look-up answered with %i makes a receipt %s, and a notification %i", async (status, code, notified) => {
   sell(token, "ACTIVE");
-  down = ":acknowledge";
-  expect((await redeem()).body.plan).toBe("go");
+  [down, errorStatus] = ["look-up", status];
+  expect([(await redeem()).body.code, await notify(token)]).toEqual([code, notified]);
   down = null;
-  await client.setClock(inDays(0.01));
+  expect((await redeem()).body.plan).toBe("go");
+});
+
+async function reconcileIn(days) {
+  await client.setClock(inDays(days));
   await reconcile(server.context);
-  expect(purchases.get(token).acknowledgementState).toBe("ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED");
-  expect(server.logs.join()).not.toContain(token);
+}
+
+test.each([400, 404, 409, 410, 503])(
+  "the grant is stored first, and an acknowledgement answered with %i is reported and retried",
+  async (status) => {
+    sell(token, "ACTIVE");
+    [down, errorStatus] = [":acknowledge", status];
+    expect((await redeem()).body.plan).toBe("go");
+    const fault = new RegExp(`not acknowledged.* answered ${status}`);
+    expect(server.logs.join("\n")).toMatch(fault);
+    expect(await storeFaults(server.context)).toEqual([]);
+    await reconcileIn(0.05);
+    expect(await storeFaults(server.context)).toEqual([expect.stringMatching(fault)]);
+
+    down = null;
+    await reconcileIn(0.06);
+    expect(purchases.get(token).acknowledgementState).toBe("ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED");
+    expect(await storeFaults(server.context)).toEqual([]);
+    expect(server.logs.join()).not.toContain(token);
+  },
+);
+
+test("a pending purchase that is paid with no notification is found, with its price", async () => {
+  sell(token, "PENDING");
+  await redeem();
+  await reconcileIn(0.01);
+  const recurringPrice = { currencyCode: "EUR", units: "39", nanos: 990_000_000 };
+  sell(token, "ACTIVE", { autoRenewingPlan: { autoRenewEnabled: true, recurringPrice } });
+  await reconcileIn(0.02);
+  expect(await client.get("/me")).toMatchObject({
+    plan: "go",
+    nextCharge: { planId: "yearly", amount: 39.99, currency: "EUR" },
+  });
 });
 
 test("a plan change inherits the owner and retires the old token, once it is paid", async () => {
