@@ -32,3 +32,16 @@ export function parseDecimal(text: string): number | null {
   if (/^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(bare)) return Number(bare.replace(/,/g, ""));
   return null;
 }
+
+/** An amount that someone typed. "3.0000" is refused: it is more likely a slip for 3.000 or 30.000 than 3. */
+export function parseAmount(text: string): number | null {
+  const euros = parseDecimal(text);
+  const [, lastDigits = ""] = /[.,](\d*)\D*$/.exec(text) ?? [];
+  const groupsThousands = lastDigits.length === 3 && euros === Number(text.replace(/\D/g, ""));
+  return lastDigits.length <= 2 || groupsThousands ? euros : null;
+}
+
+/** A number too small to have thousands, such as a multiplier or a percentage: "1.234" has three decimals. */
+export function parseFactor(text: string): number | null {
+  return /^\d{1,3}([.,]\d{0,17})?$/.test(text) ? Number(text.replace(",", ".")) : null;
+}

@@ -1,2 +1,4 @@
+export * from "./postingPay.ts";
 export * from "./salary.ts";
 export * from "./salaryForm.ts";
+export * from "./situation.ts";

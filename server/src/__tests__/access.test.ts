@@ -47,6 +47,7 @@ const ROUTES = {
   "GET /postings/{id}": [OPEN],
   "GET /postings/{id}/holders": [GO_ONLY],
   "GET /postings/{id}/city": [GO_ONLY],
+  "GET /cities/coverage": [OPEN],
   "GET /gazette": [OPEN],
   "GET /gazette/{id}": [OPEN],
   "GET /jobs": [OPEN],

@@ -1,18 +1,22 @@
-import type { City, CityMetric, Posting } from "@destinos/core";
-import { madridDay, yearOf } from "@destinos/core";
-import { inArray } from "drizzle-orm";
-import { cityValues } from "../db/schema.ts";
-import { cityFigures, MADRID_KEY } from "../domain/cities.ts";
+import {
+  CITY_TOPICS,
+  distinct,
+  groupBy,
+  madridDay,
+  yearOf,
+  type City,
+  type CityCoverage,
+  type CityFigure,
+  type CityMetric,
+  type Posting,
+} from "@destinos/core";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import { cityValues, units } from "../db/schema.ts";
+import { cityFigures, countryOfKey, MADRID } from "../domain/cities.ts";
 import { cityKey } from "../domain/places.ts";
 import type { Context } from "./ports.ts";
 
-export async function cityAt({ db, clock }: Context, posting: Posting): Promise<City> {
-  const key = cityKey(posting.countryId, posting.city);
-  const values = await db
-    .select()
-    .from(cityValues)
-    .where(inArray(cityValues.cityKey, [key, MADRID_KEY]));
-  const figures = cityFigures(key, values, yearOf(madridDay(clock.now())));
+function cityOf(posting: Posting, figures: CityFigure[]): City {
   const value = (metric: CityMetric): number | null =>
     figures.find((figure) => figure.metric === metric)?.value ?? null;
   return {
@@ -26,4 +30,42 @@ export async function cityAt({ db, clock }: Context, posting: Posting): Promise<
     dataYear: figures[0]?.year ?? null,
     figures,
   };
+}
+
+/** The cities of these postings, each once, in the postings' order. */
+export async function citiesAt({ db, clock }: Context, postings: readonly Posting[]): Promise<City[]> {
+  const countryIds = distinct([MADRID.countryId, ...postings.map((posting) => posting.countryId)]);
+  const values = groupBy(
+    await db
+      .select()
+      .from(cityValues)
+      .where(inArray(sql`left(${cityValues.cityKey}, 2)`, countryIds)),
+    (value) => countryOfKey(value.cityKey),
+  );
+  const embassies = await db
+    .select({ countryId: units.countryId, city: units.city })
+    .from(units)
+    .where(and(eq(units.missionType, "embassy"), inArray(units.countryId, countryIds)));
+  const capitals = new Map(embassies.map((unit) => [unit.countryId, unit.city]));
+  const thisYear = yearOf(madridDay(clock.now()));
+
+  return [...new Map(postings.map((posting) => [posting.cityId, posting])).values()].map((posting) => {
+    const { countryId, city } = posting;
+    const relevant = [countryId, MADRID.countryId].flatMap((id) => values.get(id) ?? []);
+    const capitalKey = cityKey(countryId, capitals.get(countryId) ?? city);
+    return cityOf(posting, cityFigures(cityKey(countryId, city), relevant, thisYear, capitalKey));
+  });
+}
+
+export async function cityAt(context: Context, posting: Posting): Promise<City> {
+  return (await citiesAt(context, [posting]))[0] as City;
+}
+
+/** Anyone may see this, so that nobody subscribes for a city with no figures. */
+export async function cityCoverage(context: Context, postings: readonly Posting[]): Promise<CityCoverage> {
+  const cities = (await citiesAt(context, postings)).map(({ id, figures }) => [
+    id,
+    figures.map(({ metric, reach, station }) => ({ topic: CITY_TOPICS[metric], reach, station })),
+  ]);
+  return { cities: Object.fromEntries(cities) };
 }

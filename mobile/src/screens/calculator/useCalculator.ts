@@ -47,7 +47,16 @@ export function useCalculator({ salaryTable: table, byId }: IndexedCatalogue, in
     const counts = Object.fromEntries(
       GROUPS.map((name) => [name, `${triennia[name] || ""}`]),
     ) as SalaryFields["triennia"];
-    return { ...prefilled(posting, group), triennia: counts, irpfRate: "", socialRate: "" };
+    return {
+      ...prefilled(posting, group),
+      triennia: counts,
+      irpfRate: "",
+      socialRate: "",
+      scheme: "general",
+      children: "",
+      movers: "",
+      multiplier: "",
+    };
   });
   const { control, subscribe, getValues, setValue, reset } = useForm<SalaryFields>({ defaultValues: fields });
   const settle = useCallback(

@@ -1,20 +1,40 @@
-import { distinct, MAX_FAVOURITES, type FavouriteEdits, type SavedFavourites } from "@destinos/core";
+import {
+  distinct,
+  inPreferredOrder,
+  MAX_FAVOURITES,
+  type FavouriteEdits,
+  type SavedFavourites,
+} from "@destinos/core";
 import { and, eq, inArray } from "drizzle-orm";
-import type { Db } from "../../db/queries.ts";
+import { upsertAll, type Db } from "../../db/queries.ts";
 import { favourites, postings, users } from "../../db/schema.ts";
 import type { Context } from "../ports.ts";
 
+function rowsOf(db: Db, userId: string): Promise<(typeof favourites.$inferSelect)[]> {
+  return db.select().from(favourites).where(eq(favourites.userId, userId)).orderBy(favourites.position);
+}
+
 export async function favouritesOf(db: Db, userId: string): Promise<string[]> {
-  return (
-    await db.select().from(favourites).where(eq(favourites.userId, userId)).orderBy(favourites.position)
-  ).map(({ postingId }) => postingId);
+  return (await rowsOf(db, userId)).map(({ postingId }) => postingId);
+}
+
+/** The rows trade the positions that they already have, so that a later addition still comes last. */
+async function reorder(tx: Db, userId: string, order: string[]): Promise<string[]> {
+  const rows = await rowsOf(tx, userId);
+  const ids = inPreferredOrder(
+    rows.map(({ postingId }) => postingId),
+    order,
+  );
+  const moved = rows.map((row) => ({ ...row, position: rows[ids.indexOf(row.postingId)]?.position }));
+  await upsertAll(tx, favourites, [favourites.userId, favourites.postingId], moved);
+  return ids;
 }
 
 /** Takes edits, not the whole list, so that two phones never undo each other. */
 export function editFavourites(
   { db, clock }: Context,
   userId: string,
-  { add, remove }: FavouriteEdits,
+  { add, remove, order }: FavouriteEdits,
 ): Promise<SavedFavourites> {
   return db.transaction(async (tx) => {
     // The user's row is the lock that keeps simultaneous additions under the maximum.
@@ -34,6 +54,9 @@ export function editFavourites(
       await tx
         .insert(favourites)
         .values(fitting.map((postingId) => ({ userId, postingId, createdAt: clock.now() })));
-    return { postingIds: [...saved, ...fitting], notSaved: wanted.filter((id) => !fitting.includes(id)) };
+    return {
+      postingIds: order ? await reorder(tx, userId, order) : [...saved, ...fitting],
+      notSaved: wanted.filter((id) => !fitting.includes(id)),
+    };
   });
 }

@@ -1,35 +1,52 @@
-import { inBatches } from "@destinos/core";
+import { inBatches, type SalaryTable } from "@destinos/core";
 import { inArray } from "drizzle-orm";
-import { BATCH_ROWS, upsertAll } from "../../db/queries.ts";
-import { modules, postings, salaryTables } from "../../db/schema.ts";
+import { BATCH_ROWS, upsertAll, type Db } from "../../db/queries.ts";
+import { modules, multipliers, payRaises, salaryTables } from "../../db/schema.ts";
 import { parseModulesFile } from "../../sources/modules/modulesFile.ts";
 import { parsePayFile } from "../../sources/pay/payFile.ts";
-import { changeCatalogue, loadDirectory } from "../catalogue/rebuild.ts";
+import { changeCatalogue } from "../catalogue/rebuild.ts";
+import { loadSalaryTable } from "../pay.ts";
 import type { Importer } from "./imports.ts";
+import { loadKnownPlaces } from "./knownPlaces.ts";
+
+async function storePayTable(tx: Db, data: SalaryTable): Promise<void> {
+  await upsertAll(tx, salaryTables, salaryTables.year, [{ year: data.year, data, shipped: false }]);
+  await upsertAll(
+    tx,
+    payRaises,
+    payRaises.year,
+    data.raises.map((raise) => ({ ...raise, shipped: false })),
+  );
+}
 
 export const importPay: Importer = async (context, file) => {
-  const data = await parsePayFile(file);
-  await changeCatalogue(context, (tx) =>
-    upsertAll(tx, salaryTables, salaryTables.year, [{ year: data.year, data }]),
-  );
-  return `the ${data.year} table, with ${data.groups.length} groups and ${data.levelComplement.length} levels`;
+  const table = await parsePayFile(file);
+  await changeCatalogue(context, (tx) => storePayTable(tx, table));
+  const inForce = (await loadSalaryTable(context.db)) ?? table;
+  return [
+    `the ${table.year} table, with ${table.groups.length} groups and ${table.levelComplement.length} levels`,
+    `estimates use the ${inForce.provisional ? "provisional " : ""}${inForce.year} table`,
+  ].join("; ");
 };
 
 export const importModules: Importer = async (context, file) => {
-  const known = (await context.db.select().from(postings)).map(({ data }) => data);
-  const rows = await parseModulesFile(file, await loadDirectory(context.db), known);
-  const amounts = rows.flatMap(({ target, monthlyCents }) =>
-    monthlyCents === null ? [] : [{ target, monthlyCents }],
+  const { cities, postings } = await loadKnownPlaces(context.db);
+  const read = await parseModulesFile(file, cities, postings);
+  const amounts = read.amounts.flatMap(({ target, monthlyCents }) =>
+    monthlyCents === null ? [] : { target, monthlyCents },
   );
+  const factors = read.multipliers.flatMap(({ countryId, multiplier }) =>
+    multiplier === null ? [] : { countryId, multiplier },
+  );
+  const targets = read.amounts.map(({ target }) => target);
+  const countryIds = read.multipliers.map(({ countryId }) => countryId);
   await changeCatalogue(context, async (tx) => {
-    for (const batch of inBatches(rows, BATCH_ROWS))
-      await tx.delete(modules).where(
-        inArray(
-          modules.target,
-          batch.map(({ target }) => target),
-        ),
-      );
+    for (const batch of inBatches(targets, BATCH_ROWS))
+      await tx.delete(modules).where(inArray(modules.target, batch));
+    await tx.delete(multipliers).where(inArray(multipliers.countryId, countryIds));
     await upsertAll(tx, modules, modules.target, amounts);
+    await upsertAll(tx, multipliers, multipliers.countryId, factors);
   });
-  return `${amounts.length} set, ${rows.length - amounts.length} withdrawn`;
+  const set = amounts.length + factors.length;
+  return `${set} set, ${targets.length + countryIds.length - set} withdrawn`;
 };

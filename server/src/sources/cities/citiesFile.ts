@@ -1,12 +1,14 @@
-import { CITY_METRICS } from "@destinos/core";
-import { MADRID_KEY, type CityValue } from "../../domain/cities.ts";
+import { CITY_METRICS, CITY_SOURCES } from "@destinos/core";
+import { isBase, type CityValue, type KnownCities } from "../../domain/cities.ts";
 import { InputError } from "../../domain/errors.ts";
-import type { MissionDirectory } from "../../domain/missions.ts";
 import type { Cell } from "../table/cell.ts";
 import type { SourceFile } from "../table/sheet.ts";
-import { hasColumns, readTable, UniqueRows, type Columns } from "../table/table.ts";
-import { COEFFICIENTS, parseEurostatFile, type CityReading } from "./eurostatFile.ts";
-import { isOutsideUnion, stationByName } from "./stations.ts";
+import { hasColumns, readTable, type Columns } from "../table/table.ts";
+import { saysYes } from "../table/yesNo.ts";
+import { CityReading } from "./cityReading.ts";
+import { parseEurostatFile } from "./eurostatFile.ts";
+import { parseJournalFile } from "./journalFile.ts";
+import { coefficientAt, placeOf, stationByName } from "./stations.ts";
 
 const COEFFICIENT_LIST: Columns<"country" | "city" | "value" | "year"> = {
   headers: {
@@ -18,39 +20,27 @@ const COEFFICIENT_LIST: Columns<"country" | "city" | "value" | "year"> = {
   required: ["country", "city", "value", "year"],
 };
 
-type Place = { cityKey: string; year: number };
+const yearIn = (cell: Cell): number => cell.need(() => cell.whole(1990, 2100));
 
-function collect<Row extends Record<"city" | "country" | "year", Cell>>(
-  rows: Row[],
-  directory: MissionDirectory,
-  valuesOf: (row: Row, place: Place) => CityValue[],
-): CityReading {
-  const values = new UniqueRows<CityValue>();
-  const skipped: string[] = [];
-  for (const row of rows) {
-    const cityKey = stationByName(row.city.required(), row.country.country(), directory);
-    const read = valuesOf(row, {
-      cityKey: cityKey ?? "",
-      year: row.year.need((cell) => cell.whole(1990, 2100)),
-    });
-    if (!cityKey) skipped.push(row.city.text);
-    else
-      for (const value of read)
-        values.add(`${cityKey} ${value.metric} ${value.series} ${value.year}`, value, row.city);
-  }
-  return { values: values.values(), skipped };
-}
-
-async function parseCoefficientList(file: SourceFile, directory: MissionDirectory): Promise<CityReading> {
-  return collect(await readTable(file, COEFFICIENT_LIST), directory, (row, place) => {
+/** Null if the file is not such a list. */
+async function parseCoefficientList(file: SourceFile, known: KnownCities): Promise<CityReading | null> {
+  if (!(await hasColumns(file, COEFFICIENT_LIST))) return null;
+  const reading = new CityReading();
+  for (const row of await readTable(file, COEFFICIENT_LIST)) {
+    const station = stationByName(row.city.required(), row.country.country(), known);
     const value = row.value.number();
-    return value
-      ? [{ ...COEFFICIENTS, ...place, value, excludesHousing: isOutsideUnion(place.cityKey) }]
-      : [];
-  });
+    if (!station) reading.skip(row.city.text);
+    else if (value) reading.add(coefficientAt(station, value, yearIn(row.year)), row.city);
+  }
+  return reading;
 }
 
-async function parsePlainTable(file: SourceFile, directory: MissionDirectory): Promise<CityReading> {
+/** Rents copied from Eurostat are one series with its downloads, so that the newer edition shows. */
+function seriesOf(source: string): string {
+  return source === CITY_SOURCES.rents ? "eurostat FLAT2" : `table ${source}`;
+}
+
+async function parsePlainTable(file: SourceFile, known: KnownCities): Promise<CityReading> {
   const rows = await readTable(file, {
     headers: {
       city: ["city", "name"],
@@ -63,39 +53,50 @@ async function parsePlainTable(file: SourceFile, directory: MissionDirectory): P
       qualityOfLife: ["quality_of_life"],
       excludesHousing: ["excludes_housing"],
     },
-    required: ["city", "year", "source"],
+    required: ["year", "source"],
   });
-  const reading = collect(rows, directory, (row, place) =>
-    CITY_METRICS.flatMap((metric) => {
+  const reading = new CityReading();
+  for (const row of rows) {
+    const countryId = row.country.country();
+    const wholeCountry = countryId !== null && row.city.optional() === null;
+    const station = wholeCountry
+      ? { countryId, city: null }
+      : stationByName(row.city.required(), countryId, known);
+    const source = row.source.required();
+    const edition = { source, series: seriesOf(source), year: yearIn(row.year), half: 0, rebased: true };
+    for (const metric of CITY_METRICS) {
       const value = row[metric].number(metric === "qualityOfLife" ? 100 : 100_000);
-      const source = row.source.required();
-      const excludesHousing =
-        metric === "colIndex" && /^(yes|true|s[ií]|verdadero|1|x)$/i.test(row.excludesHousing.text);
-      return value
-        ? [{ ...place, metric, series: `table ${source}`, source, value, rebased: true, excludesHousing }]
-        : [];
-    }),
-  );
-  // Where the table has a row for Madrid, its indices may have any base.
-  const hasMadrid = new Set(
-    reading.values
-      .filter((value) => value.cityKey === MADRID_KEY)
-      .map(({ series, metric }) => `${series} ${metric}`),
-  );
+      const excludesHousing = metric === "colIndex" && saysYes(row.excludesHousing);
+      if (!station) reading.skip(row.city.text);
+      else if (value)
+        reading.add(
+          { ...placeOf(station), ...edition, metric, value, excludesHousing },
+          wholeCountry ? row.country : row.city,
+        );
+    }
+  }
+
+  // Where the table has a row for Madrid or Spain, its indices may have any base.
+  const kindOf = ({ series, metric }: CityValue): string => `${series} ${metric}`;
+  const withBase = new Set(reading.values.filter(isBase).map(kindOf));
   for (const value of reading.values)
-    value.rebased = value.metric === "qualityOfLife" || !hasMadrid.has(`${value.series} ${value.metric}`);
+    value.rebased = value.metric === "qualityOfLife" || !withBase.has(kindOf(value));
   return reading;
 }
 
-/** Reads Eurostat's TSV, a list of its coefficients, or the plain table, telling them apart by their headers. */
-export async function parseCitiesFile(file: SourceFile, directory: MissionDirectory): Promise<CityReading> {
-  const reading =
-    (await parseEurostatFile(file, directory)) ??
-    (await ((await hasColumns(file, COEFFICIENT_LIST)) ? parseCoefficientList : parsePlainTable)(
-      file,
-      directory,
-    ));
-  if (reading.values.length === 0)
-    throw new InputError(`${file.name} has no figure for a city with a mission.`);
-  return reading;
+/** Reads any of the layouts in docs/cities.md, telling them apart by their headers. */
+export async function parseCitiesFile(
+  file: SourceFile,
+  known: KnownCities,
+): Promise<{ values: CityValue[]; skipped: string[] }> {
+  const { values, skipped } =
+    (await parseEurostatFile(file, known)) ??
+    (await parseJournalFile(file, known)) ??
+    (await parseCoefficientList(file, known)) ??
+    (await parsePlainTable(file, known));
+  if (values.length === 0)
+    throw new InputError(
+      `${file.name} has no figure for a place that can be identified. Give each city's country, or Eurostat's code.`,
+    );
+  return { values, skipped };
 }

@@ -111,17 +111,3 @@ export async function openAtHeader(file: SourceFile, score: HeaderScore): Promis
   if (!best && problem) throw problem;
   return best;
 }
-
-/** A whole small table, for one whose columns are not known by name. An index is a row's number less one. */
-export async function findHeader(
-  file: SourceFile,
-  score: HeaderScore,
-): Promise<{ rows: string[][]; headerAt: number } | null> {
-  const sheet = await openAtHeader(file, score);
-  if (!sheet) return null;
-  const headerAt = sheet.header.number - 1;
-  const rows: string[][] = [];
-  rows[headerAt] = sheet.header.cells;
-  for await (const { number, cells } of sheet.body) rows[number - 1] = cells;
-  return { rows: Array.from(rows, (cells = []) => cells), headerAt };
-}
