@@ -100,6 +100,8 @@ export const size = {
   area: 160,
 } as const;
 
+export const press = { scale: 0.97, spring: { damping: 15, stiffness: 200, mass: 0.5 } } as const;
+
 const figures: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const typeScale = {

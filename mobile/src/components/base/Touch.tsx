@@ -1,29 +1,47 @@
-import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { size } from "@/theme";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { useState, type ReactElement } from "react";
+import {
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { press, size } from "@/theme";
 
-export interface TouchProps extends Omit<PressableProps, "style"> {
+export interface TouchProps extends Omit<PressableProps, "style" | "onPressIn" | "onPressOut"> {
   style?: StyleProp<ViewStyle>;
 }
 
+const SpringingPressable = Animated.createAnimatedComponent(Pressable);
+const ON_PHONE = Platform.OS !== "web";
+
 const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: "center" },
-  pressed: { transform: [{ scale: 0.98 }], opacity: 0.85 },
   disabled: { opacity: 0.5 },
 });
 
-/** Anything that can be tapped: large enough for a thumb, and it shows the press. */
-export function Touch({ style, ...rest }: TouchProps): ReactElement {
+/** Anything that can be tapped: large enough for a thumb, it springs under the finger and gives a light haptic tap. */
+export function Touch({ style, onPress, ...rest }: TouchProps): ReactElement {
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number): void =>
+    Animated.spring(scale, { toValue, ...press.spring, useNativeDriver: ON_PHONE }).start();
+  const tapped = (event: GestureResponderEvent): void => {
+    // Some phones have no haptics.
+    if (ON_PHONE) impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    onPress?.(event);
+  };
   return (
-    <Pressable
+    <SpringingPressable
       role="button"
       {...rest}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      onPress={tapped}
+      onPressIn={() => springTo(press.scale)}
+      onPressOut={() => springTo(1)}
+      style={[styles.target, style, rest.disabled && styles.disabled, { transform: [{ scale }] }]}
     />
   );
 }

@@ -32,10 +32,11 @@ export function DayPicker({ label, value, onChange }: DayPickerProps): ReactElem
           locale={language}
           themeVariant={scheme}
           value={value ? parseISO(value) : new Date()}
-          onChange={({ type }, date) => {
+          onValueChange={(_event, date) => {
             if (Platform.OS !== "ios") setOpen(false);
-            if (type === "set" && date) onChange(format(date, "yyyy-MM-dd"));
+            onChange(format(date, "yyyy-MM-dd"));
           }}
+          onDismiss={() => setOpen(false)}
         />
       )}
     </>

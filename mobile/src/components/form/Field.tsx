@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useWords } from "@/hooks/useWords";
 import { layout, round, size, space, themed, typeScale, usePalette } from "@/theme";
 import { Icon, type IconName } from "../base/Icon";
 import { Touch } from "../base/Touch";
@@ -18,7 +19,14 @@ const useInputStyles = themed((palette) => ({
   },
   text: { fontSize: typeScale.body.fontSize, color: palette.text, minWidth: 0 },
   area: { minHeight: size.area, paddingVertical: space.gap, textAlignVertical: "top" },
-  invalid: { borderColor: palette.danger },
+  // The outline thickens the border without moving the text.
+  focused: {
+    borderColor: palette.accent,
+    outlineColor: palette.accent,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: palette.danger, outlineColor: palette.danger },
   disabled: { backgroundColor: palette.inset, borderColor: palette.border },
 }));
 
@@ -55,16 +63,30 @@ export function Labelled({
 
 export function Input({ style, invalid, ...rest }: TextInputProps & { invalid?: boolean }): ReactElement {
   const styles = useInputStyles();
+  const { t } = useWords();
+  const [focused, setFocused] = useState(false);
+  const numberPad = /numeric|decimal|number/.test(rest.inputMode ?? rest.keyboardType ?? "");
   const disabled = rest.editable === false;
   return (
     <TextInput
       placeholderTextColor={usePalette().muted}
       aria-disabled={disabled}
+      // An iPhone's number pad has no return key. These put a Done button above it.
+      {...(numberPad && { enterKeyHint: "done", inputAccessoryViewButtonLabel: t("common.done") })}
       {...rest}
+      onFocus={(event) => {
+        setFocused(true);
+        rest.onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        rest.onBlur?.(event);
+      }}
       style={[
         styles.box,
         styles.text,
         rest.multiline && styles.area,
+        focused && styles.focused,
         invalid && styles.invalid,
         disabled && styles.disabled,
         style,

@@ -1,6 +1,8 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
+import { useScrollToTop } from "expo-router";
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, Platform, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
 import { layout, space, usePalette } from "@/theme";
+import { MovableCell } from "./MovableCell";
 import { usePageStyles } from "./Page";
 import { Freshness, Waiting, type QueryState } from "./QueryStates";
 
@@ -17,9 +19,7 @@ interface Props<Item> {
 
 const FIRST_CARDS = 3;
 
-/** The top cards are reused between results. Others are built again when they move, because a browser reports no layout for a move. */
-const keyOf = ({ id }: { id: string }, index: number): string =>
-  index < FIRST_CARDS ? `${index}` : `${index} ${id}`;
+const keyOf = ({ id }: { id: string }): string => id;
 
 // The list finds its place by its cells' extents, and stalls in a gap that belongs to none of them.
 const styles = StyleSheet.create({
@@ -30,11 +30,12 @@ const styles = StyleSheet.create({
 const Gap = (): ReactElement => <View style={styles.below} />;
 
 /** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
-function useTopFirst<Item>(items: Item[]): Item[] {
+function useTopFirst<Item extends { id: string }>(items: Item[]): Item[] {
   const earlier = useDeferredValue(items);
-  return earlier === items
-    ? items
-    : [...items.slice(0, FIRST_CARDS), ...earlier.slice(FIRST_CARDS, items.length)];
+  if (earlier === items) return items;
+  const top = items.slice(0, FIRST_CARDS);
+  const topIds = top.map(keyOf);
+  return [...top, ...earlier.slice(FIRST_CARDS, items.length).filter(({ id }) => !topIds.includes(id))];
 }
 
 export function CardList<Item extends { id: string }>({
@@ -46,6 +47,8 @@ export function CardList<Item extends { id: string }>({
   empty,
 }: Props<Item>): ReactElement {
   const { accent } = usePalette();
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
@@ -53,7 +56,9 @@ export function CardList<Item extends { id: string }>({
   };
   return (
     <FlatList
+      ref={list}
       data={useTopFirst(items)}
+      CellRendererComponent={Platform.OS === "web" ? MovableCell : undefined}
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={FIRST_CARDS}
@@ -76,7 +81,7 @@ export function CardList<Item extends { id: string }>({
         </View>
       }
       ListEmptyComponent={query.data ? empty : <Waiting query={query} cards={3} />}
-      ListFooterComponent={query.hasNextPage ? <Waiting query={query} /> : null}
+      ListFooterComponent={query.data && query.hasNextPage ? <Waiting query={query} /> : null}
     />
   );
 }

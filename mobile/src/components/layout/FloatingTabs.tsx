@@ -63,7 +63,11 @@ export function FloatingTabs({ state, navigation, insets }: Props): ReactElement
               key={key}
               role="tab"
               aria-selected={active}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // The active tab's list listens for this, and scrolls to its top.
+                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                if (!active) navigation.navigate(name);
+              }}
               style={styles.tab}
             >
               <View style={[styles.pill, active && styles.activePill]}>

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import { router, useScrollToTop } from "expo-router";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/hooks/useWords";
@@ -53,8 +53,11 @@ export function PageTitle({
 }
 
 export function Scroller(props: ScrollViewProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
   return (
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={usePageStyles().content}
