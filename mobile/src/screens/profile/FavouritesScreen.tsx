@@ -1,7 +1,6 @@
-import { MAX_FAVOURITES } from "@destinos/core";
+import { distinct, MAX_FAVOURITES } from "@destinos/core";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { Heading } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
@@ -16,6 +15,7 @@ import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
 import { useMe, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { FavouriteSlot } from "./FavouriteSlot";
 
 export function OverflowNotice(): ReactElement | null {
   const { t } = useWords();
@@ -57,7 +57,7 @@ function Bell({ deviceOnly }: { deviceOnly: boolean }): ReactElement {
   );
 }
 
-export function FavouritesScreen(): ReactElement {
+function FavouritesList(): ReactElement {
   const { t } = useWords();
   const { lifecycle, favourites } = useServices();
   const catalogue = useCatalogue();
@@ -65,9 +65,10 @@ export function FavouritesScreen(): ReactElement {
   const ids = useFavouriteIds();
   const signedIn = Boolean(useMe());
   useOnFocus(() => lifecycle.catchUp());
-  const postings = [...notSaved, ...ids.filter((id) => !notSaved.includes(id))].flatMap(
-    (id) => catalogue.data?.byId.get(id) ?? [],
-  );
+  // A removed favourite keeps its place, with Undo, until the user leaves the screen.
+  const [listed, setListed] = useState<string[]>([]);
+  if (ids.some((id) => !listed.includes(id))) setListed(distinct([...listed, ...notSaved, ...ids]));
+  const postings = listed.flatMap((id) => catalogue.data?.byId.get(id) ?? []);
 
   return (
     <StackPage title={t("favourites.title")}>
@@ -75,10 +76,10 @@ export function FavouritesScreen(): ReactElement {
         query={catalogue}
         items={postings}
         renderItem={({ item }) => (
-          <View>
+          <FavouriteSlot posting={item}>
             <PostingCard posting={item} />
             <Bell deviceOnly={notSaved.includes(item.id)} />
-          </View>
+          </FavouriteSlot>
         )}
         controls={
           <>
@@ -100,4 +101,9 @@ export function FavouritesScreen(): ReactElement {
       />
     </StackPage>
   );
+}
+
+/** Starts afresh with each account, so that a signed-out user's favourites do not linger as removed ones. */
+export function FavouritesScreen(): ReactElement {
+  return <FavouritesList key={useMe()?.id} />;
 }
