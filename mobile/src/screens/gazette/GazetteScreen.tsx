@@ -1,9 +1,9 @@
 import { GAZETTE_KINDS, type GazetteFilter, type GazetteItem } from "@destinos/core";
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import type { ListRenderItem } from "react-native";
 import { Heading } from "@/components/base/Card";
 import { ChipTrack } from "@/components/base/Chip";
+import { Notice } from "@/components/base/Notice";
 import { CountryChip } from "@/components/CountryChip";
 import { SearchBox } from "@/components/form/SearchBox";
 import { Segments } from "@/components/form/Segments";
@@ -12,11 +12,10 @@ import { CardList } from "@/components/layout/CardList";
 import { PageTitle } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { NoDataYet } from "@/components/NoDataYet";
-import { usePages } from "@/hooks/usePages";
 import { useSearchText } from "@/hooks/useSearchText";
-import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { DatesChip } from "./DatesChip";
+import { useGazetteList } from "./useGazetteList";
 
 const renderItem: ListRenderItem<GazetteItem> = ({ item }) => <GazetteCard item={item} />;
 
@@ -25,11 +24,8 @@ export function GazetteScreen(): ReactElement {
   const { q, setQ, boxKey, clearSearch } = useSearchText();
   const [filter, setFilter] = useState<GazetteFilter>({ kind: "call" });
   const narrowed = Boolean(q.trim() || filter.country || filter.from || filter.to);
-  const query = useInfiniteQuery({
-    ...useServices().queries.gazette({ ...filter, q: q.trim() }),
-    placeholderData: keepPreviousData,
-  });
-  const { items, total } = usePages(query);
+  const query = useGazetteList(useMemo(() => ({ ...filter, q: q.trim() }), [filter, q]));
+  const { items, total, savedOnly } = query;
   const clear = (): void => {
     setFilter({ kind: filter.kind });
     clearSearch();
@@ -54,11 +50,12 @@ export function GazetteScreen(): ReactElement {
             <CountryChip value={filter.country} onChange={(country) => setFilter({ ...filter, country })} />
             <DatesChip range={filter} onChange={(range) => setFilter({ ...filter, ...range })} />
           </ChipTrack>
+          {savedOnly && <Notice text={t("gazette.savedOnly")} />}
           {query.data && <Heading>{t("gazette.count", { count: total, total: number(total) })}</Heading>}
         </>
       }
       empty={
-        narrowed ? (
+        narrowed || savedOnly ? (
           <MessageCard
             icon="search"
             title={t("gazette.none")}

@@ -1,3 +1,4 @@
+import type { JobOffer } from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { openBrowserAsync } from "expo-web-browser";
@@ -9,39 +10,45 @@ import { PageTitle, Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Loaded } from "@/components/layout/QueryStates";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { useOfferStatus } from "./useOfferStatus";
+
+function Offer({ offer }: { offer: JobOffer }): ReactElement {
+  const { role, missionName, city, deadline, sourceUrl, body } = offer;
+  const { t, day } = useWords();
+  const status = useOfferStatus(offer);
+  return (
+    <>
+      <PageTitle level={2} title={role} subtitle={`${missionName} · ${city}`} />
+      <HeroCard
+        label={t("jobs.deadline")}
+        value={deadline ? day(deadline) : t("jobs.noDeadline")}
+        quiet={!deadline}
+        notes={[t(`jobs.statuses.${status}`)]}
+      />
+      <Button
+        role="link"
+        icon="open-outline"
+        label={t("jobs.open")}
+        onPress={() => void openBrowserAsync(sourceUrl)}
+      />
+      {body ? (
+        <Block title={t("jobs.text")}>
+          <Txt selectable>{body}</Txt>
+        </Block>
+      ) : null}
+    </>
+  );
+}
 
 export function JobScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { t, day } = useWords();
+  const { t } = useWords();
   const query = useQuery(useServices().queries.job(id));
   return (
     <StackPage title={t("jobs.title")}>
       <Scroller>
         <Freshness query={query} />
-        <Loaded query={query}>
-          {({ role, missionName, city, deadline, status, sourceUrl, body }) => (
-            <>
-              <PageTitle level={2} title={role} subtitle={`${missionName} · ${city}`} />
-              <HeroCard
-                label={t("jobs.deadline")}
-                value={deadline ? day(deadline) : t("jobs.noDeadline")}
-                quiet={!deadline}
-                notes={[t(`jobs.statuses.${status}`)]}
-              />
-              <Button
-                role="link"
-                icon="open-outline"
-                label={t("jobs.open")}
-                onPress={() => void openBrowserAsync(sourceUrl)}
-              />
-              {body ? (
-                <Block title={t("jobs.text")}>
-                  <Txt selectable>{body}</Txt>
-                </Block>
-              ) : null}
-            </>
-          )}
-        </Loaded>
+        <Loaded query={query}>{(offer) => <Offer offer={offer} />}</Loaded>
       </Scroller>
     </StackPage>
   );

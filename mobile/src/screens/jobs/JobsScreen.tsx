@@ -14,12 +14,11 @@ import { usePages } from "@/hooks/usePages";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { layout } from "@/theme";
+import { useOfferStatus } from "./useOfferStatus";
 
-function OfferCard({
-  offer: { id, role, missionName, city, deadline, status },
-}: {
-  offer: JobOffer;
-}): ReactElement {
+function OfferCard({ offer }: { offer: JobOffer }): ReactElement {
+  const { id, role, missionName, city, deadline } = offer;
+  const status = useOfferStatus(offer);
   const { t, day } = useWords();
   return (
     <LinkCard onPress={() => router.push({ pathname: "/jobs/[id]", params: { id } })}>
@@ -45,11 +44,13 @@ function OfferCard({
 export function JobsScreen(): ReactElement {
   const { t, number } = useWords();
   const [includeExpired, setIncludeExpired] = useState(false);
-  const query = useInfiniteQuery({
-    ...useServices().queries.jobs(includeExpired),
-    placeholderData: keepPreviousData,
-  });
-  const { items, total } = usePages(query);
+  const query = usePages(
+    useInfiniteQuery({
+      ...useServices().queries.jobs(includeExpired),
+      placeholderData: keepPreviousData,
+    }),
+  );
+  const { items, total } = query;
   return (
     <CardList
       query={query}
