@@ -1,4 +1,10 @@
-export { AppRoot as default } from "@/screens/AppRoot";
+import { CrashScreen } from "@/screens/CrashScreen";
 
-/** A link straight to a detail still has the tabs behind it. */
-export const unstable_settings = { anchor: "(tabs)" };
+export { AppRoot as default } from "@/screens/AppRoot";
+export { StartFailed as ErrorBoundary } from "@/screens/WholeAppNotices";
+
+export const unstable_settings = {
+  // A link straight to a detail still has the tabs behind it.
+  anchor: "(tabs)",
+  screenErrorBoundary: CrashScreen,
+};

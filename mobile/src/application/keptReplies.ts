@@ -32,8 +32,18 @@ export function fromKeptForm([, name]: QueryKey, kept: object): unknown {
   if (name === "catalogue" && "columns" in kept)
     return { ...catalogueSchema.parse(kept), postings: fromColumns(kept.columns as PostingColumns) };
   const { response } = endpoints[name as EndpointName];
-  const paged = name === "gazette" || name === "jobs";
+  const paged = "pageParams" in kept;
   return (paged ? z.object({ pages: z.array(response), pageParams: z.array(z.int()) }) : response).parse(
     kept,
   );
+}
+
+/** False for a reply, of those that are kept, whose shape this app does not know. */
+export function isUsable(queryKey: QueryKey, reply: unknown): boolean {
+  try {
+    if (isKept(queryKey) && reply) fromKeptForm(queryKey, reply);
+    return true;
+  } catch {
+    return false;
+  }
 }

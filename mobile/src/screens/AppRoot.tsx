@@ -1,12 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useLocales } from "expo-localization";
+import Constants from "expo-constants";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
-import { KeyboardAvoidingView, Platform, useColorScheme, View } from "react-native";
+import { Appearance, KeyboardAvoidingView, Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { isOlder } from "@/application/versions";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { DialogHost } from "@/components/layout/DialogHost";
@@ -16,13 +17,13 @@ import { LanguageContext, useWords } from "@/hooks/useWords";
 import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
 import { layout, SchemeContext, space, themed } from "@/theme";
+import { StartFailed, UpdateNeeded, useSystemLook } from "./WholeAppNotices";
 
 void SplashScreen.preventAutoHideAsync();
 
 const useStyles = themed((palette) => ({
   ground: { flex: 1, backgroundColor: palette.ground },
   strip: { backgroundColor: palette.warningTint, paddingVertical: space.hair, paddingHorizontal: space.edge },
-  failure: { flex: 1, justifyContent: "center", padding: space.edge },
 }));
 
 function Frame(): ReactElement {
@@ -30,6 +31,8 @@ function Frame(): ReactElement {
   const services = useServices();
   const { t, language } = useWords();
   const info = useServiceInfo();
+  const version = Constants.expoConfig?.version;
+  const outdated = info && version && isOlder(version, info.minAppVersion);
   const userId = useMe()?.id;
   const unsaved = useStore(services.favourites.state.onDisk, ({ failed }) => failed);
   const { top, left, right } = useSafeAreaInsets();
@@ -55,21 +58,27 @@ function Frame(): ReactElement {
       )}
       {unsaved && <Notice tone="danger" text={t("common.unsaved")} />}
       {services.device.Overlay && <services.device.Overlay />}
-      <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+      {outdated ? (
+        <UpdateNeeded />
+      ) : (
+        <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+      )}
     </KeyboardAvoidingView>
   );
 }
 
 function Preferred(): ReactElement {
   const preferences = useStore(useServices().preferences);
-  const [systemScheme, systemLanguage] = [
-    useColorScheme() === "dark" ? "dark" : "light",
-    useLocales()[0]?.languageCode === "es" ? "es" : "en",
-  ] as const;
-  const scheme = preferences.scheme === "system" ? systemScheme : preferences.scheme;
+  const system = useSystemLook();
+  const scheme = preferences.scheme === "system" ? system.scheme : preferences.scheme;
+  useEffect(() => {
+    // The keyboard, the pickers and the system's dialogs follow the switch too.
+    if (Platform.OS !== "web")
+      Appearance.setColorScheme(preferences.scheme === "system" ? "unspecified" : preferences.scheme);
+  }, [preferences.scheme]);
   return (
     <SchemeContext value={scheme}>
-      <LanguageContext value={preferences.language === "system" ? systemLanguage : preferences.language}>
+      <LanguageContext value={preferences.language === "system" ? system.language : preferences.language}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
         <DialogHost>
           <Frame />
@@ -81,21 +90,15 @@ function Preferred(): ReactElement {
 
 /** Opens what the phone has stored before the first screen, so that the cached lists show at once. */
 export function AppRoot(): ReactElement | null {
-  const styles = useStyles();
-  const { t } = useWords();
   const [services, setServices] = useState<Services | "failed" | null>(null);
   useEffect(() => {
+    if (services) return;
     void createServices(openDevice)
       .then(setServices, () => setServices("failed"))
       .finally(SplashScreen.hideAsync);
-  }, []);
+  }, [services]);
 
-  if (services === "failed")
-    return (
-      <View style={styles.failure}>
-        <Notice tone="danger" text={t("common.startFailed")} />
-      </View>
-    );
+  if (services === "failed") return <StartFailed retry={() => setServices(null)} />;
   return (
     services && (
       <GestureHandlerRootView style={layout.fill}>

@@ -1,0 +1,65 @@
+// What shows in place of the whole app, when it cannot start or may not go on.
+import Constants from "expo-constants";
+import { openURL } from "expo-linking";
+import { useLocales } from "expo-localization";
+import type { ComponentProps, ReactElement } from "react";
+import { Platform, ScrollView, useColorScheme } from "react-native";
+import type { Language } from "@destinos/core";
+import { usePageStyles } from "@/components/layout/Page";
+import { MessageCard } from "@/components/layout/QueryStates";
+import { useWords } from "@/hooks/useWords";
+import { translate } from "@/i18n";
+import { SchemeContext, themed, type Scheme } from "@/theme";
+
+const useStyles = themed((palette) => ({
+  ground: { backgroundColor: palette.ground },
+  centred: { flexGrow: 1, justifyContent: "center" },
+}));
+
+function WholeAppNotice(props: ComponentProps<typeof MessageCard>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.ground} contentContainerStyle={[usePageStyles().content, styles.centred]}>
+      <MessageCard {...props} />
+    </ScrollView>
+  );
+}
+
+export function useSystemLook(): { scheme: Scheme; language: Language } {
+  return {
+    scheme: useColorScheme() === "dark" ? "dark" : "light",
+    language: useLocales()[0]?.languageCode === "es" ? "es" : "en",
+  };
+}
+
+/** The error boundary around everything. The user's preferences may be what failed, so it follows the system's. */
+export function StartFailed({ retry }: { retry(): unknown }): ReactElement {
+  const { scheme, language } = useSystemLook();
+  const t = translate[language];
+  return (
+    <SchemeContext value={scheme}>
+      <WholeAppNotice
+        icon="alert-circle-outline"
+        title={t("common.startFailed")}
+        message={t("common.crashedHint")}
+        action={{ label: t("common.retry"), onPress: retry }}
+      />
+    </SchemeContext>
+  );
+}
+
+export function UpdateNeeded(): ReactElement {
+  const { t } = useWords();
+  const { ios, android } = Constants.expoConfig ?? {};
+  const storePage = Platform.OS === "ios" ? ios?.appStoreUrl : android?.playStoreUrl;
+  const update =
+    Platform.OS === "web" ? () => window.location.reload() : storePage && (() => void openURL(storePage));
+  return (
+    <WholeAppNotice
+      icon="arrow-up-circle-outline"
+      title={t("common.updateTitle")}
+      message={t("common.updateMessage")}
+      action={update ? { label: t("common.update"), onPress: update } : false}
+    />
+  );
+}
