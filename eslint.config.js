@@ -34,6 +34,32 @@ export default defineConfig([
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", varsIgnorePattern: "^_" }],
     },
   },
+  {
+    files: ["{core,server,mobile,bench}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    settings: { "import/resolver": { typescript: { project: `${import.meta.dirname}/mobile` } } },
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+  },
+  {
+    files: ["mobile/{src,local}/**"],
+    ignores: [...TESTS, "mobile/src/screens/AppRoot.tsx"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            {
+              target: "mobile",
+              from: "mobile/src/infrastructure/device.ts",
+              message:
+                "Local mode replaces this file with one that uses the app's hooks, which closes a circle.",
+            },
+          ],
+        },
+      ],
+    },
+  },
   inward("core/src/**", "node:*", "react*", "expo*", "@destinos/*", "../../*"),
   inward(
     "server/src/domain/**",

@@ -1,7 +1,10 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-/** The configured server, or else the one that served the web app, or the development machine's. */
+/**
+ * The configured server, or else the one that served the web app, or the development machine's.
+ * A phone's release always has one configured: `metro.config.js` refuses to build it otherwise.
+ */
 export function serverAddress(): string {
   const configured = process.env.EXPO_PUBLIC_API_URL;
   if (configured) return configured.replace(/\/+$/, "");
