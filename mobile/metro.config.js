@@ -9,6 +9,19 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// Every bundle passes through here, whether `expo export`, Gradle or Xcode asked for it.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, bundle, ...rest) => {
+  const phoneRelease = !bundle.dev && bundle.platform !== "web";
+  // A phone's release has no origin to fall back on, and both systems refuse plain HTTP.
+  if (phoneRelease && !/^https:\/\/[^/\s]/.test(process.env.EXPO_PUBLIC_API_URL ?? ""))
+    throw new Error("A release for a phone needs EXPO_PUBLIC_API_URL, the server's https:// address.");
+
+  const options = await getTransformOptions(entries, bundle, ...rest);
+  // A module runs when it is first used, so the app opens without evaluating the other screens' code.
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 // LOCAL_MODE=on builds the app with stand-ins for the store, push and sign-in. A release has none of their code.
 if (process.env.LOCAL_MODE === "on") {
   const release = require.resolve("./src/infrastructure/device.ts");
