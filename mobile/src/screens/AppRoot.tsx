@@ -4,7 +4,6 @@ import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { Appearance, KeyboardAvoidingView, Platform, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { isOlder } from "@/application/versions";
@@ -101,13 +100,11 @@ export function AppRoot(): ReactElement | null {
   if (services === "failed") return <StartFailed retry={() => setServices(null)} />;
   return (
     services && (
-      <GestureHandlerRootView style={layout.fill}>
-        <ServicesContext value={services}>
-          <QueryClientProvider client={services.client}>
-            <Preferred />
-          </QueryClientProvider>
-        </ServicesContext>
-      </GestureHandlerRootView>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={services.client}>
+          <Preferred />
+        </QueryClientProvider>
+      </ServicesContext>
     )
   );
 }
