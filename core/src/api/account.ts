@@ -22,6 +22,10 @@ export const meSchema = z.object({
     .nullable()
     .default(null)
     .describe("What the store will bill at planExpiresAt, if it renews and the store has said"),
+  renewalUnconfirmed: z
+    .boolean()
+    .default(false)
+    .describe("GO was due to renew, and the store could not be asked whether it did"),
   store: z.enum(STORES).nullable(),
   emailAlerts: z.boolean(),
   pushAlerts: z.boolean(),

@@ -26,6 +26,11 @@ export const serviceInfoSchema = z.object({
   ),
   citySources: z.array(z.string()),
   providers: z.array(z.enum(OIDC_PROVIDERS)),
+  appStoreProducts: z
+    .object({ monthly: z.string(), yearly: z.string() })
+    .nullable()
+    .default(null)
+    .describe("GO's product ids. Null if this server cannot check the App Store's receipts"),
 });
 export type ServiceInfo = z.infer<typeof serviceInfoSchema>;
 

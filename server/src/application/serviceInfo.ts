@@ -7,7 +7,7 @@ const MIN_APP_VERSION = "1.0.0";
 
 /** The part of the status that the app shows. */
 export async function serviceInfo(
-  { db, mode, providers, operator }: Context,
+  { db, mode, providers, stores, operator }: Context,
   testData: boolean,
 ): Promise<ServiceInfo> {
   const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
@@ -25,5 +25,6 @@ export async function serviceInfo(
       await db.selectDistinct({ source: cityValues.source }).from(cityValues).orderBy(cityValues.source)
     ).map(({ source }) => source),
     providers: OIDC_PROVIDERS.filter((name) => providers[name]),
+    appStoreProducts: stores.apple?.productIds ?? null,
   };
 }

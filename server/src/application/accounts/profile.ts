@@ -20,6 +20,7 @@ export async function describeUser(context: Context, user: User): Promise<Me> {
     planId: deciding?.planId ?? null,
     autoRenew: active?.autoRenew ?? false,
     nextCharge: (active?.autoRenew && active.nextCharge) || null,
+    renewalUnconfirmed: status === "expired" && Boolean(deciding?.autoRenew && deciding.source.fault),
     store: store && store !== "operator" ? store : null,
     emailAlerts: user.emailAlerts,
     pushAlerts: user.pushAlerts,

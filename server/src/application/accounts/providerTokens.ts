@@ -24,7 +24,10 @@ export async function keepRefreshToken(
 ): Promise<void> {
   const { db, providers } = context;
   const { refreshTokens, clientId: browserClientId } = providers[provider] ?? {};
-  if (!refreshTokens) return;
+  if (!refreshTokens) {
+    if (code) context.log(`${provider}: Its key is not set, so deleting this account will not revoke access.`);
+    return;
+  }
   const subjectDigest = digestOf(subject);
   // Revoking a token of this person's deleted account would now cut off their new one.
   await db.update(providerTokens).set({ userId }).where(eq(providerTokens.subjectDigest, subjectDigest));

@@ -1,4 +1,4 @@
-import { Refusal, type LedgerFact } from "@destinos/core";
+import { Refusal, type LedgerFact, type PlanId } from "@destinos/core";
 
 /** What a store has vouched for about one subscription. */
 export interface StoreStatement {
@@ -16,6 +16,8 @@ export interface StoreStatement {
 
 /** Each call throws `invalid_receipt` when the store's refusal is final. Any other error is worth a retry. */
 export interface Store {
+  /** For a store that the app sells through. */
+  productIds?: Record<PlanId, string>;
   verifyReceipt(receipt: string): Promise<StoreStatement>;
   /** The present state, for a store that can be asked. */
   lookUp?: (subscriptionId: string) => Promise<StoreStatement[]>;

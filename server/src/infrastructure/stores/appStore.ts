@@ -164,6 +164,7 @@ export function appStore(settings: Settings, clock: Clock): Store | undefined {
   }
 
   return {
+    productIds: { monthly: settings.PRODUCT_MONTHLY, yearly: settings.PRODUCT_YEARLY },
     lookUp,
     async verifyReceipt(receipt) {
       const [statement] = await statementsOf({ signedTransactionInfo: receipt });
