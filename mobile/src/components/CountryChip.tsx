@@ -15,14 +15,16 @@ export function CountryChip({
   const { t, country } = useWords();
   const [open, setOpen] = useState(false);
   const postings = useCatalogue().data?.postings;
+  const needed = open || Boolean(value);
   const options = useMemo(() => {
+    if (!needed) return [];
     const samples = new Map<string, Posting>(postings?.map((posting) => [posting.countryId, posting]));
     return [...samples].map(([id, posting]) => ({
       value: id,
       label: country(posting),
       spellings: [posting.countryNameEs, posting.countryNameEn, ...countrySpellings(id)].join(" "),
     }));
-  }, [postings, country]);
+  }, [needed, postings, country]);
   return (
     <>
       <Chip

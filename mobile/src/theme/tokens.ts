@@ -100,7 +100,11 @@ export const size = {
   area: 160,
 } as const;
 
-export const press = { scale: 0.97, spring: { damping: 15, stiffness: 200, mass: 0.5 } } as const;
+export const press = {
+  scale: 0.97,
+  spring: { damping: 15, stiffness: 200, mass: 0.5 },
+  springInCss: { transitionDuration: "240ms", transitionTimingFunction: "cubic-bezier(0.3, 1.2, 0.5, 1)" },
+} as const;
 
 const figures: TextStyle = { fontVariant: ["tabular-nums"] };
 

@@ -29,7 +29,8 @@ export const PostingFilters = memo(function PostingFilters({ filter, onChange }:
   const { t } = useWords();
   const gate = useGate("advancedFilters");
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  const postings = useCatalogue().data?.postings;
+  const catalogue = useCatalogue().data;
+  const postings = sheet === "postName" ? catalogue?.postings : undefined;
   const postNames = useMemo(
     () =>
       distinct(postings?.flatMap(({ active, postName }) => (active ? postName : [])) ?? []).map((name) => ({
