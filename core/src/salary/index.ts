@@ -1,3 +1,4 @@
+export * from "./comparing.ts";
 export * from "./postingPay.ts";
 export * from "./salary.ts";
 export * from "./salaryForm.ts";

@@ -5,6 +5,7 @@ import { yearOf } from "../days.ts";
 import type { Group } from "../grades.ts";
 import { roundCents, toCents } from "../money.ts";
 import { estimateAt, estimateSalary, type SalaryEstimate, type SalaryInput } from "./salary.ts";
+import { MAX_MULTIPLIER } from "./salaryForm.ts";
 import { UNKNOWN_SITUATION, type Situation } from "./situation.ts";
 
 /** What a user typed for a country. An amount is right for one post only, so the others get its multiplier. */
@@ -61,6 +62,18 @@ export function typedIndemnityAt(postingId: string, typed: TypedIndemnity | unde
   return typed?.amount?.postingId === postingId
     ? { module: typed.amount.cents, multiplier: null }
     : { module: null, multiplier: typed?.multiplier ?? null };
+}
+
+/** What to remember for a country, from an estimate whose indemnity the user typed. */
+export function typedIndemnityOf(postingId: string, labelled: LabelledEstimate): TypedIndemnity {
+  const { input, estimate, withoutAllowance } = labelled;
+  if (input.module === null) return { multiplier: input.multiplier ?? null, amount: null };
+  // An amount says nothing of other posts unless the whole pay that it multiplies is known.
+  const implied = Number(estimate.multiplier?.toFixed(4));
+  return {
+    multiplier: !withoutAllowance && implied <= MAX_MULTIPLIER ? implied : null,
+    amount: { postingId, cents: input.module },
+  };
 }
 
 function operatorsIndemnity(posting: Posting & { abroadMultiplier?: number | null }): Indemnity {

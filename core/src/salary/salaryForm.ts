@@ -55,14 +55,14 @@ export function totalTriennia(triennia: Situation["triennia"]): number {
 
 /** Too many triennia in all is a problem of `triennia` as a whole. The screen shows it at the field last edited. */
 export const situationFormSchema = z.object({
-  group: z.enum(GROUPS, "group"),
+  group: z.string().pipe(z.enum(GROUPS, "group")),
   triennia: z
     .record(
       z.enum(GROUPS),
       typedNumber(whole, [0, MAX_TRIENNIA], "triennia").transform((count) => count ?? 0),
     )
     .refine((triennia) => totalTriennia(triennia) <= MAX_TRIENNIA, "trienniaTotal"),
-  scheme: z.enum(PENSION_SCHEMES, "scheme"),
+  scheme: z.string().pipe(z.enum(PENSION_SCHEMES, "scheme")),
   children: typedNumber(whole, [0, MAX_CHILDREN], "children").transform((count) => count ?? 0),
   movers: typedNumber(whole, [1, MAX_MOVERS], "movers").transform((count) => count ?? 1),
 }) satisfies z.ZodType<Situation>;

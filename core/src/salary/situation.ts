@@ -24,3 +24,9 @@ export const UNKNOWN_SITUATION: Situation = {
   children: 0,
   movers: 1,
 };
+
+export function isSameSituation(a: Situation, b: Situation): boolean {
+  const facts = ({ group, triennia, scheme, children, movers }: Situation): string =>
+    [group, scheme, children, movers, GROUPS.map((name) => triennia[name] ?? 0)].join();
+  return facts(a) === facts(b);
+}

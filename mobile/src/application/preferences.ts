@@ -4,14 +4,10 @@ import { z } from "zod";
 export const preferencesSchema = z.object({
   language: z.enum(["system", ...LANGUAGES]),
   scheme: z.enum(["system", "light", "dark"]),
-  group: z.enum(GROUPS).nullable(),
-  triennia: z.partialRecord(z.enum(GROUPS), z.number()),
+  // Only format 1 wrote these two. They start off the user's situation.
+  group: z.enum(GROUPS).nullish(),
+  triennia: z.partialRecord(z.enum(GROUPS), z.number()).optional(),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
-export const DEFAULT_PREFERENCES: Preferences = {
-  language: "system",
-  scheme: "system",
-  group: null,
-  triennia: {},
-};
+export const DEFAULT_PREFERENCES: Preferences = { language: "system", scheme: "system" };

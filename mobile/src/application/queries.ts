@@ -47,6 +47,11 @@ export function createQueries(api: Api, client: QueryClient) {
     gazetteItem: byId(PUBLIC, "gazetteItem"),
     job: byId(PUBLIC, "job"),
     city: byId(PAID, "city"),
+    cityCoverage: queryOptions({
+      queryKey: [PUBLIC, "cityCoverage"],
+      queryFn: ({ signal }) => api("cityCoverage", {}, { signal }),
+      staleTime: SHARED_STALE_MS,
+    }),
     holders: (id: string) =>
       queryOptions({
         queryKey: [PAID, "holders", id],

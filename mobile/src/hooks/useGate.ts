@@ -14,7 +14,8 @@ export function useAllowed(feature: Feature): boolean {
   return useStore(useServices().session.account, ({ me }) => planAllows(me?.plan ?? "free", feature));
 }
 
-export function useGate(feature: Feature): Gate {
+/** `postingId` tells the Paywall which city the user wanted. It may list several, with commas. */
+export function useGate(feature: Feature, postingId?: string): Gate {
   const { session } = useServices();
   const allowed = useAllowed(feature);
   const wanted = useRef<(() => void) | undefined>(undefined);
@@ -29,7 +30,7 @@ export function useGate(feature: Feature): Gate {
     pass(action) {
       if (allowed) return action?.();
       wanted.current = action;
-      router.push({ pathname: "/paywall", params: { feature } });
+      router.push({ pathname: "/paywall", params: { feature, postingId } });
     },
   };
 }

@@ -5,10 +5,12 @@ import { assistantEn, assistantEs } from "./assistant";
 import { calculatorEn, calculatorEs } from "./calculator";
 import { cityEn, cityEs } from "./city";
 import { commonEn, commonEs } from "./common";
+import { compareEn, compareEs } from "./compare";
 import { favouritesEn, favouritesEs } from "./favourites";
 import { gazetteEn, gazetteEs } from "./gazette";
 import { jobsEn, jobsEs } from "./jobs";
 import { legalEn, legalEs } from "./legal";
+import { payEn, payEs } from "./pay";
 import { planEn, planEs } from "./plan";
 import { postingsEn, postingsEs } from "./postings";
 import { sourcesEn, sourcesEs } from "./sources";
@@ -20,10 +22,12 @@ export const en = {
   ...calculatorEn,
   ...cityEn,
   ...commonEn,
+  ...compareEn,
   ...favouritesEn,
   ...gazetteEn,
   ...jobsEn,
   ...legalEn,
+  ...payEn,
   ...planEn,
   ...postingsEn,
   ...sourcesEn,
@@ -35,10 +39,12 @@ export const es: typeof en = {
   ...calculatorEs,
   ...cityEs,
   ...commonEs,
+  ...compareEs,
   ...favouritesEs,
   ...gazetteEs,
   ...jobsEs,
   ...legalEs,
+  ...payEs,
   ...planEs,
   ...postingsEs,
   ...sourcesEs,

@@ -14,10 +14,13 @@ export const sourcesEn = {
     },
     title: "Data sources",
     statement:
-      "Postings, calls, resolutions and offers come from public official sources: the state gazette, and the staffing list and mission pages of the foreign affairs ministry. Pay comes from the finance ministry's table.",
+      "Postings, calls, resolutions and offers come from public official sources: the state gazette, and the staffing list and mission pages of the foreign affairs ministry. Pay comes from the finance ministry's table, or is worked out from the year before's where it is labelled provisional.",
     boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
     updated: "Gazette last read on {{date}}.",
-    cities: "City figures: {{names}}.",
+    cities:
+      "City figures: {{names}}. Destinos has rebased the price indices, and their publishers are not responsible for that.",
+    cityLicences:
+      "Eurostat's figures are reused under its copyright notice, which allows commercial use only of those on the EU, EFTA and the EU's candidates. The World Bank's are under CC BY 4.0, and the UNDP's under CC BY 3.0 IGO.",
     notAffiliated:
       "Destinos is not affiliated with the state gazette or the foreign affairs ministry. Only their own publications are official.",
   },
@@ -39,10 +42,13 @@ export const sourcesEs: typeof sourcesEn = {
     },
     title: "Fuentes de los datos",
     statement:
-      "Los puestos, convocatorias, resoluciones y ofertas proceden de fuentes oficiales públicas: el BOE, y la relación de puestos de trabajo y las páginas de las misiones del Ministerio de Asuntos Exteriores. Las retribuciones proceden de la tabla del Ministerio de Hacienda.",
+      "Los puestos, convocatorias, resoluciones y ofertas proceden de fuentes oficiales públicas: el BOE, y la relación de puestos de trabajo y las páginas de las misiones del Ministerio de Asuntos Exteriores. Las retribuciones proceden de la tabla del Ministerio de Hacienda, o se calculan con la del año anterior cuando se indica que son provisionales.",
     boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
     updated: "Última lectura del BOE: {{date}}.",
-    cities: "Datos de ciudades: {{names}}.",
+    cities:
+      "Datos de ciudades: {{names}}. Destinos ha cambiado la base de los índices de precios, y quienes los publican no responden de ello.",
+    cityLicences:
+      "Los datos de Eurostat se reutilizan conforme a su aviso legal, que solo permite el uso comercial de los de la UE, la AELC y los países candidatos. Los del Banco Mundial tienen licencia CC BY 4.0, y los del PNUD, CC BY 3.0 IGO.",
     notAffiliated:
       "Destinos no tiene relación con el BOE ni con el Ministerio de Asuntos Exteriores. Solo son oficiales sus propias publicaciones.",
   },

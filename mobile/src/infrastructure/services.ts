@@ -9,6 +9,7 @@ import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favou
 import { startHeartbeat } from "@/application/heartbeat";
 import { openKeptStore } from "@/application/keptStore";
 import { OfflineCache } from "@/application/offlineCache";
+import { firstOwnPay, ownPaySchema } from "@/application/ownPay";
 import type { Api } from "@/application/ports";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "@/application/preferences";
 import { heldReceiptsSchema, Purchases } from "@/application/purchases";
@@ -44,7 +45,13 @@ async function openStored() {
     openKeptStore(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
     openKeptStore(AsyncStorage, "receipts.1", heldReceiptsSchema, { receipts: [] }),
   ]);
-  return { deviceId, preferences, account, favourites, receipts };
+  const ownPay = await openKeptStore(
+    AsyncStorage,
+    "pay.1",
+    ownPaySchema,
+    firstOwnPay(preferences.getState()),
+  );
+  return { deviceId, preferences, ownPay, account, favourites, receipts };
 }
 
 export async function createServices(openDevice: OpenDevice) {
@@ -125,11 +132,8 @@ export async function createServices(openDevice: OpenDevice) {
     askProvider: (provider: OidcProvider) => askProvider(api, provider),
     client,
     queries,
-    // The calculator still calls `get` and `update`.
-    preferences: Object.assign(stored.preferences, {
-      get: stored.preferences.getState,
-      update: stored.preferences.setState,
-    }),
+    preferences: stored.preferences,
+    ownPay: stored.ownPay,
     session,
     favourites,
     purchases,

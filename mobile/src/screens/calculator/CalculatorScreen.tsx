@@ -1,50 +1,71 @@
-import { toEuros, type Posting, type SalaryEstimate } from "@destinos/core";
+import type { Posting } from "@destinos/core";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
-import { Button } from "@/components/base/Button";
+import { memo, useDeferredValue, useState, type ReactElement } from "react";
+import { FormProvider } from "react-hook-form";
 import { Fact, HeroCard } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Waiting, type QueryState } from "@/components/layout/QueryStates";
+import { MultiplierRange } from "@/components/pay/MultiplierRange";
+import { allowanceNote, amountText, netLabel, tableNote } from "@/components/pay/payWords";
 import { useCatalogue, type IndexedCatalogue } from "@/hooks/useCatalogue";
 import { useWords } from "@/hooks/useWords";
 import { size } from "@/theme";
-import { Breakdown, Deductions } from "./Breakdown";
-import { NumberField, SalaryInputs } from "./SalaryInputs";
-import { useCalculator } from "./useCalculator";
+import { tidyAddress, type Address } from "./address";
+import { Breakdown } from "./Breakdown";
+import { IndemnityInputs, PersonInputs, PostInputs } from "./SalaryInputs";
+import { useCalculator, type Calculation, type Calculator } from "./useCalculator";
 
-function omission({ allowance, module }: SalaryEstimate, posting: Posting | undefined) {
-  if (allowance === null && module === null) return posting ? "withoutBoth" : "withoutPosting";
-  return allowance === null ? "withoutAllowance" : module === null ? "withoutModule" : null;
-}
+const BelowTheNet = memo(function BelowTheNet({
+  form,
+  calculation,
+  onPosting,
+}: {
+  form: Calculator["form"];
+  calculation: Calculation;
+  onPosting(posting: Posting): void;
+}): ReactElement {
+  const { t } = useWords();
+  const { result, table } = calculation;
+  const labelled = typeof result === "string" ? null : result;
+  return (
+    <FormProvider {...form}>
+      <PostInputs calculation={calculation} onPosting={onPosting} />
+      <IndemnityInputs calculation={calculation} />
+      {table && labelled?.beforeIndemnity && <MultiplierRange table={table} input={labelled.input} />}
+      <PersonInputs calculation={calculation} />
+      {table && labelled && <Breakdown labelled={labelled} table={table} />}
+      <Txt ink="muted">{t("calculator.disclaimer")}</Txt>
+    </FormProvider>
+  );
+});
 
 function CalculatorForm({
   catalogue,
-  postingId,
+  address,
   query,
 }: {
   catalogue: IndexedCatalogue;
-  postingId: string;
+  address: Address;
   query: QueryState;
 }): ReactElement {
-  const { t, euros } = useWords();
-  const calculator = useCalculator(catalogue, postingId);
-  const table = catalogue.salaryTable;
-  const [ownRates, setOwnRates] = useState(false);
+  const words = useWords();
+  const { t } = words;
+  const { form, calculation, choosePosting } = useCalculator(catalogue, address);
+  // The net is drawn first, and the rest when typing leaves time for it.
+  const unhurried = useDeferredValue(calculation);
   const [scrolled, setScrolled] = useState(false);
-  const { result, posting, fields } = calculator;
-  const estimate = typeof result === "string" ? null : result;
-  const net = typeof result === "string" ? t(`calculator.${result}`) : euros(toEuros(result.net));
-  const leftOut = estimate && omission(estimate, posting);
+  const { result, table } = calculation;
+  const labelled = typeof result === "string" ? null : result;
+  const net = {
+    label: netLabel(words, labelled),
+    value: typeof result === "string" ? t(`calculator.${result}`) : amountText(words, result.estimate.net),
+  };
 
   return (
     <StackPage
       title={t("calculator.title")}
-      foot={
-        scrolled && (
-          <Fact label={t("calculator.net")} value={net} note={leftOut ? t("calculator.partial") : false} />
-        )
-      }
+      foot={scrolled && <Fact {...net} note={labelled?.withoutAllowance && t("pay.withoutAllowance")} />}
     >
       <Scroller
         scrollEventThrottle={100}
@@ -52,62 +73,25 @@ function CalculatorForm({
       >
         <Freshness query={query} />
         <HeroCard
-          label={t("calculator.net")}
-          value={net}
-          quiet={!estimate}
-          notes={[
-            table && t("calculator.ordinaryMonth", { year: table.year }),
-            leftOut && t(`calculator.${leftOut}`),
-          ]}
+          {...net}
+          quiet={!labelled}
+          notes={[table && tableNote(words, table), labelled && allowanceNote(words, labelled)]}
         />
-        <SalaryInputs calculator={calculator} />
-        {ownRates ? (
-          <>
-            <NumberField
-              calculator={calculator}
-              name="irpfRate"
-              label={t("calculator.irpfInput")}
-              placeholder={t("calculator.optional")}
-            />
-            <NumberField
-              calculator={calculator}
-              name="socialRate"
-              label={t("calculator.socialInput")}
-              placeholder={t("calculator.optional")}
-            />
-          </>
-        ) : (
-          <Button
-            kind="plain"
-            icon="options-outline"
-            label={t("calculator.ownRates")}
-            onPress={() => setOwnRates(true)}
-          />
-        )}
-        {estimate && <Breakdown estimate={estimate} />}
-        {estimate && table && (
-          <Deductions estimate={estimate} table={table} ownIrpf={Boolean(fields.irpfRate?.trim())} />
-        )}
-        <Txt ink="muted">{t("calculator.disclaimer")}</Txt>
+        <BelowTheNet form={form} calculation={unhurried} onPosting={choosePosting} />
       </Scroller>
     </StackPage>
   );
 }
 
 export function CalculatorScreen(): ReactElement {
-  const { postingId = "" } = useLocalSearchParams<{ postingId?: string }>();
+  const address = tidyAddress(useLocalSearchParams());
   const { t } = useWords();
   const catalogue = useCatalogue();
   const { data } = catalogue;
+  // A link may name a posting that the saved catalogue lacks. The form starts again when it arrives.
+  const awaitsPosting = Boolean(address.postingId && !data?.byId.has(address.postingId));
   if (data)
-    return (
-      <CalculatorForm
-        key={`${postingId} ${data.byId.has(postingId)}`}
-        catalogue={data}
-        postingId={postingId}
-        query={catalogue}
-      />
-    );
+    return <CalculatorForm key={`${awaitsPosting}`} catalogue={data} address={address} query={catalogue} />;
   return (
     <StackPage title={t("calculator.title")}>
       <Scroller>

@@ -3,17 +3,16 @@ import { useState, type ReactElement } from "react";
 import { Labelled, PickerBox } from "@/components/form/Field";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchBox } from "@/components/form/SearchBox";
+import { postingName } from "@/components/pay/payWords";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useWords } from "@/hooks/useWords";
 
 interface Props {
-  posting: Posting | undefined;
+  posting?: Posting;
   onChange(posting: Posting): void;
 }
 
-const nameOf = ({ postName, city }: Posting): string => `${postName}, ${city}`;
-
-function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+export function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void }): ReactElement {
   const { t, euros } = useWords();
   const [q, setQ] = useState("");
   const found = useCatalogue().data?.search.search({ q }).items ?? [];
@@ -23,7 +22,7 @@ function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void 
       search={<SearchBox hint={t("postings.searchHint")} onSearch={setQ} />}
       options={found.map((item) => ({
         value: item.id,
-        label: nameOf(item),
+        label: postingName(item),
         note: [item.missionName, item.level && `N${item.level}`, euros(item.specificAllowanceEur)]
           .filter(Boolean)
           .join(" · "),
@@ -35,19 +34,20 @@ function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void 
   );
 }
 
-export function PostingPicker({ posting, onChange }: Props): ReactElement {
+export function PostingPicker({ posting, error, onChange }: Props & { error?: string }): ReactElement {
   const { t, day } = useWords();
   const [open, setOpen] = useState(false);
   return (
     <Labelled
       label={t("posting.title")}
+      error={error}
       note={
         posting && `${posting.missionName} · ${t("postings.figuresOf", { date: day(posting.figuresDate) })}`
       }
     >
       <PickerBox
         label={t("posting.title")}
-        text={posting ? nameOf(posting) : t("calculator.choosePosting")}
+        text={posting ? postingName(posting) : t("calculator.choosePosting")}
         icon="chevron-down"
         onPress={() => setOpen(true)}
       />

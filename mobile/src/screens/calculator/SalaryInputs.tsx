@@ -1,123 +1,142 @@
-import { GROUPS, LEVEL_INTERVALS, MAX_LEVEL, MIN_LEVEL, type SalaryFields } from "@destinos/core";
+import {
+  currentAllowance,
+  GROUPS,
+  isSameSituation,
+  LEVEL_INTERVALS,
+  MAX_LEVEL,
+  MIN_LEVEL,
+  toEuros,
+  type Posting,
+} from "@destinos/core";
 import { useState, type ReactElement } from "react";
-import type { Path } from "react-hook-form";
-import { View } from "react-native";
 import { Button } from "@/components/base/Button";
-import { Field, Labelled } from "@/components/form/Field";
-import { Segments } from "@/components/form/Segments";
+import { Block, Card } from "@/components/base/Card";
+import { Txt } from "@/components/base/Txt";
+import { amountText, multiplierText } from "@/components/pay/payWords";
+import { useSituation } from "@/hooks/useOwnPay";
+import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
-import { layout } from "@/theme";
+import {
+  GroupInput,
+  NumberField,
+  SchemeAndFamilyInputs,
+  SideBySide,
+  TrienniaInputs,
+} from "../situation/SituationInputs";
 import { PostingPicker } from "./PostingPicker";
-import type { Calculator } from "./useCalculator";
+import type { Calculation } from "./useCalculator";
 
-interface NumberProps {
-  calculator: Calculator;
-  name: Path<SalaryFields>;
-  label: string;
-  placeholder: string;
-  note?: string | false;
-  whole?: boolean;
+interface Props {
+  calculation: Calculation;
 }
 
-export function NumberField({
-  calculator: { control, problems },
-  whole,
-  ...rest
-}: NumberProps): ReactElement {
-  const { t } = useWords();
-  const problem = problems[rest.name];
-  return (
-    <Field
-      {...rest}
-      control={control}
-      inputMode={whole ? "numeric" : "decimal"}
-      maxLength={12}
-      error={problem && t(`calculator.errors.${problem}`)}
-    />
-  );
-}
-
-export function SalaryInputs({ calculator }: { calculator: Calculator }): ReactElement {
-  const { t } = useWords();
-  const { fields, posting } = calculator;
-  const { group } = fields;
-  // Triennia that count are always on screen, whichever group they belong to.
-  const [expanded, setExpanded] = useState(false);
-  const [touched, setTouched] = useState(() => GROUPS.filter((name) => fields.triennia?.[name]));
-  const others = GROUPS.filter(
-    (name) => name !== group && (expanded || touched.includes(name) || fields.triennia?.[name]),
-  );
-
+export function PostInputs({
+  calculation: { fields, problems, posting, table },
+  onPosting,
+}: Props & { onPosting(posting: Posting): void }): ReactElement {
+  const { t, number } = useWords();
+  const group = GROUPS.find((name) => name === fields.group);
   const interval = group && LEVEL_INTERVALS[group];
   const level = Number(fields.level);
   const unusual = interval && level > 0 && (level < interval.min || level > interval.max);
   const closed = group && posting && posting.groups.length > 0 && !posting.groups.includes(group);
-  const trienniaField = (name: (typeof GROUPS)[number]): ReactElement => (
-    <NumberField
-      key={name}
-      whole
-      calculator={calculator}
-      name={`triennia.${name}`}
-      label={t("calculator.triennia", { group: name })}
-      placeholder="0"
-    />
-  );
-
+  const published = posting && table && currentAllowance(table, posting);
   return (
-    <>
-      <PostingPicker posting={posting} onChange={calculator.choosePosting} />
-      <Labelled
-        label={t("postings.group")}
-        note={closed && t("calculator.groupNote", { groups: posting.groups.join("/") })}
-      >
-        <Segments
-          label={t("postings.group")}
-          options={GROUPS.map((value) => ({ value, label: value }))}
-          value={group}
-          onChange={(chosen) => {
-            setTouched(GROUPS.filter((name) => fields.triennia?.[name]));
-            calculator.chooseGroup(chosen);
-          }}
+    <Card>
+      <PostingPicker
+        posting={posting}
+        error={fields.postingId && !posting ? t("calculator.unknownPosting") : undefined}
+        onChange={onPosting}
+      />
+      <GroupInput note={closed && t("calculator.groupNote", { groups: posting.groups.join("/") })} />
+      <NumberField
+        whole
+        name="level"
+        problems={problems}
+        label={t("postings.level")}
+        placeholder={`${MIN_LEVEL}–${MAX_LEVEL}`}
+        note={unusual && t("calculator.levelNote", { group, ...interval })}
+      />
+      <TrienniaInputs counts={fields.triennia} problems={problems} />
+      <NumberField
+        name="allowance"
+        problems={problems}
+        label={t("calculator.allowanceInput")}
+        placeholder={published ? number(toEuros(published.cents), 2) : t("calculator.optional")}
+      />
+    </Card>
+  );
+}
+
+/** The multiplier and the amount are one figure. The one that is empty shows what the other comes to. */
+export function IndemnityInputs({ calculation: { problems, posting, result } }: Props): ReactElement {
+  const words = useWords();
+  const { t, number, country } = words;
+  const { module = null, multiplier = null } = typeof result === "string" ? {} : result.estimate;
+  const known = module !== null && multiplier !== null;
+  return (
+    <Block title={t("calculator.parts.module")}>
+      <SideBySide>
+        <NumberField
+          name="multiplier"
+          problems={problems}
+          label={t("calculator.multiplierInput")}
+          placeholder={known ? multiplierText(words, multiplier) : t("calculator.optional")}
         />
-      </Labelled>
-      <View style={layout.columns}>
-        <View style={layout.fill}>
-          <NumberField
-            whole
-            calculator={calculator}
-            name="level"
-            label={t("postings.level")}
-            placeholder={`${MIN_LEVEL}–${MAX_LEVEL}`}
-            note={unusual && t("calculator.levelNote", { group, ...interval })}
-          />
-        </View>
-        {group && <View style={layout.fill}>{trienniaField(group)}</View>}
-      </View>
-      {others.map(trienniaField)}
-      {!expanded && (
+        <NumberField
+          name="module"
+          problems={problems}
+          label={t("calculator.moduleInput")}
+          placeholder={known ? number(toEuros(module), 2) : t("calculator.optional")}
+        />
+      </SideBySide>
+      {known && (
+        <Txt kind="label" ink="accent">
+          {t("calculator.equivalence", {
+            multiplier: multiplierText(words, multiplier),
+            amount: amountText(words, module),
+          })}
+        </Txt>
+      )}
+      <Txt kind="caption" ink="muted">
+        {t("calculator.indemnityNote")}
+        {posting && ` ${t("calculator.remembered", { country: country(posting) })}`}
+      </Txt>
+    </Block>
+  );
+}
+
+export function PersonInputs({ calculation: { fields, problems, situation } }: Props): ReactElement {
+  const { t } = useWords();
+  const { ownPay } = useServices();
+  const saved = useSituation();
+  const [askedForRates, setAskedForRates] = useState(false);
+  if (!askedForRates && (fields.irpfRate || fields.socialRate)) setAskedForRates(true);
+  const rate = { problems, placeholder: t("calculator.optional") };
+  return (
+    <Block title={t("calculator.you")}>
+      <SchemeAndFamilyInputs problems={problems} />
+      {askedForRates ? (
+        <>
+          <NumberField {...rate} name="irpfRate" label={t("calculator.irpfInput")} />
+          <NumberField {...rate} name="socialRate" label={t("calculator.socialInput")} />
+        </>
+      ) : (
         <Button
           kind="plain"
-          icon="add"
-          label={t("calculator.otherTriennia")}
-          onPress={() => setExpanded(true)}
+          icon="options-outline"
+          label={t("calculator.ownRates")}
+          onPress={() => setAskedForRates(true)}
         />
       )}
-      {typeof posting?.specificAllowanceEur !== "number" && (
-        <NumberField
-          calculator={calculator}
-          name="allowance"
-          label={t("calculator.allowanceInput")}
-          placeholder={t("calculator.optional")}
+      {situation && !isSameSituation(situation, saved) && (
+        <Button
+          kind="outline"
+          icon="person-outline"
+          label={t("calculator.keepSituation")}
+          onPress={() => void ownPay.setState({ situation })}
         />
       )}
-      {typeof posting?.abroadModuleEur !== "number" && (
-        <NumberField
-          calculator={calculator}
-          name="module"
-          label={t("calculator.moduleInput")}
-          placeholder={t("calculator.optional")}
-        />
-      )}
-    </>
+    </Block>
   );
 }

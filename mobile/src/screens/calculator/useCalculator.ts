@@ -1,115 +1,156 @@
 import {
-  estimateSalary,
+  groupPaidAt,
   GROUPS,
+  labelledEstimate,
   salaryFormSchema,
-  toCents,
-  type Group,
+  situationSchema,
+  typedIndemnityOf,
+  type LabelledEstimate,
   type Posting,
-  type SalaryEstimate,
-  type SalaryFields,
+  type SalaryTable,
+  type Situation,
 } from "@destinos/core";
-import { useCallback, useEffect, useMemo, useState } from "react";
-import { useForm, type Control } from "react-hook-form";
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { z } from "zod";
+import type { OwnPay } from "@/application/ownPay";
 import type { IndexedCatalogue } from "@/hooks/useCatalogue";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useServices } from "@/hooks/useServices";
+import { useWords } from "@/hooks/useWords";
+import { useLiveForm, type LiveForm, type Problems } from "../situation/useLiveForm";
+import {
+  addressOf,
+  describesSomeone,
+  fieldsFrom,
+  postingFields,
+  type Address,
+  type CalculatorFields,
+} from "./address";
 
-export type CalculatorProblem = "level" | "triennia" | "trienniaTotal" | "amount" | "rate";
+const schema = salaryFormSchema.extend({ postingId: z.string() });
+type Form = LiveForm<CalculatorFields, z.output<typeof schema>>;
+
+/** Everything is as it stood when typing last paused. */
+export interface Calculation {
+  fields: CalculatorFields;
+  problems: Problems;
+  table: SalaryTable | null;
+  posting: Posting | undefined;
+  /** The person in the form, while it is valid. */
+  situation: Situation | null;
+  result: LabelledEstimate | "incomplete" | "invalid" | "noFigure";
+}
 
 export interface Calculator {
-  control: Control<SalaryFields>;
-  /** The fields, once typing has paused. */
-  fields: Partial<SalaryFields>;
-  posting: Posting | undefined;
+  form: Form["form"];
+  calculation: Calculation;
   choosePosting(posting: Posting): void;
-  chooseGroup(group: Group): void;
-  /** By field name, such as "triennia.A1". */
-  problems: Partial<Record<string, CalculatorProblem>>;
-  result: SalaryEstimate | "incomplete" | "invalid" | "noFigure";
 }
 
-/** The user's own group, unless the post is not open to it. */
-function prefilled(
-  posting: Posting | undefined,
-  own: Group | null,
-): Pick<Partial<SalaryFields>, "group" | "level" | "allowance" | "module"> {
-  const groups = posting?.groups ?? [];
-  const group = own && (groups.length === 0 || groups.includes(own)) ? own : groups[0];
-  return { group, level: `${posting?.level ?? ""}`, allowance: "", module: "" };
-}
-
-export function useCalculator({ salaryTable: table, byId }: IndexedCatalogue, initialId: string): Calculator {
-  const { preferences } = useServices();
-  const [postingId, setPostingId] = useState(initialId);
-  const posting = byId.get(postingId);
-  const [fields, setFields] = useState<Partial<SalaryFields>>(() => {
-    const { group, triennia } = preferences.get();
-    const counts = Object.fromEntries(
-      GROUPS.map((name) => [name, `${triennia[name] || ""}`]),
-    ) as SalaryFields["triennia"];
-    return {
-      ...prefilled(posting, group),
-      triennia: counts,
-      irpfRate: "",
-      socialRate: "",
-      scheme: "general",
-      children: "",
-      movers: "",
-      multiplier: "",
-    };
-  });
-  const { control, subscribe, getValues, setValue, reset } = useForm<SalaryFields>({ defaultValues: fields });
-  const settle = useCallback(
-    () => setFields({ ...getValues(), triennia: { ...getValues("triennia") } }),
-    [getValues],
-  );
-
-  const settleLater = useDebounced(settle);
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: settleLater }),
-    [subscribe, settleLater],
-  );
-
-  const parsed = useMemo(() => salaryFormSchema.safeParse(fields), [fields]);
-  useEffect(() => {
-    const { triennia } = parsed.data ?? {};
-    if (triennia && GROUPS.some((name) => triennia[name] !== (preferences.get().triennia[name] ?? 0)))
-      preferences.update({ triennia });
-  }, [preferences, parsed]);
-
+function calculate({ fields, values, problems }: Form["reading"], catalogue: IndexedCatalogue): Calculation {
+  const table = catalogue.salaryTable;
+  const posting = catalogue.byId.get(fields.postingId);
   // A field that is still blank is not a mistake.
-  const mistakes = (parsed.error?.issues ?? []).filter(
-    ({ path: [name] }) => name !== "group" && (name !== "level" || fields.level),
-  );
-  const published = (euros: number | null | undefined): number | null =>
-    typeof euros === "number" ? toCents(euros) : null;
-  const input = parsed.data && {
-    ...parsed.data,
-    allowance: published(posting?.specificAllowanceEur) ?? parsed.data.allowance,
-    module: published(posting?.abroadModuleEur) ?? parsed.data.module,
-  };
-
+  const mistakes = { ...problems, group: undefined, level: fields.level ? problems.level : undefined };
+  const unfinished = Object.values(mistakes).some(Boolean) ? "invalid" : "incomplete";
   return {
-    control,
     fields,
+    problems: mistakes,
+    table,
     posting,
-    choosePosting(chosen) {
-      setPostingId(chosen.id);
-      reset({ ...getValues(), ...prefilled(chosen, preferences.get().group) });
-      settle();
-    },
-    chooseGroup(group) {
-      setValue("group", group);
-      preferences.update({ group });
-      settle();
-    },
-    problems: Object.fromEntries(
-      mistakes.map(({ path, message }) => [path.join("."), message as CalculatorProblem]),
-    ),
-    result: input
-      ? ((table && estimateSalary(table, input)) ?? "noFigure")
-      : mistakes.length > 0
-        ? "invalid"
-        : "incomplete",
+    situation: values && situationSchema.parse(values),
+    result: values ? ((table && labelledEstimate(table, values, posting)) ?? "noFigure") : unfinished,
   };
+}
+
+/** Keeps the address and the form in step. Gives the function that writes the form into the address. */
+function useAddress(address: Address, onLinkOpened: () => void): (fields: CalculatorFields) => void {
+  const navigation = useNavigation<{ setParams(params: Address): void }>();
+  const current = JSON.stringify(address);
+  const written = useRef(current);
+  const linkOpened = useEffectEvent(onLinkOpened);
+  useEffect(() => {
+    if (written.current !== current) linkOpened();
+    written.current = current;
+  }, [current]);
+
+  // Writing it renders the navigator again, so that waits until the new figure has been drawn.
+  return useDebounced(
+    useCallback(
+      (fields: CalculatorFields) => {
+        written.current = JSON.stringify(addressOf(fields));
+        navigation.setParams(addressOf(fields));
+      },
+      [navigation],
+    ),
+  );
+}
+
+/** Keeps the indemnity that the user typed for the posting's country, or forgets the one that they emptied. */
+function withIndemnity({ indemnities }: OwnPay, { fields, posting, result }: Calculation): Partial<OwnPay> {
+  if (!posting || typeof result === "string") return {};
+  const typed = (fields.multiplier + fields.module).trim() ? typedIndemnityOf(posting.id, result) : undefined;
+  return { indemnities: { ...indemnities, [posting.countryId]: typed } };
+}
+
+export function useCalculator(catalogue: IndexedCatalogue, address: Address): Calculator {
+  const { ownPay } = useServices();
+  const { language } = useWords();
+  const linked = catalogue.byId.get(address.postingId ?? "");
+  const linkedFields = (): CalculatorFields => fieldsFrom(address, linked, ownPay.getState(), language);
+  const { form, reading, read } = useLiveForm(schema, linkedFields);
+  const calculation = useMemo(() => calculate(reading, catalogue), [reading, catalogue]);
+
+  // Only what the user changes is remembered, and never what a link or a posting filled in.
+  const edited = useRef(new Set<string>());
+  // A first-time user is describing themselves. After that, or under someone's link, they are trying things out.
+  const learning = useRef(!ownPay.getState().situation.group && !describesSomeone(address));
+
+  const showAddress = useAddress(address, () => {
+    edited.current.clear();
+    learning.current = false;
+    form.reset(linkedFields());
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, type }) {
+          if (!name || type !== "change") return;
+          edited.current.add(name.replace(/\..*/, ""));
+          if (name === "multiplier") form.setValue("module", "");
+          if (name === "module") form.setValue("multiplier", "");
+        },
+      }),
+    [form],
+  );
+
+  useEffect(() => {
+    const names = edited.current;
+    const { situation, fields } = calculation;
+    if (names.size > 0) showAddress(fields);
+    if (situation && learning.current && Object.keys(situation).some((name) => names.has(name)))
+      void ownPay.setState({ situation });
+    if (names.has("multiplier") || names.has("module"))
+      void ownPay.setState((state) => withIndemnity(state, calculation));
+  }, [calculation, ownPay, showAddress]);
+
+  const choosePosting = useCallback(
+    (posting: Posting) => {
+      const fields = form.getValues();
+      const shown = GROUPS.find((name) => name === fields.group) ?? null;
+      const own = ownPay.getState().situation.group;
+      const group = posting.groups.find((name) => name === shown) ?? groupPaidAt(posting, own ?? shown) ?? "";
+      // A group that the post imposes is not the user's.
+      if (own && group !== own) learning.current = false;
+      edited.current = new Set(["postingId"]);
+      form.reset({ ...fields, ...postingFields(posting, ownPay.getState(), language), group });
+      void read();
+    },
+    [form, read, ownPay, language],
+  );
+
+  return { form, calculation, choosePosting };
 }

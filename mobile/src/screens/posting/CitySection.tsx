@@ -4,13 +4,15 @@ import type { ReactElement } from "react";
 import { Block, Fact } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { Loaded } from "@/components/layout/QueryStates";
+import { figureScope, sourceName } from "@/components/pay/cityWords";
 import { useAllowed } from "@/hooks/useGate";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { LockedCard } from "./LockedCard";
 
 function CityFigures({ city }: { city: City }): ReactElement {
-  const { t, number } = useWords();
+  const words = useWords();
+  const { t, number } = words;
   if (city.figures.length === 0) return <Txt ink="muted">{t("city.none")}</Txt>;
   return (
     <>
@@ -19,15 +21,12 @@ function CityFigures({ city }: { city: City }): ReactElement {
       </Txt>
       {CITY_METRICS.map((metric) => {
         const figure = city.figures.find((candidate) => candidate.metric === metric);
-        const note =
-          figure &&
-          `${figure.source}, ${figure.year}${figure.excludesHousing ? `. ${t("city.withoutHousing")}` : ""}`;
         return (
           <Fact
             key={metric}
             label={t(`city.metrics.${metric}`)}
             value={figure ? number(figure.value, 1) : t("city.noFigure")}
-            note={note}
+            note={figure && `${figureScope(words, figure)} · ${sourceName(words, figure.source)}`}
           />
         );
       })}
@@ -39,7 +38,7 @@ export function CitySection({ postingId }: { postingId: string }): ReactElement 
   const { t } = useWords();
   const allowed = useAllowed("city");
   const query = useQuery({ ...useServices().queries.city(postingId), enabled: allowed });
-  if (!allowed) return <LockedCard feature="city" />;
+  if (!allowed) return <LockedCard feature="city" citiesOf={[postingId]} />;
   return (
     <Block title={t("city.title")}>
       <Loaded query={query}>{(city) => <CityFigures city={city} />}</Loaded>

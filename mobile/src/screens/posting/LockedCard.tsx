@@ -4,13 +4,20 @@ import { Badge } from "@/components/base/Badge";
 import { LinkCard } from "@/components/base/Card";
 import { Icon } from "@/components/base/Icon";
 import { Txt } from "@/components/base/Txt";
+import { CityCoverageNote } from "@/components/pay/CityCoverageNote";
 import { useGate } from "@/hooks/useGate";
 import { useWords } from "@/hooks/useWords";
 import { layout } from "@/theme";
 
-export function LockedCard({ feature }: { feature: "holders" | "city" }): ReactElement {
+interface Props {
+  feature: "holders" | "city";
+  /** The ids of the postings whose city figures are locked. The card and the Paywall say which figures exist. */
+  citiesOf?: string[];
+}
+
+export function LockedCard({ feature, citiesOf }: Props): ReactElement {
   const { t } = useWords();
-  const gate = useGate(feature);
+  const gate = useGate(feature, citiesOf?.join(","));
   return (
     <LinkCard role="button" onPress={() => gate.pass()}>
       <View style={layout.row}>
@@ -21,6 +28,7 @@ export function LockedCard({ feature }: { feature: "holders" | "city" }): ReactE
         <Icon name="lock-closed" ink="muted" />
       </View>
       <Txt ink="muted">{t(`${feature}.locked`)}</Txt>
+      {citiesOf && <CityCoverageNote postingIds={citiesOf} />}
     </LinkCard>
   );
 }

@@ -1,15 +1,16 @@
 import { newestFirst, type Posting } from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Button } from "@/components/base/Button";
-import { Block, Fact, Heading, HeroCard } from "@/components/base/Card";
+import { Block, Fact, Heading } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { FavouriteStar } from "@/components/FavouriteStar";
 import { GazetteCard } from "@/components/GazetteCard";
 import { PageTitle, Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Loaded, Waiting } from "@/components/layout/QueryStates";
+import { CompareButton } from "@/components/pay/CompareButton";
+import { PostingNet, PostingPay } from "@/components/pay/PostingPay";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
@@ -29,25 +30,18 @@ function PostFacts({ posting }: { posting: Posting }): ReactElement {
         subtitle={`${t(`missionTypes.${posting.missionType}`)} · ${place}`}
       />
       {!posting.active && <Notice tone="warning" text={t("posting.inactive")} />}
-      <HeroCard
-        label={t("posting.allowance")}
-        value={euros(posting.specificAllowanceEur)}
-        quiet={!known}
-        notes={[
-          known &&
-            `${t("posting.perMonth")} · ${t("postings.figuresOf", { date: day(posting.figuresDate) })}`,
-        ]}
-      />
-      <Button
-        icon="calculator-outline"
-        label={t("posting.estimate")}
-        onPress={() => router.push({ pathname: "/calculator", params: { postingId: posting.id } })}
-      />
+      <PostingNet posting={posting} />
+      <PostingPay posting={posting} />
+      <CompareButton postingId={posting.id} />
       <Block title={t("posting.facts")}>
         <Fact label={t("posting.mission")} value={posting.missionName} />
         <Fact label={t("postings.group")} value={posting.groups.join("/") || unknown} />
         <Fact label={t("postings.level")} value={`${posting.level ?? unknown}`} />
-        <Fact label={t("posting.module")} value={euros(posting.abroadModuleEur)} />
+        <Fact
+          label={t("posting.allowance")}
+          value={euros(posting.specificAllowanceEur)}
+          note={known && t("posting.perMonth")}
+        />
         <Fact label={t("posting.code")} value={posting.postCode ?? unknown} />
         <Fact label={t("posting.source")} value={t(`posting.sources.${posting.figuresSource}`)} />
         <Fact label={t("posting.date")} value={day(posting.figuresDate)} />

@@ -1,0 +1,1 @@
+export { SituationScreen as default } from "@/screens/situation/SituationScreen";
