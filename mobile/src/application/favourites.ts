@@ -1,4 +1,4 @@
-import { distinct, MAX_FAVOURITES } from "@destinos/core";
+import { distinct, inPreferredOrder, MAX_FAVOURITES } from "@destinos/core";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
@@ -14,7 +14,9 @@ export const favouritesSchema = z.object({
   /** The ones in `onDevice` that the account turned down. */
   notSaved: ids,
   /** The server's list, and the edits that it has not seen yet. */
-  account: z.object({ userId: z.string(), saved: ids, add: ids, remove: ids }).nullable(),
+  account: z
+    .object({ userId: z.string(), saved: ids, add: ids, remove: ids, order: ids.optional() })
+    .nullable(),
 });
 export type FavouritesState = z.infer<typeof favouritesSchema>;
 export const NO_FAVOURITES: FavouritesState = { onDevice: [], notSaved: [], account: null };
@@ -22,9 +24,9 @@ export const NO_FAVOURITES: FavouritesState = { onDevice: [], notSaved: [], acco
 const without = (list: string[], dropped: string[]): string[] => list.filter((id) => !dropped.includes(id));
 
 export function favouriteIds({ onDevice, account }: FavouritesState, userId: string | undefined): string[] {
-  const own =
-    account && account.userId === userId ? [...without(account.saved, account.remove), ...account.add] : [];
-  return distinct([...own, ...onDevice]);
+  if (!account || account.userId !== userId) return onDevice;
+  const all = [...without(account.saved, account.remove), ...account.add, ...onDevice];
+  return inPreferredOrder(all, account.order ?? []);
 }
 
 /** Favourites change at once on the phone, and reach the account as edits whenever the server answers. */
@@ -46,7 +48,7 @@ export class Favourites {
 
   get hasUnsentEdits(): boolean {
     const { account } = this.state.getState();
-    return account !== null && account.add.length + account.remove.length > 0;
+    return account !== null && (account.add.length + account.remove.length > 0 || Boolean(account.order));
   }
 
   /** False if the list is full. */
@@ -78,6 +80,16 @@ export class Favourites {
     return true;
   }
 
+  /** Puts the favourites in this order of preference. */
+  reorder(order: string[]): void {
+    const userId = this.session.me?.id;
+    this.state.setState(({ onDevice }) => ({
+      onDevice: inPreferredOrder(onDevice, order),
+      ...(userId && { account: { ...this.accountOf(userId), order } }),
+    }));
+    if (userId) void this.sync();
+  }
+
   /** Sends the waiting edits and takes the account's list. A failure leaves them waiting. */
   sync(): Promise<void> {
     return this.inTurn(() => this.exchange()).then(
@@ -98,7 +110,7 @@ export class Favourites {
     if (!userId) return;
     const sent = this.accountOf(userId);
     const add = distinct([...sent.add, ...this.state.getState().onDevice]);
-    const reply = await this.api("editFavourites", { body: { add, remove: sent.remove } });
+    const reply = await this.api("editFavourites", { body: { add, remove: sent.remove, order: sent.order } });
     if (this.session.me?.id !== userId) return;
 
     // Edits made while the request was under way stay waiting.
@@ -112,6 +124,7 @@ export class Favourites {
         saved: reply.postingIds,
         add: without(now.add, add),
         remove: without(now.remove, sent.remove),
+        order: now.order === sent.order ? undefined : now.order,
       },
     });
   }

@@ -30,6 +30,13 @@ export function useStar(id: string): "off" | "saved" | "unsaved" {
   return turnedDown || sendFailed || writeFailed ? "unsaved" : "saved";
 }
 
+/** Whether the account has failed to take a new order of preference. */
+export function useOrderUnsaved(): boolean {
+  const { state, sending } = useServices().favourites;
+  const waiting = useStore(state, ({ account }) => Boolean(account?.order));
+  return useStore(sending, ({ failed }) => failed && waiting);
+}
+
 /** Adds or removes a favourite, and says so if the list is full. */
 export function useToggleFavourite(id: string): () => void {
   const { favourites } = useServices();

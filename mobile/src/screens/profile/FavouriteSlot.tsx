@@ -16,15 +16,21 @@ const styles = StyleSheet.create({ removed: { alignItems: "center", justifyConte
  */
 export function FavouriteSlot({
   posting,
+  onPutBack,
   children,
 }: {
   posting: Posting;
+  onPutBack(): void;
   children: ReactNode;
 }): ReactElement {
   const { t } = useWords();
   const [height, setHeight] = useState(0);
   const removed = useStar(posting.id) === "off";
-  const putBack = useToggleFavourite(posting.id);
+  const toggle = useToggleFavourite(posting.id);
+  const putBack = (): void => {
+    toggle();
+    onPutBack();
+  };
   if (!removed)
     return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>;
   return (

@@ -2,12 +2,14 @@ import { distinct, MAX_FAVOURITES } from "@destinos/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
+import { Button } from "@/components/base/Button";
 import { Heading } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
 import { Row } from "@/components/base/Rows";
 import { CardList } from "@/components/layout/CardList";
 import { StackPage } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
+import { openComparison } from "@/components/pay/CompareButton";
 import { PostingCard } from "@/components/PostingCard";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useFavouriteIds } from "@/hooks/useFavourites";
@@ -67,7 +69,9 @@ function FavouritesList(): ReactElement {
   useOnFocus(() => lifecycle.catchUp());
   // A removed favourite keeps its place, with Undo, until the user leaves the screen.
   const [listed, setListed] = useState<string[]>([]);
-  if (ids.some((id) => !listed.includes(id))) setListed(distinct([...listed, ...notSaved, ...ids]));
+  const inOrder = distinct([...notSaved, ...ids]);
+  if (listed.filter((id) => inOrder.includes(id)).join() !== inOrder.join())
+    setListed(distinct([...inOrder, ...listed]));
   const postings = listed.flatMap((id) => catalogue.data?.byId.get(id) ?? []);
 
   return (
@@ -76,7 +80,7 @@ function FavouritesList(): ReactElement {
         query={catalogue}
         items={postings}
         renderItem={({ item }) => (
-          <FavouriteSlot posting={item}>
+          <FavouriteSlot posting={item} onPutBack={() => favourites.reorder(listed)}>
             <PostingCard posting={item} />
             <Bell deviceOnly={notSaved.includes(item.id)} />
           </FavouriteSlot>
@@ -88,6 +92,22 @@ function FavouritesList(): ReactElement {
             <Heading>
               {t("favourites.count", { total: ids.length - notSaved.length, max: MAX_FAVOURITES })}
             </Heading>
+            {ids.length > 0 && (
+              <>
+                <Button
+                  kind="outline"
+                  icon="swap-vertical"
+                  label={t("preference.open")}
+                  onPress={() => router.push("/preference")}
+                />
+                <Button
+                  kind="outline"
+                  icon="git-compare-outline"
+                  label={t("compare.title")}
+                  onPress={openComparison}
+                />
+              </>
+            )}
           </>
         }
         empty={

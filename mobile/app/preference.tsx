@@ -1,0 +1,1 @@
+export { PreferenceScreen as default } from "@/screens/compare/PreferenceScreen";
