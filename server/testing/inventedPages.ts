@@ -13,13 +13,33 @@ export interface InventedPost {
   heading: string;
   city: string;
   country: string;
+  /** The foreign ministry, unless given. */
+  department?: InventedDepartment;
+  vacant?: boolean;
+  corps?: string;
+  duties?: string;
+  merits?: string;
 }
+
+export interface InventedDepartment {
+  name: string;
+  gazetteCode: string;
+  staffingCode: number;
+}
+
+export const FOREIGN_AFFAIRS: InventedDepartment = {
+  name: "MINISTERIO DE ASUNTOS EXTERIORES, UNIÓN EUROPEA Y COOPERACIÓN",
+  gazetteCode: "9562",
+  staffingCode: 50239,
+};
 
 export interface InventedItem {
   ref: string;
   day: string;
   title: string;
   page?: string;
+  /** The foreign ministry, unless given. */
+  department?: InventedDepartment;
 }
 
 const MONTHS =
@@ -43,9 +63,11 @@ const resolution = (day: string, rest: string): string =>
   `Resolución de ${spelled(day)}, de la Subsecretaría, por la que se ${rest}.`;
 
 export function call(ref: string, day: string, posts: InventedPost[], titleEnding = ""): InventedItem {
+  const hasDuties = posts.some((post) => post.duties ?? post.merits);
+  const dutyHeaders = hasDuties ? '<th rowspan="2">Funciones</th><th rowspan="2">Méritos</th>' : "";
   const rows = posts.map(
     (post, index) =>
-      headingRow(post.heading, 7) +
+      headingRow(post.heading, hasDuties ? 9 : 7) +
       cells([
         index + 1,
         postCell(post),
@@ -54,16 +76,18 @@ export function call(ref: string, day: string, posts: InventedPost[], titleEndin
         `${post.city}.`,
         "AE",
         post.groups,
+        ...(hasDuties ? [post.duties, post.merits] : []),
       ]),
   );
   const page =
     pageOf(`<p class="parrafo">Las solicitudes se presentarán en el plazo de quince días hábiles desde el día siguiente a esta publicación.</p>
     <h5 class="anexo">ANEXO I</h5><table><thead><tr><th rowspan="2">N.º</th><th rowspan="2">Puesto de trabajo</th><th rowspan="2">Nivel</th><th rowspan="2">Comp. esp.</th>
-    <th rowspan="2">Localidad</th><th colspan="2">Adscripción</th></tr><tr><th>AD</th><th>GR</th></tr></thead><tbody>${rows.join("")}</tbody></table>`);
+    <th rowspan="2">Localidad</th><th colspan="2">Adscripción</th>${dutyHeaders}</tr><tr><th>AD</th><th>GR</th></tr></thead><tbody>${rows.join("")}</tbody></table>`);
   return {
     ref,
     day,
     page,
+    department: posts[0]?.department,
     title: resolution(
       day,
       `convoca la provisión de puestos de trabajo por el sistema de libre designación${titleEnding}`,
@@ -71,7 +95,13 @@ export function call(ref: string, day: string, posts: InventedPost[], titleEndin
   };
 }
 
-export function award(ref: string, day: string, awards: [InventedPost, string][]): InventedItem {
+/** `calledOn` is the day of the call that its title cites. */
+export function award(
+  ref: string,
+  day: string,
+  awards: [InventedPost, string][],
+  calledOn = "2012-01-02",
+): InventedItem {
   const rows = awards.map(
     ([post, person], index) =>
       headingRow(post.heading, 9) +
@@ -95,9 +125,10 @@ export function award(ref: string, day: string, awards: [InventedPost, string][]
     ref,
     day,
     page,
+    department: awards[0]?.[0].department,
     title: resolution(
       day,
-      "resuelve la convocatoria de libre designación, efectuada por Resolución de 2 de enero de 2012",
+      `resuelve la convocatoria de libre designación, efectuada por Resolución de ${spelled(calledOn)}`,
     ),
   };
 }
@@ -110,7 +141,13 @@ export function amendment(
   text: string,
 ): InventedItem {
   const rest = `${verb} de ${spelled(cited.day)}, por la que se ${cited.title.split("por la que se ")[1]?.slice(0, -1)}`;
-  return { ref, day, title: resolution(day, rest), page: pageOf(`<p class="parrafo">${text}</p>`) };
+  return {
+    ref,
+    day,
+    department: cited.department,
+    title: resolution(day, rest),
+    page: pageOf(`<p class="parrafo">${text}</p>`),
+  };
 }
 
 export function decree(

@@ -1,5 +1,5 @@
 import writeWorkbook from "write-excel-file/node";
-import type { InventedPost } from "./inventedPages.ts";
+import { FOREIGN_AFFAIRS, type InventedPost } from "./inventedPages.ts";
 
 export function staffingRows(posts: InventedPost[]): (string | number | null)[][] {
   return [
@@ -15,9 +15,12 @@ export function staffingRows(posts: InventedPost[]): (string | number | null)[][
       "Nivel",
       "C.Específ.",
       "Gr/Sb",
+      "Provis.",
+      "Agr.cuer/cuer",
+      "Estado",
     ],
     ...posts.map((post) => [
-      50239,
+      (post.department ?? FOREIGN_AFFAIRS).staffingCode,
       post.unitCode,
       post.unitName,
       post.country,
@@ -26,6 +29,9 @@ export function staffingRows(posts: InventedPost[]): (string | number | null)[][
       post.level,
       post.yearlyEur,
       post.groups.replace("/", ""),
+      "L",
+      post.corps ?? "EX11",
+      post.vacant ? "V" : "NV",
     ]),
   ];
 }

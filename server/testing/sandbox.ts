@@ -13,8 +13,8 @@ import { startServer } from "../src/http/server.ts";
 import { packageFile } from "../src/infrastructure/packageFiles.ts";
 import { readSettings } from "../src/infrastructure/settings.ts";
 import { readSourceFile } from "../src/infrastructure/sources/savedSources.ts";
-import { award, call, decree, type InventedPost } from "./inventedPages.ts";
-import { inventWorld, postAt, realMissions } from "./inventedWorld.ts";
+import { recentSeason } from "./inventedSeason.ts";
+import { inventWorld } from "./inventedWorld.ts";
 import { writeSources } from "./sourceFolder.ts";
 
 const IMPORTS = {
@@ -31,32 +31,8 @@ async function writeSandboxSources(folder: string, today: string): Promise<void>
     days: 900,
     lastDay: shiftDay(today, -40),
   });
-  const [rabat] = (await realMissions()).filter(
-    ({ city, missionType }) => city === "Rabat" && missionType === "embassy",
-  );
-  const featured: InventedPost = postAt(rabat as NonNullable<typeof rabat>, {
-    code: "7000001",
-    name: "AGREGADO / AGREGADA CULTURAL",
-    level: 26,
-    groups: "A1/A2",
-    yearlyEur: 14_000,
-  });
-  const ago = (number: number, days: number): [string, string] => [
-    `BOE-A-${yearOf(shiftDay(today, -days))}-${990_000 + number}`,
-    shiftDay(today, -days),
-  ];
-  items.push(
-    call(...ago(1, 5), [featured], ", en Rabat"),
-    award(...ago(2, 400), [[featured, "EJEMPLO ACTUAL, PERSONA"]]),
-    award(...ago(3, 1800), [[featured, "EJEMPLO ANTERIOR, PERSONA"]]),
-    decree(
-      ...ago(4, 20),
-      "appoint",
-      "Embajadora de España en el Reino de Marruecos",
-      "Persona Ejemplo Designada",
-    ),
-  );
-  await writeSources(folder, { posts: [...posts, featured], items });
+  const recent = recentSeason(today);
+  await writeSources(folder, { posts: [...posts, ...recent.posts], items: [...items, ...recent.items] });
 
   const write = (name: keyof typeof IMPORTS, ...lines: string[]): void =>
     writeFileSync(join(folder, name), ["Invented test data", ...lines].join("\n"));

@@ -54,10 +54,9 @@ test("any order of ingestion gives the same catalogue, and running it twice chan
   for (const step of steps) await step(server);
   for (const step of steps.toReversed()) await step(other);
   const derived = async (target) => {
-    const { gazette_matches, holders: held } = await target.dump();
     return [
-      gazette_matches,
-      held,
+      (await target.guest.get("/gazette")).items.map(({ ingestedAt: _, ...item }) => item),
+      (await target.dump()).holders,
       (await target.guest.get("/catalogue")).postings.map(({ updatedAt: _, ...posting }) => posting),
     ];
   };

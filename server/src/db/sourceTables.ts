@@ -15,6 +15,7 @@ export const staffingLists = pgTable("staffing_lists", {
   id: serial().primaryKey(),
   asOf: date().notNull(),
   digest: text().notNull(),
+  ministries: jsonb().$type<string[]>().notNull(),
   rows: jsonb().$type<StaffingRow[]>().notNull(),
 });
 
@@ -33,3 +34,16 @@ export const linkCorrections = pgTable(
   { gazetteRef: text().notNull(), postingId: text().notNull(), linked: boolean().notNull() },
   (table) => [primaryKey({ columns: [table.gazetteRef, table.postingId] })],
 );
+
+export const closingCorrections = pgTable("closing_corrections", {
+  gazetteRef: text().primaryKey(),
+  closesOn: date().notNull(),
+});
+
+export const addedHolders = pgTable("added_holders", {
+  id: text().primaryKey(),
+  postingId: text().notNull(),
+  name: text(),
+  fromDate: date().notNull(),
+  toDate: date(),
+});

@@ -2,6 +2,7 @@ import {
   citySpellings,
   collapseSpace,
   distinct,
+  FOREIGN_MINISTRY,
   LINKING_WORDS,
   onlyOne,
   phraseOf,
@@ -28,9 +29,11 @@ export interface Unit {
   city: string;
 }
 
+/** An embassy, consulate or permanent representation, or another ministry's office at one. */
 export interface Mission {
   /** The same for every source that names this mission. */
   key: string;
+  ministry: string;
   type: MissionType;
   countryId: string;
   city: string;
@@ -66,13 +69,13 @@ const ORGANISATIONS: [string, RegExp][] = [
   ["las Naciones Unidas", /\bnac(io(nes)?)? unid|\bonu\b|\bnn ?uu\b|organismos internacionales/],
 ];
 
-function organisationIn(text: string): string | undefined {
+export function organisationIn(text: string): string | undefined {
   const phrase = phraseOf(text);
   return ORGANISATIONS.find(([, pattern]) => pattern.test(phrase))?.[0];
 }
 
 function missionOf(type: MissionType, countryId: string, city: string, publishedName: string): Mission {
-  const place = { type, countryId, city };
+  const place = { ministry: FOREIGN_MINISTRY, type, countryId, city };
   if (type === "consulate")
     return { ...place, key: `consulate:${cityKey(countryId, city)}`, name: `Consulado en ${city}` };
   if (type === "embassy") {
@@ -146,6 +149,29 @@ export class MissionDirectory {
     return this.byKey.get(`embassy:${countryId}`);
   }
 
+  representationsTo(organisation: string | undefined): Mission[] {
+    if (!organisation) return [];
+    return this.missions().filter(({ name }) => name === `Representación Permanente ante ${organisation}`);
+  }
+
+  /** The mission that hosts an office: the consulate in a city that has nothing else, and otherwise the embassy. */
+  hostTypeIn(countryId: string, city: string): MissionType {
+    const hasConsulate = this.byKey.has(`consulate:${cityKey(countryId, city)}`);
+    return hasConsulate && this.embassyIn(countryId)?.city !== city ? "consulate" : "embassy";
+  }
+
+  /** The mission city of a country that a misspelt name stands for: the one that starts the same. */
+  cityLike(name: string, countryId: string): string | undefined {
+    const start = /^((san|santa|nueva|porto|puerto) )?.{0,5}/.exec(phraseOf(name))?.[0] ?? "";
+    return this.missions().find(
+      (mission) => mission.countryId === countryId && phraseOf(mission.city).startsWith(start),
+    )?.city;
+  }
+
+  private missions(): Mission[] {
+    return [...this.byKey.values()];
+  }
+
   /** The countries and mission cities that a text names, one list for each phrase. */
   placesIn(text: string): { found: Place[][]; rest: string[] } {
     return this.places.scan(text);
@@ -186,7 +212,7 @@ export class MissionDirectory {
     if (named.length > 0 && stated.length > 0 && !stated.some((city) => named.includes(city)))
       return undefined;
     const cities = named.length > 0 ? named : stated;
-    const all = [...this.byKey.values()].filter((mission) => mission.type === type);
+    const all = this.missions().filter((mission) => mission.type === type);
     const inCity = all.filter((mission) => cities.includes(mission.city));
 
     if (type === "permanent_representation") {

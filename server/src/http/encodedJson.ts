@@ -3,11 +3,25 @@ import { remembered, type Page } from "@destinos/core";
 import type { CatalogueSnapshot } from "../application/catalogue/snapshot.ts";
 import { digestOf } from "../domain/ids.ts";
 
-const rows = new WeakMap<object, Buffer>();
+interface Encodings {
+  day: string;
+  rows: WeakMap<object, Buffer>;
+  catalogue?: EncodedCatalogue;
+}
+
+const encodings = new WeakMap<CatalogueSnapshot, Encodings>();
+
+/** A snapshot's rows change only at midnight, when what is open turns over. */
+function encodingsOf(snapshot: CatalogueSnapshot): Encodings {
+  if (encodings.get(snapshot)?.day !== snapshot.today) encodings.delete(snapshot);
+  return remembered(encodings, snapshot, () => ({ day: snapshot.today, rows: new WeakMap() }));
+}
+
 const OPENING = Buffer.from('{"items":[');
 
-/** A snapshot's rows never change, so each is encoded once, with the comma that precedes it in a list. */
-export function encodePage({ items, total }: Page<object>): Buffer {
+/** Each row is encoded once, with the comma that precedes it in a list. */
+export function encodePage(snapshot: CatalogueSnapshot, { items, total }: Page<object>): Buffer {
+  const { rows } = encodingsOf(snapshot);
   const parts = items.map((item, index) => {
     const encoded = remembered(rows, item, () => Buffer.from(`,${JSON.stringify(item)}`));
     return index === 0 ? encoded.subarray(1) : encoded;
@@ -21,14 +35,13 @@ interface EncodedCatalogue {
   gzipped: Buffer;
 }
 
-const catalogues = new WeakMap<CatalogueSnapshot, EncodedCatalogue>();
-
 /** The tag comes from the content, so it is the same on every server and after a run that changed nothing. */
 export function encodeCatalogue(snapshot: CatalogueSnapshot): EncodedCatalogue {
-  return remembered(catalogues, snapshot, () => {
-    const content = { postings: snapshot.postings, salaryTable: snapshot.salaryTable };
+  const encode = (): EncodedCatalogue => {
+    const content = snapshot.overview();
     const etag = `"${digestOf(JSON.stringify(content))}"`;
     const plain = Buffer.from(JSON.stringify({ etag, ...content }));
     return { etag, plain, gzipped: gzipSync(plain) };
-  });
+  };
+  return (encodingsOf(snapshot).catalogue ??= encode());
 }

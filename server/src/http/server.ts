@@ -71,7 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await database.db.update(installation).set({ mode });
     await loadOperatorFiles(context);
 
-    const catalogue = new LiveCatalogue(database.db);
+    const catalogue = new LiveCatalogue(context);
     const schedule = new Schedule(context, catalogue, { address: database.address, settings, mode, from });
     undo.push(
       () => catalogue.stop(),

@@ -1,11 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { madridDay } from "@destinos/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
 import { installation, servers } from "../../db/schema.ts";
+import type { Context } from "../ports.ts";
 import { loadSnapshot } from "./loadSnapshot.ts";
+import { deriveIfOutdated } from "./rebuild.ts";
 import type { CatalogueSnapshot } from "./snapshot.ts";
 
+const HOUR_MS = 3_600_000;
 const HEARTBEAT_MS = 3000;
 const SEEN_LATELY = gt(servers.seenAt, sql`now() - interval '8 seconds'`);
 
@@ -17,10 +21,25 @@ export class LiveCatalogue {
   private loaded?: CatalogueSnapshot;
   private turn: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly db: Db) {}
+  private readonly db: Db;
+  private hour = NaN;
+  private day = "";
+
+  constructor(private readonly context: Pick<Context, "db" | "clock">) {
+    this.db = context.db;
+  }
+
+  /** Working out the day in Madrid is slow for every request, and it changes only on the hour. */
+  private today(): string {
+    const now = this.context.clock.now();
+    const hour = Math.floor(now.getTime() / HOUR_MS);
+    if (hour !== this.hour) [this.hour, this.day] = [hour, madridDay(now)];
+    return this.day;
+  }
 
   get snapshot(): CatalogueSnapshot {
     if (!this.loaded) throw new Error("the catalogue has not been loaded");
+    this.loaded.turnTo(this.today());
     return this.loaded;
   }
 
@@ -31,9 +50,10 @@ export class LiveCatalogue {
   }
 
   private async load(): Promise<void> {
+    if (!this.loaded) await deriveIfOutdated(this.context);
     const [row] = await this.db.select().from(installation);
     const version = row?.catalogueVersion ?? 0;
-    if (version !== this.version) this.loaded = await loadSnapshot(this.db);
+    if (version !== this.version) this.loaded = await loadSnapshot(this.db, this.today(), this.loaded);
     else if (performance.now() - this.reportedAt < HEARTBEAT_MS) return;
     await upsertAll(this.db, servers, servers.id, [
       { id: this.serverId, catalogueVersion: version, seenAt: sql`now()` as unknown as Date },

@@ -1,70 +1,109 @@
+// Loads the stored catalogue into memory. Rows that the previous snapshot already has are not fetched again.
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import { gazetteItemSchema, postingSchema, inBatches, newestFirst, type GazetteItem } from "@destinos/core";
-import { desc, eq, inArray } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
+import { inBatches, newestFirst, openUntil, type Posting } from "@destinos/core";
+import { inArray } from "drizzle-orm";
 import { BATCH_ROWS, type Db } from "../../db/queries.ts";
-import { gazetteItems, gazetteMatches, postings, salaryTables } from "../../db/schema.ts";
-import { gazetteItemId } from "../../domain/catalogue/holders.ts";
-import { annexWords, summaryOf } from "../../sources/gazette/summary.ts";
-import { CatalogueSnapshot } from "./snapshot.ts";
+import { gazetteMatches, postings } from "../../db/schema.ts";
+import { abroadFigures, type AbroadPay } from "../../domain/pay.ts";
+import { loadAbroadPay, loadSalaryTable } from "../pay.ts";
+import { CatalogueSnapshot, type ItemEntry, type PostingEntry, type SnapshotContent } from "./snapshot.ts";
 
-type ItemRow = typeof gazetteItems.$inferSelect & typeof gazetteMatches.$inferSelect;
-
-function publicItem(row: ItemRow): GazetteItem {
-  const { gazetteRef, kind, nature, publishedOn, title, places, countryIds } = row;
-  return gazetteItemSchema.parse({
-    id: gazetteItemId(gazetteRef),
-    kind,
-    nature,
-    gazetteRef,
-    publishedOn,
-    title,
-    summary: summaryOf(row),
-    deadlineText: row.document?.deadlineText ?? null,
-    textRead: row.unreadReason === null,
-    officialUrl: `https://www.boe.es/diario_boe/txt.php?id=${gazetteRef}`,
-    matchedPostingIds: row.postingIds,
-    places,
-    countryIds,
-    ingestedAt: row.ingestedAt.toISOString(),
-  });
+/** A stored posting as the API gives it on a day. */
+export function publicPosting(
+  { data, updatedAt }: Pick<typeof postings.$inferSelect, "data" | "updatedAt">,
+  abroad: AbroadPay,
+  today: string,
+): Posting {
+  const figures = abroadFigures(abroad, data.id, data);
+  return { ...data, ...figures, openUntil: openUntil(data, today), updatedAt: updatedAt.toISOString() };
 }
 
-async function loadItems(tx: Db): Promise<ItemRow[]> {
-  const references = await tx.select({ gazetteRef: gazetteMatches.gazetteRef }).from(gazetteMatches);
-  const items: ItemRow[] = [];
-  for (const batch of inBatches(
-    references.map(({ gazetteRef }) => gazetteRef),
-    BATCH_ROWS,
-  )) {
-    const rows = await tx
-      .select()
-      .from(gazetteItems)
-      .innerJoin(gazetteMatches, eq(gazetteItems.gazetteRef, gazetteMatches.gazetteRef))
-      .where(inArray(gazetteItems.gazetteRef, batch));
-    items.push(...rows.map((row) => ({ ...row.gazette_items, ...row.gazette_matches })));
-  }
-  return items.sort(newestFirst);
+/** The entry of each stored row, in the rows' order: the known one where its digest is the same, and else a fetched one. */
+async function entriesOf<Entry extends { digest: string }>(
+  stored: { key: string; digest: string }[],
+  known: ReadonlyMap<string, Entry> | undefined,
+  fetch: (keys: string[]) => Promise<[string, Entry][]>,
+): Promise<[string, Entry][]> {
+  const changed = stored.filter(({ key, digest }) => known?.get(key)?.digest !== digest);
+  const fetched = new Map<string, Entry>();
+  for (const batch of inBatches(changed, BATCH_ROWS))
+    for (const [key, entry] of await fetch(batch.map((row) => row.key))) fetched.set(key, entry);
+  return stored.map(({ key }) => [key, (fetched.get(key) ?? known?.get(key)) as Entry]);
+}
+
+async function loadPostings(
+  tx: Db,
+  today: string,
+  known?: SnapshotContent["postings"],
+): Promise<SnapshotContent["postings"]> {
+  const abroad = await loadAbroadPay(tx);
+  const stored = await tx
+    .select({ key: postings.id, digest: postings.digest })
+    .from(postings)
+    .orderBy(postings.id);
+  const entries = await entriesOf<PostingEntry>(stored, known, async (ids) => {
+    const rows = await tx.select().from(postings).where(inArray(postings.id, ids));
+    return rows.map((row) => [
+      row.id,
+      { posting: publicPosting(row, abroad, today), lastCall: row.lastCall, digest: row.digest },
+    ]);
+  });
+  // The operator's indemnities are no part of a row's digest.
+  const withIndemnity = (entry: PostingEntry): PostingEntry => {
+    const figures = abroadFigures(abroad, entry.posting.id, entry.posting);
+    const isSame = Object.entries(figures).every(
+      ([name, value]) => entry.posting[name as keyof Posting] === value,
+    );
+    return isSame ? entry : { ...entry, posting: { ...entry.posting, ...figures } };
+  };
+  return new Map(entries.map(([id, entry]) => [id, withIndemnity(entry)]));
+}
+
+async function loadItems(tx: Db, known?: SnapshotContent["items"]): Promise<SnapshotContent["items"]> {
+  const { gazetteRef, digest } = gazetteMatches;
+  const stored = await tx.select({ key: gazetteRef, digest }).from(gazetteMatches);
+  const entries = await entriesOf<ItemEntry>(stored, known, async (references) => {
+    const rows = await tx.select().from(gazetteMatches).where(inArray(gazetteRef, references));
+    return rows.map(({ data, postingIds, words, digest }) => [
+      data.gazetteRef,
+      { item: { ...data, matchedPostingIds: postingIds, closesOn: null }, words, digest },
+    ]);
+  });
+  return new Map(entries.sort(([, a], [, b]) => newestFirst(a.item, b.item)));
+}
+
+function hasSameEntries<Entry>(a: ReadonlyMap<string, Entry>, b: ReadonlyMap<string, Entry>): boolean {
+  return a.size === b.size && [...a].every(([key, entry]) => b.get(key) === entry);
 }
 
 /** Loads and indexes in small steps, so that requests are answered from the previous snapshot meanwhile. */
-export async function loadSnapshot(db: Db): Promise<CatalogueSnapshot> {
-  const { postingRows, items, table } = await db.transaction(
+export async function loadSnapshot(
+  db: Db,
+  today: string,
+  previous?: CatalogueSnapshot,
+): Promise<CatalogueSnapshot> {
+  const known = previous?.content;
+  const content = await db.transaction(
     async (tx) => ({
-      postingRows: await tx.select().from(postings).orderBy(postings.id),
-      items: await loadItems(tx),
-      table: (await tx.select().from(salaryTables).orderBy(desc(salaryTables.year)).limit(1))[0],
+      postings: await loadPostings(tx, today, known?.postings),
+      items: await loadItems(tx, known?.items),
+      salaryTable: await loadSalaryTable(tx),
     }),
     { isolationLevel: "repeatable read", accessMode: "read only" },
   );
-  const snapshot = new CatalogueSnapshot(
-    postingRows.map(({ data, updatedAt }) =>
-      postingSchema.parse({ ...data, updatedAt: updatedAt.toISOString() }),
-    ),
-    table?.data ?? null,
-  );
-  for (const row of items) {
+  const isUnchanged =
+    known &&
+    hasSameEntries(content.postings, known.postings) &&
+    hasSameEntries(content.items, known.items) &&
+    isDeepStrictEqual(content.salaryTable, known.salaryTable);
+  if (isUnchanged) return previous;
+
+  const snapshot = new CatalogueSnapshot(content);
+  for (const batch of inBatches([...content.items.values()], 50)) {
     await yieldToRequests();
-    snapshot.addItem(publicItem(row), annexWords(row));
+    for (const entry of batch) snapshot.addItem(entry);
   }
+  snapshot.turnTo(today);
   return snapshot;
 }

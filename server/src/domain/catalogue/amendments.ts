@@ -1,16 +1,10 @@
-import { compareText, groupBy, onlyOne } from "@destinos/core";
+// Applies corrections and annulments to the items that they cite. One that could mean several things changes nothing.
+import { distinct, groupBy, onlyOne, phraseOf, wordsOf } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
-import type { AnnexRow, FigureChange, HolderMention } from "../gazetteFacts.ts";
-import type { ItemFacts } from "../itemFacts.ts";
+import { lastDayOf } from "../deadlines.ts";
+import type { AnnexRow, FigureChange, HolderMention, RowReference } from "../gazetteFacts.ts";
 import { isSamePerson } from "../names.ts";
-
-export interface Amended {
-  /** Oldest first, with corrections and annulments applied to the items they cite. */
-  items: ItemFacts[];
-  /** For each correction or annulment, the rows of earlier items that it changed. */
-  touched: Map<string, AnnexRow[]>;
-  problems: Problem[];
-}
+import { fitting, isAmendment, type Item } from "./threads.ts";
 
 /** Something that a person has to look at. */
 export interface Problem {
@@ -18,104 +12,173 @@ export interface Problem {
   text: string;
 }
 
-const rowsOf = (item: ItemFacts): AnnexRow[] => item.document?.rows ?? [];
-
-function editableCopy({ document, mentions, ...item }: ItemFacts): ItemFacts {
-  return {
-    ...item,
-    document: document && { ...document, rows: document.rows.map((row) => ({ ...row })) },
-    mentions: mentions.map((mention) => ({ ...mention })),
-  };
+/** A row of a cited item. */
+interface Target {
+  item: Item;
+  row: AnnexRow;
 }
 
-function changeFigure(change: FigureChange, cited: ItemFacts[]): AnnexRow[] | null {
-  const row = onlyOne(
-    cited
-      .flatMap(rowsOf)
-      .filter(
-        (candidate) =>
-          isDeepStrictEqual(candidate[change.field], change.was) &&
-          (change.postCode === null || candidate.postCode === change.postCode) &&
-          (change.order === null || candidate.order === change.order),
-      ),
-  );
-  return row ? [Object.assign(row, { [change.field]: change.now })] : null;
+/** The rows that one part of an amendment changed, or null if it did not identify what it changes. */
+type Outcome = AnnexRow[] | null;
+
+function targetsIn(cited: readonly Item[]): Target[] {
+  return cited.flatMap((item) => item.rows.map((row) => ({ item, row })));
 }
 
-function changeName(mention: HolderMention, correction: ItemFacts, cited: ItemFacts[]): AnnexRow[] | null {
-  const postCode = rowsOf(correction)[mention.rowIndex ?? -1]?.postCode;
+/** An annex with no codes is referred to by its order numbers. */
+function refersTo({ postCode, order }: RowReference, row: AnnexRow): boolean {
+  return postCode && row.postCode ? postCode === row.postCode : order !== null && order === row.order;
+}
+
+function holdsOldValue({ field, was }: FigureChange, row: AnnexRow): boolean {
+  const value = row[field];
+  if (typeof value !== "string" || typeof was !== "string" || field === "postCode")
+    return isDeepStrictEqual(value, was);
+  return ` ${phraseOf(value)} `.includes(` ${phraseOf(was)} `);
+}
+
+function moveRow(row: AnnexRow, unit: string): void {
+  // The old unit's city would contradict the new unit.
+  const oldWords = wordsOf(row.unit ?? "");
+  if (wordsOf(row.locality ?? "").some((word) => oldWords.includes(word))) row.locality = null;
+  row.headings = [...row.headings.slice(0, Math.max(0, row.headings.indexOf(row.unit ?? ""))), unit];
+  row.unit = unit;
+}
+
+function changeField(change: FigureChange, cited: readonly Item[]): Outcome {
+  const isReferred = change.postCode !== null || change.order !== null;
+  const referred = targetsIn(cited).filter(({ row }) => !isReferred || refersTo(change, row));
+  const holding = referred.filter(({ row }) => holdsOldValue(change, row));
+  // An award also prints the figures of the person's previous post, so there the old value has to match.
+  const targets =
+    holding.length > 0 || !isReferred ? holding : referred.filter(({ item }) => item.kind === "call");
+  const isOneHeading =
+    change.field === "unit" &&
+    distinct(targets.map(({ item, row }) => item.gazetteRef + row.unit)).length === 1;
+  if (targets.length !== 1 && !isOneHeading) return null;
+
+  for (const { row } of targets) {
+    if (change.field === "unit" && typeof change.now === "string") moveRow(row, change.now);
+    else Object.assign(row, { [change.field]: change.now });
+  }
+  return targets.map(({ row }) => row);
+}
+
+function withdraw(reference: RowReference, cited: readonly Item[]): Outcome {
+  const target = onlyOne(targetsIn(cited).filter(({ row }) => refersTo(reference, row)));
+  target?.item.withdrawn.push(target.row);
+  return target ? [target.row] : null;
+}
+
+/** An annulment that names no post annuls the whole item, unless it says that it is partial. */
+function annul({ document, rows, title }: Item, cited: readonly Item[]): Outcome {
+  const codes = [...(document?.mentionedCodes ?? []), ...rows.flatMap((row) => row.postCode ?? [])];
+  if (codes.length > 0) {
+    const named = codes.flatMap((postCode) => withdraw({ postCode, order: null }, cited) ?? []);
+    return named.length > 0 ? named : null;
+  }
+  const isPartial = document?.partial || rows.length > 0 || /\b(anula|efecto|revoca),? parcial/i.test(title);
+  const whole = isPartial ? undefined : onlyOne(cited);
+  if (whole) whole.annulled = true;
+  return whole?.rows ?? null;
+}
+
+function moveTerm(amendment: Item, call: Item | undefined): Outcome {
+  if (!call) return null;
+  const extension = amendment.document?.extension;
+  if (amendment.closingDates.length > 0) call.closingDates = amendment.closingDates;
+  else if (extension)
+    call.closingDates = call.closingDates.map((date) => ({ ...date, day: lastDayOf(extension, date.day) }));
+  call.deadlineText = amendment.deadlineText ?? call.deadlineText;
+  // The call carries the dates, so that one call is not open twice.
+  amendment.closingDates = [];
+  return call.rows;
+}
+
+/** Mends a name in an award, or gives the post to another person. The amendment keeps only a new holder's mention. */
+function changeHolder(mention: HolderMention, amendment: Item, cited: readonly Item[]): Outcome {
+  const ownRow = amendment.rows[mention.rowIndex ?? -1];
   const awards = cited.flatMap((item) =>
-    item.mentions.map((award) => ({ award, row: rowsOf(item)[award.rowIndex ?? -1] })),
+    item.mentions.map((award) => ({ item, award, row: item.rows[award.rowIndex ?? -1] })),
   );
   const target = onlyOne(
     awards.filter(({ award, row }) =>
-      mention.rowIndex === null
-        ? mention.replaces !== null && isSamePerson(award.name, mention.replaces)
-        : postCode && row?.postCode === postCode,
+      ownRow ? row && refersTo(ownRow, row) : mention.replaces && isSamePerson(award.name, mention.replaces),
     ),
   );
-  if (!target) return null;
-  target.award.name = mention.name;
-  return target.row ? [target.row] : [];
-}
-
-function annul(annulment: ItemFacts, cited: ItemFacts[]): AnnexRow[] | null {
-  const codes = [
-    ...(annulment.document?.mentionedCodes ?? []),
-    ...rowsOf(annulment).flatMap((row) => row.postCode ?? []),
-  ];
-  const whole = codes.length === 0 && !annulment.document?.partial ? onlyOne(cited) : undefined;
-  const annulled = whole
-    ? rowsOf(whole)
-    : cited.flatMap(rowsOf).filter((row) => row.postCode && codes.includes(row.postCode));
-  for (const item of cited) {
-    item.mentions = item.mentions.filter(
-      ({ rowIndex }) => item !== whole && !annulled.includes(rowsOf(item)[rowIndex ?? -1] as AnnexRow),
+  const isTakenBack = target?.row && target.item.withdrawn.includes(target.row);
+  if (target && !isTakenBack) {
+    target.item.mentions = target.item.mentions.map((award) =>
+      award === target.award ? { ...award, name: mention.name } : award,
     );
   }
-  return whole || annulled.length > 0 ? annulled : null;
+  // A table of annulled awards names the people who lose them.
+  const isNewHolder = target
+    ? isTakenBack && !isSamePerson(target.award.name, mention.name)
+    : ownRow && amendment.nature === "correction";
+  if (isNewHolder) amendment.mentions.push(mention);
+  return target ? (target.row ? [target.row] : []) : isNewHolder ? [] : null;
 }
 
-/** Applies each correction and annulment where it identifies its target, and reports the others. */
-export function amend(stored: readonly ItemFacts[]): Amended {
-  const items = stored
-    .map(editableCopy)
-    .sort(
-      (a, b) =>
-        compareText(a.publishedOn, b.publishedOn) ||
-        a.gazetteRef.length - b.gazetteRef.length ||
-        compareText(a.gazetteRef, b.gazetteRef),
-    );
-  const amends = (item: ItemFacts): boolean => item.nature === "correction" || item.nature === "annulment";
+/** A row that an amendment gives in a few words is at the place of the row that it refers to. */
+function completeRows(amendment: Item, cited: readonly Item[]): void {
+  for (const row of amendment.rows.filter(({ unit, locality }) => !unit && !locality)) {
+    const original = onlyOne(targetsIn(cited).filter((target) => refersTo(row, target.row)))?.row;
+    if (!original) continue;
+    const { unit, headings, locality, postName, postCode } = original;
+    Object.assign(row, { unit, headings, locality, postName, postCode: row.postCode ?? postCode });
+  }
+}
+
+function apply(amendment: Item, cited: readonly Item[]): Outcome[] {
+  const { document, mentions } = amendment;
+  const withdrawn = document?.withdrawn ?? [];
+  const movesTerm = amendment.closingDates.length > 0 || document?.extension;
+  const outcomes = [
+    ...withdrawn.map((reference) => withdraw(reference, cited)),
+    ...(amendment.nature === "annulment" && withdrawn.length === 0 ? [annul(amendment, cited)] : []),
+    ...(document?.changes ?? []).map((change) => changeField(change, cited)),
+    ...(movesTerm ? [moveTerm(amendment, amendment.call)] : []),
+  ];
+  amendment.mentions = [];
+  if (amendment.nature === "correction" || amendment.rows.length > 0)
+    outcomes.push(...mentions.map((mention) => changeHolder(mention, amendment, cited)));
+  completeRows(amendment, cited);
+
+  for (const item of cited)
+    if (
+      item.rows.length > 0 &&
+      item.rows.every((row) => item.withdrawn.includes(row)) &&
+      item.nature === "call"
+    )
+      item.annulled = true;
+  return outcomes;
+}
+
+/** Changes the items in place, oldest amendment first, and reports the amendments that it could not apply. */
+export function amend(items: readonly Item[]): Problem[] {
   const bySignature = groupBy(
-    items.filter((item) => !amends(item) && item.nature !== "unfilled"),
+    items.filter((item) => !isAmendment(item)),
     (item) => item.signedOn,
   );
-  const touched = new Map<string, AnnexRow[]>();
-  const problems: Problem[] = [];
-
-  for (const item of items.filter(amends)) {
-    const cited = (item.citedOn ? (bySignature.get(item.citedOn) ?? []) : []).filter(
+  return items.filter(isAmendment).flatMap((amendment) => {
+    const { gazetteRef, nature, document, citedOn, citedKind, kind, office, title } = amendment;
+    const citesUnfilled = /\bdesiert[oa]s?\b/i.test(title) && !/\bresuelve\b/i.test(title);
+    const signedThen = (citedOn ? (bySignature.get(citedOn) ?? []) : []).filter(
       (other) =>
-        other.kind === (item.citedKind ?? item.kind) && Boolean(other.office) === Boolean(item.office),
+        other.kind === (citedKind ?? kind) &&
+        Boolean(other.office) === Boolean(office) &&
+        (other.nature === "unfilled") === citesUnfilled,
     );
-    const outcomes =
-      item.nature === "annulment"
-        ? [annul(item, cited)]
-        : [
-            ...(item.document?.changes ?? []).map((change) => changeFigure(change, cited)),
-            ...item.mentions.map((mention) => changeName(mention, item, cited)),
-          ];
-    touched.set(
-      item.gazetteRef,
-      outcomes.flatMap((rows) => rows ?? []),
-    );
-    if (outcomes.includes(null) || (item.document && outcomes.length + rowsOf(item).length === 0)) {
-      problems.push({
-        gazetteRef: item.gazetteRef,
-        text: `this ${item.nature} does not identify what it changes`,
-      });
-    }
-  }
-  return { items, touched, problems };
+    const cited = fitting(amendment, signedThen);
+    const only = onlyOne(cited);
+    amendment.call ??= only?.nature === "call" ? only : only?.call;
+
+    const outcomes = apply(amendment, cited);
+    amendment.touched = outcomes.flatMap((rows) => rows ?? []);
+    const saysNothing = document !== null && outcomes.length + amendment.rows.length === 0;
+    return outcomes.includes(null) || saysNothing
+      ? [{ gazetteRef, text: `this ${nature} does not identify what it changes` }]
+      : [];
+  });
 }

@@ -1,137 +1,210 @@
-import { distinct, groupBy, type Holder } from "@destinos/core";
-import type { HolderCorrection } from "../facts.ts";
+// Derives postings, gazette items and holders from the stored facts, whatever order they arrived in.
+import { distinct, groupBy, remembered, type GazetteItem, type Holder, type LastCall } from "@destinos/core";
+import type { AddedHolder, HolderCorrection, StaffingList } from "../facts.ts";
 import type { AnnexRow } from "../gazetteFacts.ts";
 import { stableId } from "../ids.ts";
-import type { ItemFacts } from "../itemFacts.ts";
-import type { Place, Unit } from "../missions.ts";
-import { countryName } from "../places.ts";
+import type { Mission, Unit } from "../missions.ts";
 import { amend, type Problem } from "./amendments.ts";
-import { holdersOf, type Movement } from "./holders.ts";
-import { identify, postingOf, type KeyedPosting, type PostingData, type PostingRules } from "./postings.ts";
-import { joinPosts, type Sighting } from "./posts.ts";
+import { gazetteItemId, holdersOf, movementsOfAdded, type Movement } from "./holders.ts";
 import {
-  directoryOf,
-  gazetteSighter,
-  staffingSightings,
-  type GazetteSighting,
-  type StaffingList,
-} from "./sightings.ts";
+  matchOf,
+  placesOf,
+  postsAbroadOf,
+  problemsOf,
+  shownRows,
+  type Link,
+  type Match,
+  type PostingFinder,
+} from "./matches.ts";
+import {
+  identify,
+  newestListsOf,
+  postingOf,
+  type KnownPosting,
+  type PostingData,
+  type PostingRules,
+} from "./postings.ts";
+import { joinPosts, type Post, type Sighting } from "./posts.ts";
+import { directoryOf, postReader, staffingSightings, type NamedPost } from "./sightings.ts";
+import { itemsOf, tieToCalls, type Item, type StoredItem } from "./threads.ts";
 
-export interface CatalogueFacts extends Omit<PostingRules, "staffing"> {
+export interface CatalogueFacts extends Omit<PostingRules, "newestLists"> {
   units: Unit[];
   /** Oldest first. */
   lists: StaffingList[];
-  items: ItemFacts[];
-  stored: KeyedPosting[];
-  links: { gazetteRef: string; postingId: string; linked: boolean }[];
+  items: StoredItem[];
+  known: KnownPosting[];
+  links: Link[];
+  /** The closing days that the operator set, by the call's reference. */
+  closingCorrections: ReadonlyMap<string, string>;
+  addedHolders: AddedHolder[];
   holderCorrections: ReadonlyMap<string, HolderCorrection>;
 }
 
-export interface ItemPlaces {
-  places: string[];
-  countryIds: string[];
+export interface AssembledPosting {
+  key: string;
+  data: PostingData;
+  lastCall: LastCall | null;
+}
+
+export interface AssembledItem extends Pick<
+  GazetteItem,
+  "id" | "places" | "countryIds" | "postsAbroad" | "resolved" | "callId"
+> {
+  item: Item;
+  postingIds: string[];
+  shownRows: AnnexRow[];
 }
 
 export interface AssembledCatalogue {
-  postings: KeyedPosting[];
-  items: (ItemPlaces & { gazetteRef: string; postingIds: string[] })[];
+  postings: AssembledPosting[];
+  items: AssembledItem[];
   holders: Holder[];
   problems: Problem[];
 }
 
-function placesOf(places: readonly Place[]): ItemPlaces {
-  const withCity = new Set(places.flatMap((place) => (place.city ? place.countryId : [])));
-  return {
-    places: distinct(
-      places.flatMap(
-        (place) => place.city ?? (withCity.has(place.countryId) ? [] : countryName(place.countryId)),
-      ),
-    ),
-    countryIds: distinct(places.map((place) => place.countryId)),
-  };
-}
-
-function movementsOf(
-  item: ItemFacts,
-  postingAt: (index: number) => PostingData | undefined,
-): (Movement & { postingId: string })[] {
-  if (!["award", "appointment", "dismissal"].includes(item.nature)) return [];
-  const { gazetteRef, publishedOn: on } = item;
-  const type = item.nature === "dismissal" ? "dismissed" : "appointed";
-  return item.mentions.flatMap(({ name, rowIndex }) => {
-    const postingId = postingAt(rowIndex ?? 0)?.id;
-    return postingId
-      ? [{ id: stableId("holder", gazetteRef, rowIndex ?? 0), postingId, type, name, on, gazetteRef }]
-      : [];
-  });
-}
-
-/** Derives postings, matches and holders from the stored facts, whatever order they arrived in. */
-export function assembleCatalogue(facts: CatalogueFacts): AssembledCatalogue {
-  const directory = directoryOf(facts.units, facts.lists);
-  const { items, touched, problems } = amend(facts.items);
-  const sight = gazetteSighter(directory);
-  const sighted = items.map((item) => ({ item, sightings: sight(item) }));
-  const posts = joinPosts([
-    ...facts.lists.flatMap((list) => staffingSightings(list, directory)),
-    ...sighted.flatMap(({ sightings }) => sightings),
-  ]);
-
-  const newest = facts.lists.at(-1);
-  const rules = {
-    ...facts,
-    staffing: newest ? { asOf: newest.asOf, codes: new Set(newest.rows.map((row) => row.postCode)) } : null,
-  };
-  // A stored posting that no fact supports any longer stays, inactive, for the favourites that name it.
-  const postings = new Map(
-    facts.stored.map(({ key, data }) => [data.id, { key, data: { ...data, active: false } }]),
-  );
-  const postingFor = new Map<Sighting | AnnexRow | string, PostingData>();
-  for (const [post, { key, id }] of identify(posts, facts.stored)) {
-    const data = postingOf(id, post, rules);
-    postings.set(id, { key, data });
-    if (data.postCode) postingFor.set(data.postCode, data);
-    for (const sighting of post.sightings as GazetteSighting[])
-      postingFor.set(sighting, data).set(sighting.row ?? sighting, data);
+function finderOf(ids: ReadonlyMap<Post, { id: string }>, named: Iterable<NamedPost[]>): PostingFinder {
+  const byPart = new Map<Sighting | AnnexRow | string, string>();
+  const missions = new Map<string, Mission>();
+  for (const [{ mission, sightings }, { id }] of ids) {
+    missions.set(id, mission);
+    for (const sighting of sightings) {
+      byPart.set(sighting, id);
+      if (sighting.postCode) byPart.set(sighting.postCode, id);
+    }
   }
+  for (const posts of named) {
+    for (const { row, sighting } of posts) {
+      const id = byPart.get(sighting);
+      if (row && id) byPart.set(row, id);
+    }
+  }
+  return { idOf: (part) => byPart.get(part), missionOf: (id) => missions.get(id) };
+}
 
+/** The appointments and dismissals that an item makes and that still stand. */
+function movementsOf({ item, posts, postingIds }: Match, itemId: string, finder: PostingFinder): Movement[] {
+  if (item.annulled || item.kind === "call" || item.nature === "unfilled") return [];
+  const type = item.nature === "dismissal" ? "dismissed" : "appointed";
+  return item.mentions.flatMap(({ name, rowIndex }): Movement | [] => {
+    const post = posts[rowIndex ?? 0];
+    const postingId = post && finder.idOf(post.sighting);
+    if (!postingId || !postingIds.includes(postingId) || (post.row && item.withdrawn.includes(post.row)))
+      return [];
+    const id = stableId("holder", item.gazetteRef, rowIndex ?? 0);
+    return { id, postingId, type, name, on: item.publishedOn, sourceResolutionId: itemId };
+  });
+}
+
+/** The calls that list each posting and were not annulled, oldest first. */
+function callsByPosting(matches: readonly Match[]): Map<string, Match[]> {
+  const calls = new Map<string, Match[]>();
+  for (const match of matches) {
+    const { nature, annulled, closingDates } = match.item;
+    // A correction keeps a term of its own where its call is not known.
+    if (annulled || (nature !== "call" && closingDates.length === 0)) continue;
+    for (const id of match.postingIds) remembered(calls, id, () => []).push(match);
+  }
+  return calls;
+}
+
+function lastCallOf(
+  postingId: string,
+  { item, posts }: Match,
+  itemId: string,
+  finder: PostingFinder,
+): LastCall {
+  const rows = posts.flatMap(({ row }) => (row && finder.idOf(row) === postingId ? row : []));
+  return {
+    id: itemId,
+    gazetteRef: item.gazetteRef,
+    publishedOn: item.publishedOn,
+    duties: rows.findLast((row) => row.duties)?.duties ?? null,
+    merits: rows.findLast((row) => row.merits)?.merits ?? null,
+  };
+}
+
+/** The listed items, oldest first, tied to their calls and with every correction applied. */
+function amendedItems(facts: CatalogueFacts): { items: Item[]; problems: Problem[] } {
+  const all = itemsOf(facts.items);
+  tieToCalls(all);
+  const problems = amend(all);
+  const items = all.filter((item) => !item.isUnlistedTwin);
+  for (const item of items) {
+    if (item.call?.isUnlistedTwin) item.call = undefined;
+    const day = facts.closingCorrections.get(item.gazetteRef);
+    if (day) item.closingDates = [{ day, label: null }];
+  }
+  return { items, problems };
+}
+
+export function assembleCatalogue(facts: CatalogueFacts): AssembledCatalogue {
+  const { items, problems } = amendedItems(facts);
+  const directory = directoryOf(facts.units, facts.lists);
+  const readPosts = postReader(directory);
+  const named = new Map(items.map((item) => [item, readPosts(item)]));
+  const sightings = staffingSightings(facts.lists, directory);
+  for (const posts of named.values())
+    for (const { location, sighting } of posts)
+      if (location.whereabouts !== "spain") sightings.push(sighting);
+  const ids = identify(joinPosts(sightings), facts.known);
+  const finder = finderOf(ids, named.values());
+
+  const threads = groupBy(items, (item) => item.call);
   const links = groupBy(facts.links, (link) => link.gazetteRef);
-  const movements: ReturnType<typeof movementsOf> = [];
-  const matchedItems = sighted.map(({ item, sightings }) => {
-    const { gazetteRef, document } = item;
-    const found = [
-      ...sightings,
-      ...(touched.get(gazetteRef) ?? []),
-      ...(document?.mentionedCodes ?? []),
-    ].flatMap((part) => postingFor.get(part) ?? []);
-    const matched = new Set(found.map(({ id }) => id));
-    for (const { postingId, linked } of links.get(gazetteRef) ?? [])
-      matched[linked ? "add" : "delete"](postingId);
-
-    const unjoined = sightings.filter((sighting) => !postingFor.has(sighting));
-    const unmatched = unjoined.flatMap(({ label }) => (label ? `no single posting fits ${label}` : []));
-    const settled = links.get(gazetteRef)?.filter((link) => link.linked).length ?? 0;
-    problems.push(
-      ...[...(settled >= unmatched.length ? [] : unmatched), ...(document?.unread ?? [])].map((text) => ({
-        gazetteRef,
-        text,
-      })),
-    );
-    movements.push(
-      ...movementsOf(item, (index) => postingFor.get(sightings[index] as Sighting)).filter(({ postingId }) =>
-        matched.has(postingId),
-      ),
-    );
-
-    const places = [
-      ...[...matched].flatMap((id) => postings.get(id)?.data ?? []),
-      ...unjoined.flatMap((sighting) => sighting.places),
-    ];
-    return { gazetteRef, postingIds: [...matched], ...placesOf(places) };
+  const linksOf = (item: Item): Link[] => links.get(item.gazetteRef) ?? [];
+  const itemIds = new Map<Item, string>();
+  const idOf = (item: Item): string => remembered(itemIds, item, () => gazetteItemId(item.gazetteRef));
+  const matches = items.map((item) => {
+    const corrections = (threads.get(item) ?? []).filter(({ kind }) => kind === "call");
+    const posts = [item, ...corrections].flatMap((part) => named.get(part) ?? []);
+    return matchOf(item, posts, linksOf(item), finder);
   });
 
-  const holders = [...groupBy(movements, ({ postingId }) => postingId)]
-    .flatMap(([postingId, group]) => holdersOf(postingId, group))
-    .map((holder) => ({ ...holder, ...facts.holderCorrections.get(holder.id) }));
-  return { postings: [...postings.values()], items: matchedItems, holders, problems };
+  const movements = groupBy(
+    [
+      ...matches.flatMap((match) => movementsOf(match, idOf(match.item), finder)),
+      ...facts.addedHolders.flatMap(movementsOfAdded),
+    ],
+    (movement) => movement.postingId,
+  );
+  const calls = callsByPosting(matches);
+  const rules = { ...facts, newestLists: newestListsOf(facts.lists) };
+
+  return {
+    postings: [...ids].map(([post, { key, id }]) => {
+      const own = calls.get(id) ?? [];
+      const last = own.at(-1);
+      const awards = (movements.get(id) ?? []).filter(({ type }) => type === "appointed");
+      const history = {
+        closingDays: distinct(own.flatMap(({ item }) => item.closingDates.map(({ day }) => day))).sort(),
+        lastAwardedOn: awards
+          .map(({ on }) => on)
+          .sort()
+          .at(-1),
+      };
+      const lastCall = last ? lastCallOf(id, last, idOf(last.item), finder) : null;
+      return { key, data: postingOf(id, post, history, rules), lastCall };
+    }),
+    items: matches.map((match) => {
+      const { item, postingIds } = match;
+      const results = (threads.get(item) ?? []).filter(
+        ({ nature }) => nature === "award" || nature === "unfilled",
+      );
+      return {
+        item,
+        id: idOf(item),
+        postingIds,
+        shownRows: shownRows(match, finder),
+        postsAbroad: postsAbroadOf(match, linksOf(item)),
+        resolved: results.some((result) => !result.annulled),
+        callId: item.call ? idOf(item.call) : null,
+        ...placesOf(match, finder),
+      };
+    }),
+    holders: [...movements]
+      .flatMap(([postingId, group]) => holdersOf(postingId, group))
+      .map((holder) => ({ ...holder, ...facts.holderCorrections.get(holder.id) })),
+    problems: [...problems, ...matches.flatMap((match) => problemsOf(match, linksOf(match.item)))],
+  };
 }

@@ -1,13 +1,17 @@
 import { compareText, shiftDay, type Holder } from "@destinos/core";
+import type { AddedHolder } from "../facts.ts";
 import { stableId } from "../ids.ts";
 import { isSamePerson } from "../names.ts";
 
 export interface Movement {
+  /** The id of the holder that it gives. */
   id: string;
+  postingId: string;
   type: "appointed" | "dismissed";
   name: string | null;
   on: string;
-  gazetteRef: string;
+  /** The gazette item's id, or null for the operator's word. */
+  sourceResolutionId: string | null;
 }
 
 /** A dismissal may be published this long after the successor's appointment. */
@@ -17,6 +21,11 @@ export function gazetteItemId(gazetteRef: string): string {
   return stableId("gazette", gazetteRef);
 }
 
+export function movementsOfAdded({ fromDate, toDate, ...holder }: AddedHolder): Movement[] {
+  const start: Movement = { ...holder, type: "appointed", on: fromDate, sourceResolutionId: null };
+  return toDate ? [start, { ...start, type: "dismissed", on: toDate }] : [start];
+}
+
 /** A post's holders, oldest first. An erased person still ends the term before, and is then left out. */
 export function holdersOf(postingId: string, movements: readonly Movement[]): Holder[] {
   const terms: (Omit<Holder, "displayName"> & { name: string | null })[] = [];
@@ -24,8 +33,8 @@ export function holdersOf(postingId: string, movements: readonly Movement[]): Ho
     (a, b) => compareText(a.on, b.on) || +(a.type === "appointed") - +(b.type === "appointed"),
   );
 
-  for (const { id, type, name, on, gazetteRef } of inOrder) {
-    const term = { id, postingId, name, sourceResolutionId: gazetteItemId(gazetteRef) };
+  for (const { id, type, name, on, sourceResolutionId } of inOrder) {
+    const term = { id, postingId, name, sourceResolutionId };
     const open = terms.find((other) => other.toDate === null);
     const stays = open && isSamePerson(open.name, name);
     if (type === "appointed") {

@@ -1,11 +1,21 @@
-import { compareText, distinct, groupBy, onlyOne, remembered, type Posting } from "@destinos/core";
-import type { PostFigures } from "../facts.ts";
+import {
+  compareText,
+  distinct,
+  FOREIGN_MINISTRY,
+  groupBy,
+  onlyOne,
+  remembered,
+  type Posting,
+} from "@destinos/core";
+import type { PostAccess, PostFigures } from "../facts.ts";
 import type { Mission } from "../missions.ts";
 import { DEPUTY_POST, HEAD_POST, postNameKey } from "../names.ts";
 
 /** One source's statement about one post. */
-export interface Sighting extends PostFigures {
+export interface Sighting extends PostFigures, PostAccess {
   mission: Mission | undefined;
+  /** Only the staffing lists say. */
+  vacant: boolean | null;
   source: Posting["figuresSource"];
   on: string;
   gazetteRef?: string;
@@ -17,6 +27,7 @@ export interface Post {
   keys: string[];
   mission: Mission;
   sightings: Sighting[];
+  isHeadOfMission?: true;
 }
 
 function oldestFirst(sightings: Sighting[]): Sighting[] {
@@ -40,8 +51,11 @@ export function joinPosts(sightings: readonly Sighting[]): Post[] {
     sightings.filter((sighting) => sighting.postCode),
     (sighting) => sighting.postCode,
   )) {
-    const missions = oldestFirst(group).flatMap((sighting) => sighting.mission ?? []);
-    const mission = missions.findLast(({ unlisted }) => !unlisted) ?? missions.at(-1);
+    oldestFirst(group);
+    const { mission } =
+      group.findLast((sighting) => sighting.mission && !sighting.mission.unlisted) ??
+      group.findLast((sighting) => sighting.mission) ??
+      {};
     if (mission) posts.push({ keys: [`code:${code}`], mission, sightings: group });
   }
 
@@ -64,14 +78,18 @@ export function joinPosts(sightings: readonly Sighting[]): Post[] {
     if (known) onlyOne(known)?.sightings.push(...group);
     else if (group[0]) posts.push({ keys: [key], mission: group[0].mission, sightings: group });
   }
-  for (const post of posts) oldestFirst(post.sightings);
+  for (const post of posts) {
+    const name = oldestFirst(post.sightings).findLast((sighting) => sighting.postName)?.postName ?? "";
+    if (post.mission.ministry === FOREIGN_MINISTRY && nameKey(post.mission, name).endsWith(`|${HEAD_POST}`))
+      post.isHeadOfMission = true;
+  }
   return posts;
 }
 
+type Figures = PostFigures & PostAccess & Pick<Posting, "figuresSource" | "figuresDate">;
+
 /** The newest known value of each field. An unknown value never replaces a known one. */
-export function figuresOf(
-  sightings: readonly Sighting[],
-): PostFigures & Pick<Posting, "figuresSource" | "figuresDate"> {
+export function figuresOf(sightings: readonly Sighting[]): Figures {
   const newest = (known: (sighting: Sighting) => unknown): Sighting | undefined => sightings.findLast(known);
   const priced = newest((sighting) => sighting.yearlyAllowanceCents);
   const dated = priced ?? (sightings.at(-1) as Sighting);
@@ -80,6 +98,8 @@ export function figuresOf(
     postCode: newest((sighting) => sighting.postCode)?.postCode ?? null,
     level: newest((sighting) => sighting.level)?.level ?? null,
     groups: newest((sighting) => sighting.groups.length)?.groups ?? [],
+    provision: newest((sighting) => sighting.provision)?.provision ?? null,
+    corps: newest((sighting) => sighting.corps)?.corps ?? null,
     yearlyAllowanceCents: priced?.yearlyAllowanceCents ?? null,
     figuresSource: dated.source,
     figuresDate: dated.on,

@@ -18,29 +18,15 @@ export function catalogueHandlers({ context, catalogue }: AppParts): HandlersOf<
     },
     async postings({ query }, caller) {
       if (usesAdvancedFilters(query)) await caller.mustHave("advancedFilters");
-      return encodePage(catalogue.snapshot.postingSearch.search(query));
+      return encodePage(catalogue.snapshot, catalogue.snapshot.postingSearch.search(query));
     },
-    async posting({ params }) {
-      const items = catalogue.snapshot.itemsAbout(params.id);
-      return {
-        ...catalogue.snapshot.posting(params.id),
-        lastCall: null,
-        calls: items.filter(({ kind }) => kind === "call"),
-        resolutions: items.filter(({ kind }) => kind === "resolution"),
-      };
-    },
+    posting: async ({ params }) => catalogue.snapshot.postingDetail(params.id),
     async holders({ params, query }) {
       const holders = await holdersAt(context, catalogue.snapshot.posting(params.id).id);
       return { items: holders.slice(query.offset, query.offset + query.limit), total: holders.length };
     },
-    gazette: async ({ query }) => encodePage(catalogue.snapshot.gazetteSearch.search(query)),
-    async gazetteItem({ params }) {
-      const item = catalogue.snapshot.item(params.id);
-      return {
-        ...item,
-        related: [],
-        matchedPostings: item.matchedPostingIds.map((id) => catalogue.snapshot.posting(id)),
-      };
-    },
+    gazette: async ({ query }) =>
+      encodePage(catalogue.snapshot, catalogue.snapshot.gazetteSearch.search(query)),
+    gazetteItem: async ({ params }) => catalogue.snapshot.itemDetail(params.id),
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy, phraseOf } from "@destinos/core";
+import { distinct, groupBy, phraseOf } from "@destinos/core";
 import type { AnnexRow } from "../../domain/gazetteFacts.ts";
 import type { ItemFacts } from "../../domain/itemFacts.ts";
 import { titleCase } from "../../domain/names.ts";
@@ -17,13 +17,11 @@ function placeOf({ unit, locality }: AnnexRow): string {
 }
 
 /** An item's posts, places and deadline sentence, in the gazette's language. It never names a person. */
-export function summaryOf({
-  nature,
-  office,
-  document,
-}: Pick<ItemFacts, "nature" | "office" | "document">): string {
+export function summaryOf(
+  { nature, office, deadlineText }: Pick<ItemFacts, "nature" | "office"> & { deadlineText: string | null },
+  rows: readonly AnnexRow[],
+): string {
   if (office) return `${DECREE_WORDS[nature]}: ${office}.`;
-  const rows = document?.rows ?? [];
   const lines = [...groupBy(rows.slice(0, LISTED_POSTS), placeOf)].map(([place, posts]) => {
     const names = posts
       .map(({ postName, level }) => (level ? `${postName} (nivel ${level})` : postName))
@@ -31,12 +29,10 @@ export function summaryOf({
     return place ? `${place}: ${names}.` : `${names}.`;
   });
   if (rows.length > LISTED_POSTS) lines.push(`Y ${rows.length - LISTED_POSTS} más.`);
-  return [...lines, document?.deadlineText].filter(Boolean).join("\n");
+  return [...lines, deadlineText].filter(Boolean).join("\n");
 }
 
-/** Every post of the annex, for the search index. */
-export function annexWords({ document }: Pick<ItemFacts, "document">): string {
-  return (document?.rows ?? [])
-    .map((row) => [row.unit, row.locality, row.postName, row.postCode].join(" "))
-    .join(" ");
+/** The posts of an annex, for the search index. */
+export function annexWords(rows: readonly AnnexRow[]): string {
+  return distinct(rows.flatMap((row) => [row.unit, row.locality, row.postName, row.postCode])).join(" ");
 }

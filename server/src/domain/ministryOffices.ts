@@ -1,0 +1,147 @@
+// Other ministries' offices abroad. No directory lists them, so each is read from its published name,
+// which is often abbreviated or misspelt and may give only a country or only a city.
+import { fold, LINKING_WORDS, onlyOne, phraseOf, type MissionType } from "@destinos/core";
+import {
+  cityIn,
+  missionTypeIn,
+  organisationIn,
+  type Mission,
+  type MissionDirectory,
+  type Place,
+} from "./missions.ts";
+import { titleCase } from "./names.ts";
+import { cityKey, countryName } from "./places.ts";
+
+export interface PublishedOffice {
+  ministry: string;
+  name: string;
+  locality: string | null;
+  /** Where the source gives a country code. */
+  countryId?: string | null;
+}
+
+/** The words of offices' names. An abbreviation stands for the first word that it begins. */
+const VOCABULARY =
+  `Consejería Agricultura Agregaduría Alimentación Economía Económica Comercio Comercial Oficina Educación
+  Turismo Trabajo Migraciones Seguridad Social Finanzas Defensa Industria Energía Pesca Técnica Cooperación
+  Representación Permanente Española Sección`
+    .split(/\s+/)
+    .map((word) => ({ word, folded: fold(word) }));
+
+/** Spells out an abbreviation, mends a slip inside a known word, and puts the accents back. */
+function spelledOut(token: string): string {
+  const [, letters = "", mark = ""] = /^([\p{L}\d]+)(.*)$/u.exec(token) ?? [];
+  const word = fold(letters).replace(/(?<=^(consejeria|agregaduria|oficina))s$/, "");
+  const known =
+    VOCABULARY.find(({ folded }) => folded === word) ??
+    VOCABULARY.find(({ folded }) =>
+      mark && word.length > 1 && folded.startsWith(word)
+        ? true
+        : word.length > 7 && folded.startsWith(word.slice(0, 6)) && folded.endsWith(word.slice(-2)),
+    );
+  if (known) return known.word + mark.replace(".", "");
+  if (LINKING_WORDS.has(word) && !mark) return word;
+  return titleCase(letters) + (word.length > 4 ? mark.replace(".", "") : mark);
+}
+
+const STARTS_THE_PLACE = /^(ante|embajada|emb|consulado|mision|mis|delegacion|republica|rep|reino)$/;
+
+/** Splits a name into what the office is, as in "Consejería de Turismo", and the words that say where. */
+function splitName(name: string, directory: MissionDirectory): { what: string; where: string } {
+  const tokens =
+    name.replace(/\bM(ED)?\. ?A(MB(IENTE)?)?\b\.?/i, "MEDIO AMBIENTE ").match(/[\p{L}\d]+\.?,?|[-–—(]/gu) ??
+    [];
+  const outsidePlaces = new Set(directory.placesIn(tokens.join(" ")).rest);
+  const startsThePlace = (token: string, at: number): boolean => {
+    const word = phraseOf(token);
+    // One word is no name yet: "Representación en el Centro Interamericano…" goes on.
+    if (word === "en") return at > 1;
+    return STARTS_THE_PLACE.test(word) || !(LINKING_WORDS.has(word) || outsidePlaces.has(word));
+  };
+  const end = [...tokens, "-"].findIndex(startsThePlace);
+  const words = tokens.slice(0, end).map(spelledOut);
+  while (LINKING_WORDS.has(words.at(-1) ?? "")) words.pop();
+  return { what: words.join(" ").replace(/,$/, ""), where: tokens.slice(end).join(" ") };
+}
+
+/** Organisations at which only other ministries have a unit. */
+const AGENCIES: [string, RegExp][] = [
+  ["el PNUMA", /\bpnuma\b|programa de (las )?nac/],
+  ["la OACI", /\boaci\b|aviacion civil/],
+  ["la OMC", /\bomc\b|mundial del? comercio/],
+  ["la OMI", /\bomi\b|maritima internacional/],
+  ["la OIT", /\boit\b|internacional del trabajo/],
+];
+
+function organisationOf(where: string): string | undefined {
+  const undotted = where.replace(/\b(?:\p{L}\. ?){2,}/gu, (initials) => `${initials.replace(/[. ]/g, "")} `);
+  const text = undotted.replace(/\bN\. ?UNIDAS\b/i, "Naciones Unidas");
+  return AGENCIES.find(([, pattern]) => pattern.test(phraseOf(text)))?.[0] ?? organisationIn(text);
+}
+
+/** A city that the directory lacks: the locality, or the part of the name beside the country. */
+function newCityIn({ name, locality }: PublishedOffice): string | null {
+  const city = cityIn(` en ${locality ?? ""}`) ?? cityIn(name.replace(/\.EN /i, ". EN "));
+  const isNoCity = /\b(varias|extranjero|espana|rep|mis|mision|embajada|perm\w*|delegacion|centros?)\b/;
+  return city && !isNoCity.test(phraseOf(city)) && !organisationOf(city) ? city : null;
+}
+
+function placeOf(
+  office: PublishedOffice,
+  seat: Mission | undefined,
+  directory: MissionDirectory,
+): { countryId: string; city: string } | undefined {
+  const phrases = [office.locality ?? "", office.name].flatMap((text) => directory.placesIn(text).found);
+  const isCountry = (places: Place[]): boolean => places.some((place) => !place.city);
+  const named = phrases.flat().find((place) => !place.city)?.countryId;
+  const stated = office.countryId ?? named;
+  // "Guatemala" and "Panamá" name the capital only where no other city is named.
+  const cities = phrases.flatMap((places) => (isCountry(places) ? [] : places));
+  const locality = newCityIn({ ...office, name: "" });
+  const isLocalityNew = locality !== null && directory.placesIn(locality).found.length === 0;
+
+  // Hong Kong and San Juan are filed under one country by the directory and under another by some sources.
+  const territory = phrases.flat().find((place) => place.city && /^(Hong Kong|San Juan)/.test(place.city));
+  const known =
+    territory ?? cities.find((place) => (stated ? place.countryId === stated : place.countryId !== "VA"));
+  if (known?.city && !isLocalityNew) return { countryId: known.countryId, city: known.city };
+  if (seat && !isLocalityNew && (!stated || stated === seat.countryId)) return seat;
+
+  const countryId = stated ?? known?.countryId;
+  if (!countryId) return undefined;
+  const fresh = newCityIn(office);
+  const city = fresh && (directory.cityLike(fresh, countryId) ?? fresh);
+  return { countryId, city: city ?? directory.embassyIn(countryId)?.city ?? countryName(countryId) };
+}
+
+/** What an office deals with. It outlasts the office's renamings and its moves between ministries. */
+const SUBJECTS: [string, RegExp][] = [
+  ["turismo", /turismo|^oet\b/],
+  ["comercio", /comerci|ofecome/],
+  ["trabajo", /trabajo|empleo|laboral/],
+  ["formacion", /centro de formacion/],
+  ["cultura", /centro cultural/],
+];
+
+export function ministryOffice(office: PublishedOffice, directory: MissionDirectory): Mission | undefined {
+  const { what, where } = splitName(office.name, directory);
+  const isRepresentation = missionTypeIn(office.name) === "permanent_representation";
+  // Only the words after the office's own count: "Agricultura y Alimentación" is not the FAO.
+  const organisation = organisationOf(/^Representación/.test(what) ? office.name : where);
+  const seat = onlyOne(directory.representationsTo(organisation));
+  const place = placeOf(office, seat, directory);
+  if (!place) return undefined;
+
+  const { countryId, city } = place;
+  const type: MissionType =
+    isRepresentation || organisation ? "permanent_representation" : directory.hostTypeIn(countryId, city);
+  const isBare = what === "" || missionTypeIn(what) !== null;
+  const host =
+    type === "permanent_representation"
+      ? `Representación Permanente ${organisation ? `ante ${organisation}` : `en ${city}`}`
+      : `${type === "consulate" ? "Consulado" : "Embajada"} en ${city}`;
+  const name = isBare ? host : isRepresentation ? `${what}, ${host}` : `${what} en ${city}`;
+  const subject = SUBJECTS.find(([, pattern]) => pattern.test(phraseOf(what)))?.[0] ?? office.ministry;
+  const key = `office:${subject}:${cityKey(countryId, city)}:${phraseOf(organisation ?? "")}`;
+  return { key, ministry: office.ministry, type, countryId, city, name };
+}
