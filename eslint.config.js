@@ -60,6 +60,8 @@ export default defineConfig([
       ],
     },
   },
+  // The rule against circles overlooks imports of types, and those are what a benchmark would want from its runner.
+  inward("bench/**", "./main.ts"),
   inward("core/src/**", "node:*", "react*", "expo*", "@destinos/*", "../../*"),
   inward(
     "server/src/domain/**",

@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
+import { join } from "node:path";
 import { packageFile } from "../src/infrastructure/packageFiles.ts";
 
 export type Environment = Record<string, string | undefined>;
@@ -21,7 +22,7 @@ export const TEST_SETTINGS = {
   STAFFING_BASE_URL: NOWHERE,
 };
 
-/** Runs a built program with these settings only, in the folder `PWD` if that is one of them. */
+/** Runs a built program with these settings only. `PWD` is the folder to run in, and `CHECKOUT` another copy of the project. */
 export function startProgram(
   program: Program,
   args: string[],
@@ -31,7 +32,7 @@ export function startProgram(
   const [command = "", ...rest] = [
     ...prefix,
     process.execPath,
-    packageFile("dist", `${program}.js`),
+    join(env.CHECKOUT ? join(env.CHECKOUT, "server/dist") : packageFile("dist"), `${program}.js`),
     ...args,
   ];
   const child = spawn(command, rest, {
