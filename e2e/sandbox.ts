@@ -11,7 +11,13 @@ export const WEB_DIR = fileURLToPath(new URL("../mobile/dist/web", import.meta.u
 export async function withSandbox(provide) {
   const folder = mkdtempSync(join(tmpdir(), "destinos-e2e-"));
   const issuer = await startIssuer();
-  const env = { WEB_DIR, SANDBOX_DIR: folder, ...issuerSettings(issuer) };
+  const env = {
+    WEB_DIR,
+    SANDBOX_DIR: folder,
+    OPERATOR_NAME: "Example Operator",
+    OPERATOR_CONTACT: "operator@example.org",
+    ...issuerSettings(issuer),
+  };
   const server = await serverProcess([], env, [], "dev/sandbox");
   await provide({ url: server.url, folder, issuer });
   await Promise.all([server.stop(), issuer.close()]);

@@ -13,7 +13,7 @@ test("check 6: a purchase unlocks GO", async ({ app }) => {
   await expect(app.text(/Free for 7 days\. The first charge of €39\.99 is on/)).toBeVisible();
   await app.button("Buy").click();
   await app.finishSignIn();
-  await app.pay();
+  await app.button("Confirm purchase").click();
   await expect(app.text("Persona Ejemplo Actual")).toBeVisible();
   await expect(app.text("Persona Ejemplo Anterior")).toBeVisible();
   await expect(app.text("71.5")).toBeVisible();

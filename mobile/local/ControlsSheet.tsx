@@ -23,7 +23,7 @@ export function ControlsSheet({
 }): ReactElement {
   const { t, problem } = useWords();
   const words = useLocalWords();
-  const { api, session, purchases, pushRegistration } = useServices();
+  const { api, session, pushRegistration } = useServices();
   const { pendingPlan, notificationsAllowed } = useStore(phone.state);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (work: () => Promise<unknown>) => work().then(() => session.refresh()),
@@ -43,7 +43,7 @@ export function ControlsSheet({
         <Button
           label={words.approve}
           disabled={isPending}
-          onPress={() => mutate(async () => purchases.redeem(await billing.charge(pendingPlan)))}
+          onPress={() => mutate(() => billing.approvePending())}
         />
       )}
       <RowGroup title={t("profile.subscription")}>

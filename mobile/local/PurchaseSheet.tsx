@@ -9,7 +9,7 @@ import type { LocalBilling } from "./billing";
 import { useLocalWords } from "./words";
 
 export function PurchaseSheet({ billing }: { billing: LocalBilling }): ReactElement | null {
-  const { t, euros } = useWords();
+  const { t } = useWords();
   const words = useLocalWords();
   const sheet = useStore(billing.sheet);
   if (!sheet) return null;
@@ -18,7 +18,7 @@ export function PurchaseSheet({ billing }: { billing: LocalBilling }): ReactElem
     <FormSheet title={words.sheet} onClose={() => choose("cancelled")}>
       <Fact
         label={`${t("paywall.title")} · ${t(`paywall.plans.${plan.id}`)}`}
-        value={t(`paywall.prices.${plan.id}`, { price: euros(plan.priceEur) })}
+        value={t(`paywall.prices.${plan.id}`, { price: plan.price })}
         note={plan.trialDays !== null && t("paywall.trial", { days: plan.trialDays })}
       />
       <Txt kind="caption" ink="muted">

@@ -1,4 +1,5 @@
 // Local mode's stand-ins for the phone's store, push service and sign-in. No release includes this folder.
+import { getLocales } from "expo-localization";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { useAllowed } from "@/hooks/useGate";
@@ -13,7 +14,12 @@ import { SignInForm } from "./SignInForm";
 
 export const openDevice: OpenDevice = async (api, deviceId) => {
   const phone = await openLocalPhone();
-  const billing = new LocalBilling(api, deviceId, phone);
+  const billing = new LocalBilling(
+    api,
+    deviceId,
+    phone,
+    getLocales()[0]?.languageCode === "es" ? "es" : "en",
+  );
   const push = new LocalPush(api, `local-${deviceId}`, phone);
 
   function Overlay(): ReactElement {

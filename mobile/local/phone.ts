@@ -1,11 +1,10 @@
-import { BILLING_PERIODS } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { openKeptStore, type KeptStore } from "@/application/keptStore";
+import { localStoreSchema } from "./billing";
 
-const stateSchema = z.object({
-  pendingPlan: z.enum(BILLING_PERIODS).nullable(),
+const stateSchema = localStoreSchema.extend({
   notificationsAllowed: z.boolean(),
   lastPushId: z.string().nullable(),
 });
@@ -17,7 +16,7 @@ export interface LocalPhone {
 }
 
 export async function openLocalPhone(): Promise<LocalPhone> {
-  const initial = { pendingPlan: null, notificationsAllowed: true, lastPushId: null };
+  const initial = { pendingPlan: null, unfinished: [], notificationsAllowed: true, lastPushId: null };
   return {
     state: await openKeptStore(AsyncStorage, "local.1", stateSchema, initial),
     controlsShown: createStore<boolean>(() => false),

@@ -1,4 +1,4 @@
-import type { Citation } from "@destinos/core";
+import type { Citation, Me } from "@destinos/core";
 import type { QueryClient } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 import type { Favourites } from "./favourites";
@@ -32,10 +32,14 @@ export class AccountLifecycle {
   /** In memory only, because an answer may hold data that is part of GO. */
   readonly chat = createStore<{ messages: ChatMessage[] }>(() => ({ messages: [] }));
 
+  /** The account that was last deleted from this phone, for the notice that follows. */
+  readonly deleted = createStore<Pick<Me, "provider" | "store"> | null>(() => null);
+
   constructor(private readonly parts: Parts) {}
 
   async open(): Promise<void> {
-    const { session, cache, client, favourites, pushRegistration } = this.parts;
+    const { session, cache, client, favourites, purchases, pushRegistration } = this.parts;
+    purchases.listen();
     if (session.me?.plan !== "go") await cache.forget(PAID);
     session.account.subscribe(({ me: now }, { me: was }) => {
       if (was && (was.id !== now?.id || (was.plan === "go" && now.plan !== "go"))) {
@@ -53,7 +57,7 @@ export class AccountLifecycle {
     const { session, signOuts, favourites, purchases } = this.parts;
     await Promise.all([
       signOuts.send(),
-      purchases.retryHeld().then(() => session.refresh()),
+      purchases.catchUp().then(() => session.refresh()),
       favourites.sync(),
     ]);
   }
@@ -73,7 +77,7 @@ export class AccountLifecycle {
   private async forgetAccount(): Promise<void> {
     const { session, favourites, purchases } = this.parts;
     favourites.forgetAccount(false);
-    await Promise.all([purchases.held.setState({ receipts: [] }), session.end()]);
+    await Promise.all([purchases.held.setState({ receipts: [], pending: undefined }), session.end()]);
   }
 
   /** Takes effect on the phone at once, and on the server as soon as it can be reached. */
@@ -85,7 +89,22 @@ export class AccountLifecycle {
   }
 
   async deleteAccount(): Promise<void> {
-    await this.parts.api("deleteMe", {});
+    const { api, session } = this.parts;
+    try {
+      await api("deleteMe", {});
+    } catch (error) {
+      // Perhaps only the reply was lost. If so, the server refuses this and any later call with `account_deleted`.
+      await session.refresh();
+      if (session.me) throw error;
+      return;
+    }
+    await this.accountDeleted();
+  }
+
+  async accountDeleted(): Promise<void> {
+    const { me } = this.parts.session;
+    if (!me) return;
     await this.forgetAccount();
+    this.deleted.setState({ provider: me.provider, store: me.store });
   }
 }

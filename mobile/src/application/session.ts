@@ -30,8 +30,14 @@ export class Session {
     return this.account.getState().me;
   }
 
-  async open(): Promise<void> {
-    this.token = await this.secrets.getItem(TOKEN_KEY).catch(() => null);
+  /** The system may start the app on a locked iPhone, whose keychain cannot be read until `unlocked`. */
+  async open(unlocked: () => Promise<void>): Promise<void> {
+    const read = (): Promise<string | null> => this.secrets.getItem(TOKEN_KEY);
+    this.token = await read().catch(() =>
+      unlocked()
+        .then(read)
+        .catch(() => null),
+    );
     // The keychain outlives a reinstall, and a restored backup comes without it.
     if (!this.token !== !this.me) await this.end();
     this.watchExpiry();
@@ -52,7 +58,7 @@ export class Session {
     this.watchExpiry();
   }
 
-  /** Locks GO when its time runs out, with or without a network. */
+  /** Locks GO when its time runs out, with or without a network. Only the server knows whether it has renewed. */
   private watchExpiry(): void {
     clearTimeout(this.expiryTimer);
     const { me } = this;
@@ -62,7 +68,14 @@ export class Session {
       this.expiryTimer = setTimeout(() => void this.refresh(), Math.min(left + 1, LONGEST_TIMER_MS));
     else
       this.account.setState({
-        me: { ...me, plan: "free", planStatus: "expired", planExpiresAt: null, trial: false },
+        me: {
+          ...me,
+          plan: "free",
+          planStatus: "expired",
+          planExpiresAt: null,
+          trial: false,
+          renewalUnconfirmed: me.autoRenew,
+        },
       });
   }
 

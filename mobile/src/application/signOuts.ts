@@ -1,4 +1,4 @@
-import { Refusal } from "@destinos/core";
+import { ERROR_STATUS, Refusal } from "@destinos/core";
 import pLimit from "p-limit";
 import type { Api, KeyValueStore } from "./ports";
 
@@ -35,7 +35,7 @@ export class SignOuts {
     for (const token of await this.waiting().catch(() => [])) {
       const revoked = await this.api("signOut", {}, { token }).then(
         () => true,
-        (error: unknown) => error instanceof Refusal && error.code === "unauthorized",
+        (error: unknown) => error instanceof Refusal && ERROR_STATUS[error.code] === 401,
       );
       if (revoked) await this.edit((tokens) => tokens.filter((other) => other !== token));
     }

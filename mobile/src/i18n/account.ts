@@ -29,19 +29,22 @@ export const accountEn = {
     delete: "Delete account",
     deleteTitle: "Delete your account?",
     deleteMessage:
-      "This removes your account, favourites, assistant messages and support tickets for good. It does not cancel a store subscription.",
+      "This removes your account, favourites, saved searches, alerts, assistant messages and support tickets for good. It does not cancel a store subscription.",
     deleteConfirm: "Delete",
+    deleteUnconfirmed:
+      "With no connection, we could not confirm the deletion. If it went through, the app will say so when it reconnects. Otherwise, try again.",
     deletedTitle: "Your account is deleted",
     deleted:
       "A subscription must still be cancelled in the store. Until you cancel it there, the store keeps charging you.",
-    deletedApple: "You can also stop using Sign in with Apple for this app in your Apple account's settings.",
+    deletedApple:
+      "If your Apple account's settings still list Destinos under Sign in with Apple, you can remove it there.",
   },
   signIn: {
     title: "Sign in",
     reasons: {
       general: "Keep your favourites in your account, on every phone that you use.",
       purchase:
-        "GO belongs to your account, so that its alerts can reach you. Sign in, and you will come straight back.",
+        "GO belongs to your account, so that its alerts can reach you. Sign in, and you will carry straight on.",
       ended: "Your session has ended. Sign in to carry on where you were.",
     },
     providers: {
@@ -62,6 +65,7 @@ export const accountEn = {
     send: "Send",
     sent: "Your message is sent.",
     offline: "Support needs a connection. Your text stays here.",
+    unconfirmed: "The connection failed before we could confirm it. Send it again: it will not arrive twice.",
     discardTitle: "Discard your message?",
     discardMessage: "It has not been sent.",
     discard: "Discard",
@@ -100,20 +104,22 @@ export const accountEs: typeof accountEn = {
     delete: "Eliminar cuenta",
     deleteTitle: "¿Eliminar tu cuenta?",
     deleteMessage:
-      "Se borrarán para siempre tu cuenta, tus favoritos, tus mensajes al asistente y tus consultas de soporte. No cancela la suscripción de la tienda.",
+      "Se borrarán para siempre tu cuenta, tus favoritos, tus búsquedas guardadas, tus avisos, tus mensajes al asistente y tus consultas de soporte. No cancela la suscripción de la tienda.",
     deleteConfirm: "Eliminar",
+    deleteUnconfirmed:
+      "Sin conexión no hemos podido confirmar la eliminación. Si se ha completado, la aplicación te lo dirá al reconectar. Si no, vuelve a intentarlo.",
     deletedTitle: "Tu cuenta se ha eliminado",
     deleted:
       "Si tienes una suscripción, debes cancelarla en la tienda. Hasta que lo hagas, la tienda seguirá cobrándote.",
     deletedApple:
-      "También puedes dejar de usar Iniciar sesión con Apple para esta aplicación en los ajustes de tu cuenta de Apple.",
+      "Si Destinos sigue apareciendo en «Iniciar sesión con Apple», en los ajustes de tu cuenta de Apple, puedes quitarlo allí.",
   },
   signIn: {
     title: "Iniciar sesión",
     reasons: {
       general: "Guarda tus favoritos en tu cuenta, en todos los teléfonos que uses.",
       purchase:
-        "GO va ligado a tu cuenta para poder enviarte los avisos. Inicia sesión y volverás donde estabas.",
+        "GO va ligado a tu cuenta para poder enviarte los avisos. Inicia sesión y seguirás donde estabas.",
       ended: "Tu sesión ha caducado. Inicia sesión para seguir donde estabas.",
     },
     providers: {
@@ -134,6 +140,7 @@ export const accountEs: typeof accountEn = {
     send: "Enviar",
     sent: "Tu mensaje se ha enviado.",
     offline: "El soporte necesita conexión. Tu texto se conserva aquí.",
+    unconfirmed: "La conexión falló antes de poder confirmarlo. Vuelve a enviarlo: no llegará dos veces.",
     discardTitle: "¿Descartar tu mensaje?",
     discardMessage: "Aún no se ha enviado.",
     discard: "Descartar",

@@ -12,6 +12,13 @@ export const planEn = {
       expired: "GO has expired. Your favourites are kept.",
       payment_problem: "Payment problem. Update your payment method in the store.",
     },
+    periods: {
+      monthly: "Monthly plan",
+      yearly: "Yearly plan",
+    },
+    onHold: "GO, on hold",
+    renewalUnconfirmed:
+      "Could not confirm your renewal. If the store has renewed it, GO returns as soon as we can check. Do not buy again.",
     trial_one: "Free trial, {{count}} day left",
     trial_other: "Free trial, {{count}} days left",
     firstCharge: "First charge on {{date}}",
@@ -24,13 +31,14 @@ export const planEn = {
     transferConfirm: "Move it",
     outcomes: {
       active: "GO is active.",
-      pending: "The purchase is waiting for approval. GO starts once the store confirms it.",
+      pending: "Your purchase is pending, waiting for approval. GO starts once the store confirms it.",
       failed: "The purchase did not go through. Your plan has not changed.",
       unconfirmed:
         "We could not confirm your purchase yet. Do not buy again: we keep trying, and you can also restore it.",
       refused: "The store's receipt was not accepted. Try restoring your purchases.",
       nothingToRestore: "This store account has no active subscription.",
       unavailable: "Purchases are not available in this build.",
+      restoreFailed: "Your purchases could not be restored. Check your connection and try again.",
       keptElsewhere: "The subscription stays with the other account.",
     },
   },
@@ -46,8 +54,8 @@ export const planEn = {
       support: "Priority support is part of GO",
     },
     features: {
-      browse: "Postings, gazette and calculator",
-      alerts: "E-mail and push alerts",
+      browse: "Postings, gazette, jobs and calculator",
+      alerts: "Alerts for favourites and saved searches",
       unlimitedQuestions: "Unlimited questions",
       holders: "Holder history",
       city: "Cost and quality of life",
@@ -72,6 +80,9 @@ export const planEn = {
       "It renews automatically at {{price}} until you cancel in the store. The app stays free to use without GO.",
     buy: "Buy",
     restore: "Restore",
+    alertsNote:
+      "Alerts tell you of a call, its closing date and its result, by e-mail and on your phone. E-mail comes first.",
+    boughtElsewhere: "If your account already has GO, it works here too.",
     offline: "Buying needs a connection.",
   },
 };
@@ -90,6 +101,13 @@ export const planEs: typeof planEn = {
       expired: "GO ha caducado. Tus favoritos se conservan.",
       payment_problem: "Problema con el pago. Actualiza tu método de pago en la tienda.",
     },
+    periods: {
+      monthly: "Plan mensual",
+      yearly: "Plan anual",
+    },
+    onHold: "GO, en espera",
+    renewalUnconfirmed:
+      "No se ha podido confirmar tu renovación. Si la tienda la ha cobrado, GO volverá en cuanto podamos comprobarlo. No vuelvas a comprar.",
     trial_one: "Prueba gratuita, queda {{count}} día",
     trial_other: "Prueba gratuita, quedan {{count}} días",
     firstCharge: "Primer cobro el {{date}}",
@@ -109,6 +127,7 @@ export const planEs: typeof planEn = {
       refused: "No se ha aceptado el recibo de la tienda. Prueba a restaurar tus compras.",
       nothingToRestore: "Esta cuenta de la tienda no tiene ninguna suscripción activa.",
       unavailable: "Las compras no están disponibles en esta versión.",
+      restoreFailed: "No se han podido restaurar tus compras. Comprueba tu conexión y vuelve a intentarlo.",
       keptElsewhere: "La suscripción sigue en la otra cuenta.",
     },
   },
@@ -124,8 +143,8 @@ export const planEs: typeof planEn = {
       support: "El soporte prioritario forma parte de GO",
     },
     features: {
-      browse: "Puestos, BOE y calculadora",
-      alerts: "Avisos por correo y push",
+      browse: "Puestos, BOE, empleo y calculadora",
+      alerts: "Avisos de favoritos y búsquedas guardadas",
       unlimitedQuestions: "Preguntas ilimitadas",
       holders: "Historial de titulares",
       city: "Coste y calidad de vida",
@@ -150,6 +169,9 @@ export const planEs: typeof planEn = {
       "Se renueva automáticamente por {{price}} hasta que la canceles en la tienda. Sin GO puedes seguir usando la aplicación gratis.",
     buy: "Comprar",
     restore: "Restaurar",
+    alertsNote:
+      "Los avisos te informan de la convocatoria, del fin del plazo y de la resolución, por correo y en el teléfono. El correo llega antes.",
+    boughtElsewhere: "Si tu cuenta ya tiene GO, también funciona aquí.",
     offline: "Para comprar necesitas conexión.",
   },
 };

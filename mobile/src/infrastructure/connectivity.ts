@@ -17,3 +17,14 @@ export function followPhone(probe: () => void): void {
     return () => listener.remove();
   });
 }
+
+export function untilInForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    if (AppState.currentState === "active") return resolve();
+    const listener = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      listener.remove();
+      resolve();
+    });
+  });
+}

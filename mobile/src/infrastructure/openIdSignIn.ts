@@ -1,10 +1,19 @@
-import type { OidcProvider } from "@destinos/core";
+// Gets an ID token from Apple or Google. Nothing here waits for our server: a browser blocks a popup that opens late.
+import type { OidcProvider, ResponseOf } from "@destinos/core";
+import { AppleAuthenticationScope, signInAsync } from "expo-apple-authentication";
 import { AuthRequest } from "expo-auth-session";
 import { randomUUID } from "expo-crypto";
 import { createURL } from "expo-linking";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { Platform } from "react-native";
-import type { Api } from "@/application/ports";
+
+export type SignInStart = ResponseOf<"startSignIn">;
+
+export interface Authorization {
+  token: string;
+  /** Apple's, which the server trades for the token that it revokes when the account is deleted. */
+  code?: string;
+}
 
 /** Apple has no "id_token" response on its own, and no "openid" scope. */
 const REQUESTS = {
@@ -12,11 +21,19 @@ const REQUESTS = {
   google: { responseType: "id_token", scopes: ["openid", "email"] },
 };
 
-/** Gets an ID token in the system browser. The provider posts it to the server, which hands it back here. Null if the user backs out. */
-export async function askProvider(api: Api, provider: OidcProvider): Promise<string | null> {
-  const { nonce, clientId, redirectUri, authorizationEndpoint } = await api("startSignIn", {
-    body: { provider },
-  });
+async function askIphone({ nonce }: SignInStart): Promise<Authorization | null> {
+  try {
+    const credential = await signInAsync({ nonce, requestedScopes: [AppleAuthenticationScope.EMAIL] });
+    return { token: credential.identityToken ?? "", code: credential.authorizationCode ?? undefined };
+  } catch (error) {
+    if ((error as { code?: string }).code === "ERR_REQUEST_CANCELED") return null;
+    throw error;
+  }
+}
+
+/** The provider posts its reply to the server, which hands it back here. */
+async function askInBrowser(provider: OidcProvider, start: SignInStart): Promise<Authorization | null> {
+  const { nonce, clientId, redirectUri, authorizationEndpoint } = start;
   const request = new AuthRequest({
     ...REQUESTS[provider],
     clientId,
@@ -31,7 +48,13 @@ export async function askProvider(api: Api, provider: OidcProvider): Promise<str
   );
   if (browser.type !== "success") return null;
   const result = request.parseReturnUrl(browser.url);
-  if (result.type === "success" && result.params.id_token) return result.params.id_token;
+  if (result.type === "success" && result.params.id_token)
+    return { token: result.params.id_token, code: result.params.code };
   if (result.type === "error" && /cancel|denied/.test(result.params.error ?? "")) return null;
   throw new Error("The provider did not return a token.");
+}
+
+/** Null if the user backs out. */
+export function askProvider(provider: OidcProvider, start: SignInStart): Promise<Authorization | null> {
+  return provider === "apple" && Platform.OS === "ios" ? askIphone(start) : askInBrowser(provider, start);
 }

@@ -1,5 +1,5 @@
 // The composition root.
-import { endpoints, Refusal, type Endpoint, type OidcProvider } from "@destinos/core";
+import { endpoints, Refusal, type Endpoint } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -18,9 +18,8 @@ import { createQueries } from "@/application/queries";
 import { accountSchema, Session, SIGNED_OUT } from "@/application/session";
 import { SignOuts } from "@/application/signOuts";
 import { createApi } from "./apiClient";
-import { followPhone } from "./connectivity";
+import { followPhone, untilInForeground } from "./connectivity";
 import type { OpenDevice } from "./deviceParts";
-import { askProvider } from "./openIdSignIn";
 import { secrets } from "./secrets";
 import { serverAddress } from "./serverAddress";
 
@@ -85,6 +84,7 @@ export async function createServices(openDevice: OpenDevice) {
           if (method !== "GET") router.navigate({ pathname: "/paywall", params: { feature: needs } });
         });
       }
+      if (code === "account_deleted") void lifecycle.accountDeleted();
       if (code !== "unauthorized" || name === "signOut") return;
       void lifecycle.sessionEnded();
       router.navigate({ pathname: "/sign-in", params: { reason: "ended" } });
@@ -107,7 +107,7 @@ export async function createServices(openDevice: OpenDevice) {
     cache,
     client,
   });
-  await Promise.all([cache.open(), session.open()]);
+  await Promise.all([cache.open(), session.open(untilInForeground)]);
   await lifecycle.open();
 
   /** Starts the background work, and gives the function that stops it. */
@@ -129,7 +129,6 @@ export async function createServices(openDevice: OpenDevice) {
 
   return {
     api,
-    askProvider: (provider: OidcProvider) => askProvider(api, provider),
     client,
     queries,
     preferences: stored.preferences,

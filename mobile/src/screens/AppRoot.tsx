@@ -16,6 +16,7 @@ import { LanguageContext, useWords } from "@/hooks/useWords";
 import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
 import { layout, SchemeContext, space, themed } from "@/theme";
+import { DeletionNotice } from "./account/DeletionNotice";
 import { StartFailed, UpdateNeeded, useSystemLook } from "./WholeAppNotices";
 
 void SplashScreen.preventAutoHideAsync();
@@ -56,6 +57,7 @@ function Frame(): ReactElement {
         </View>
       )}
       {unsaved && <Notice tone="danger" text={t("common.unsaved")} />}
+      <DeletionNotice />
       {services.device.Overlay && <services.device.Overlay />}
       {outdated ? (
         <UpdateNeeded />

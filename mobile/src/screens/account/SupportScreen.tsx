@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { Stack, useNavigation } from "expo-router";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { Unreachable } from "@/application/ports";
 import { Button } from "@/components/base/Button";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
@@ -52,10 +53,13 @@ export function SupportScreen(): ReactElement {
     reset,
     formState: { errors, isDirty },
   } = useForm({ resolver: zodResolver(ticketFormSchema), defaultValues: { subject: "", message: "" } });
-  const sending = useMutation({
-    mutationFn: (body: TicketForm) => api("support", { body }),
-    onSuccess: () => reset(),
-  });
+  // The server takes a repeated text for the same ticket, so sending again is always safe.
+  const sending = useMutation({ mutationFn: (body: TicketForm) => api("support", { body }) });
+  const send = (form: TicketForm): void =>
+    gate.pass(() => sending.mutate(form, { onSuccess: () => reset() }));
+  const sent = sending.isSuccess && !isDirty;
+  // The form is emptied once it is sent, which would lose whatever was typed meanwhile.
+  const editable = !offline && !sending.isPending;
   useDiscardQuestion(isDirty);
 
   const errorOf = (name: keyof TicketForm): string | undefined =>
@@ -68,14 +72,19 @@ export function SupportScreen(): ReactElement {
       {offline ? (
         <Notice tone="warning" icon="cloud-offline-outline" text={t("support.offline")} />
       ) : (
-        sending.error && <Notice tone="danger" text={problem(sending.error)} />
+        sending.error && (
+          <Notice
+            tone="danger"
+            text={sending.error instanceof Unreachable ? t("support.unconfirmed") : problem(sending.error)}
+          />
+        )
       )}
-      {sending.isSuccess && !isDirty && <Notice tone="success" text={t("support.sent")} />}
+      {sent && <Notice tone="success" text={t("support.sent")} />}
       <Button
         label={t("support.send")}
         busy={sending.isPending}
-        disabled={offline}
-        onPress={() => void handleSubmit((form) => gate.pass(() => sending.mutate(form)))()}
+        disabled={offline || sent}
+        onPress={() => void handleSubmit(send)()}
       />
     </>
   );
@@ -96,14 +105,14 @@ export function SupportScreen(): ReactElement {
           name="subject"
           label={t("support.subject")}
           error={errorOf("subject")}
-          editable={!offline}
+          editable={editable}
         />
         <Field
           control={control}
           name="message"
           label={t("support.message")}
           error={errorOf("message")}
-          editable={!offline}
+          editable={editable}
           multiline
         />
       </Scroller>

@@ -1,9 +1,10 @@
-import { FEATURES, type PlanId, type StorePlan } from "@destinos/core";
+import { FEATURES, type PlanId } from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
 import { addDays } from "date-fns/addDays";
-import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import type { OfferedPlan } from "@/application/billing";
 import { PERSONAL } from "@/application/queries";
 import { Button } from "@/components/base/Button";
 import { Notice } from "@/components/base/Notice";
@@ -12,11 +13,11 @@ import { Txt } from "@/components/base/Txt";
 import { goBack, Scroller, StackPage } from "@/components/layout/Page";
 import { Waiting } from "@/components/layout/QueryStates";
 import { LegalLinks } from "@/components/LegalLinks";
-import { usePurchasing } from "@/hooks/usePurchasing";
+import { CityCoverageNote } from "@/components/pay/CityCoverageNote";
+import { usePurchasing, useWaitingFor } from "@/hooks/usePurchasing";
 import { useMe, useOffline, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { layout, round, space, themed } from "@/theme";
-import { useAwaitsConfirmation } from "./PlanCard";
 import { PlanComparison } from "./PlanComparison";
 
 const useStyles = themed((palette) => ({
@@ -38,12 +39,12 @@ function PlanOption({
   chosen,
   onPress,
 }: {
-  plan: StorePlan;
+  plan: OfferedPlan;
   chosen: boolean;
   onPress(): void;
 }): ReactElement {
   const styles = useStyles();
-  const { t, euros } = useWords();
+  const { t } = useWords();
   return (
     <Touch
       role="radio"
@@ -53,17 +54,16 @@ function PlanOption({
     >
       <Txt kind="label">{t(`paywall.plans.${plan.id}`)}</Txt>
       <Txt kind="section" ink="accent">
-        {t(`paywall.prices.${plan.id}`, { price: euros(plan.priceEur) })}
+        {t(`paywall.prices.${plan.id}`, { price: plan.price })}
       </Txt>
       {plan.trialDays && <Txt kind="caption">{t("paywall.trial", { days: plan.trialDays })}</Txt>}
     </Touch>
   );
 }
 
-function PlanTerms({ plan: { id, priceEur, trialDays } }: { plan: StorePlan }): ReactElement {
-  const { t, euros, localDay } = useWords();
+function PlanTerms({ plan: { id, price, trialDays } }: { plan: OfferedPlan }): ReactElement {
+  const { t, localDay } = useWords();
   const { session } = useServices();
-  const price = euros(priceEur);
   const trial =
     trialDays &&
     t("paywall.trialTerms", {
@@ -81,18 +81,19 @@ function PlanTerms({ plan: { id, priceEur, trialDays } }: { plan: StorePlan }): 
 }
 
 export function PaywallScreen(): ReactElement {
-  const params = useLocalSearchParams<{ feature?: string }>();
+  const params = useLocalSearchParams<{ feature?: string; postingId?: string }>();
   const feature = FEATURES.find((name) => name === params.feature);
   const { t } = useWords();
   const { billing } = useServices().device;
   const offline = useOffline();
-  const hasGo = useMe()?.plan === "go";
-  const awaiting = useAwaitsConfirmation();
+  const me = useMe();
+  const hasGo = me?.plan === "go";
+  const waitingFor = useWaitingFor();
   const { start, busy, result } = usePurchasing();
   // Never kept: an old answer could promise a trial that has since been used.
   const plans = useQuery({ queryKey: [PERSONAL, "plans"], queryFn: () => billing.getPlans(), gcTime: 0 });
   const [planId, setPlanId] = useState<PlanId>("yearly");
-  const plan = plans.data?.find(({ id }) => id === planId);
+  const plan = plans.data?.find(({ id }) => id === planId) ?? plans.data?.[0];
 
   useFocusEffect(useCallback(() => void (hasGo && goBack()), [hasGo]));
 
@@ -100,10 +101,10 @@ export function PaywallScreen(): ReactElement {
     <>
       {offline ? (
         <Notice tone="warning" icon="cloud-offline-outline" text={t("paywall.offline")} />
-      ) : awaiting && !busy ? (
-        <Notice tone="warning" text={t("plan.outcomes.unconfirmed")} />
+      ) : result ? (
+        <Notice {...result} />
       ) : (
-        result && <Notice {...result} />
+        waitingFor && <Notice tone="warning" text={t(`plan.outcomes.${waitingFor}`)} />
       )}
       <View style={layout.columns}>
         <Button
@@ -116,8 +117,8 @@ export function PaywallScreen(): ReactElement {
         <Button
           label={t("paywall.buy")}
           busy={busy}
-          disabled={offline || !plan || awaiting}
-          onPress={() => start(planId)}
+          disabled={offline || !plan || waitingFor === "unconfirmed"}
+          onPress={() => plan && start(plan.id)}
           style={layout.fill}
         />
       </View>
@@ -129,15 +130,22 @@ export function PaywallScreen(): ReactElement {
         <Txt role="heading" aria-level={2} kind="screen">
           {t(feature ? `paywall.needs.${feature}` : "paywall.general")}
         </Txt>
+        {params.postingId && <CityCoverageNote postingIds={params.postingId.split(",")} />}
+        {me?.renewalUnconfirmed && <Notice tone="warning" text={t("plan.renewalUnconfirmed")} />}
         {plans.data?.length === 0 ? (
-          <Notice tone="warning" text={t("plan.outcomes.unavailable")} />
+          <Notice tone="warning" text={t("plan.outcomes.unavailable")}>
+            <Txt>{t("paywall.boughtElsewhere")}</Txt>
+            {!me && (
+              <Button kind="outline" label={t("signIn.title")} onPress={() => router.push("/sign-in")} />
+            )}
+          </Notice>
         ) : plans.data ? (
           <View role="radiogroup" aria-label={t("paywall.title")} style={layout.columns}>
             {plans.data.map((option) => (
               <PlanOption
                 key={option.id}
                 plan={option}
-                chosen={option.id === planId}
+                chosen={option === plan}
                 onPress={() => setPlanId(option.id)}
               />
             ))}
@@ -147,6 +155,9 @@ export function PaywallScreen(): ReactElement {
         )}
         {plan && <PlanTerms plan={plan} />}
         <PlanComparison wanted={feature} />
+        <Txt kind="caption" ink="muted">
+          {t("paywall.alertsNote")}
+        </Txt>
         <LegalLinks />
       </Scroller>
     </StackPage>

@@ -1,32 +1,43 @@
 import { FREE_QUESTIONS_PER_DAY, type Me } from "@destinos/core";
 import { millisecondsInDay } from "date-fns/constants";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 import { HeroCard } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
+import { useWaitingFor } from "@/hooks/usePurchasing";
 import { useMe, useServices } from "@/hooks/useServices";
 import { useWords, type Words } from "@/hooks/useWords";
 
-function statusLines({ t, localDay }: Words, me: Me | null, now: number): string[] {
-  const status = me?.planStatus ?? "free";
-  const date = me?.planExpiresAt ? localDay(me.planExpiresAt) : "";
-  if (status === "trial") {
-    const count = Math.max(1, Math.ceil((Date.parse(me?.planExpiresAt ?? "") - now) / millisecondsInDay));
-    return [
-      t("plan.trial", { count }),
-      t(me?.autoRenew ? "plan.firstCharge" : "plan.statuses.ends", { date }),
-    ];
-  }
-  return [
-    t(`plan.statuses.${status}`, { date, limit: FREE_QUESTIONS_PER_DAY }),
-    ...(status === "payment_problem" && date ? [t("plan.statuses.ends", { date })] : []),
-  ];
+/** "€39.99 a year". It names its own period, because a subscription may be set to renew as the other plan. */
+function chargeText({ t, euros, number }: Words, charge: NonNullable<Me["nextCharge"]>): string {
+  const { planId, amount, currency } = charge;
+  const price =
+    currency === "EUR"
+      ? euros(amount)
+      : `${number(amount, Number.isInteger(amount) ? 0 : 2)}\u00a0${currency}`;
+  return t(`paywall.prices.${planId}`, { price });
 }
 
-/** Shows for as long as the store has charged for something that the server has not confirmed. */
-export function useAwaitsConfirmation(): boolean {
-  const userId = useMe()?.id;
-  return useStore(useServices().purchases.held).receipts.some((receipt) => receipt.userId === userId);
+function statusLines(words: Words, me: Me | null, now: number): (string | false | null)[] {
+  const { t, localDay } = words;
+  if (me?.renewalUnconfirmed) return [t("plan.renewalUnconfirmed")];
+  if (!me?.planExpiresAt) {
+    const lapsed =
+      me?.planStatus === "expired" || me?.planStatus === "payment_problem" ? me.planStatus : null;
+    return [t(`plan.statuses.${lapsed ?? "free"}`, { limit: FREE_QUESTIONS_PER_DAY })];
+  }
+
+  const { planStatus, planId, planExpiresAt, autoRenew, nextCharge } = me;
+  const date = localDay(planExpiresAt);
+  const daysLeft = Math.max(1, Math.ceil((Date.parse(planExpiresAt) - now) / millisecondsInDay));
+  const willCharge = autoRenew && planStatus !== "payment_problem";
+  const chargeDay = t(planStatus === "trial" ? "plan.firstCharge" : "plan.statuses.renews", { date });
+  return [
+    planId && t(`plan.periods.${planId}`),
+    planStatus === "trial" && t("plan.trial", { count: daysLeft }),
+    planStatus === "payment_problem" && t("plan.statuses.payment_problem"),
+    !willCharge && t("plan.statuses.ends", { date }),
+    willCharge && (nextCharge ? `${chargeDay}: ${chargeText(words, nextCharge)}` : chargeDay),
+  ];
 }
 
 export function PlanCard(): ReactElement {
@@ -34,14 +45,15 @@ export function PlanCard(): ReactElement {
   const { t } = words;
   const me = useMe();
   const { session } = useServices();
+  const waitingFor = useWaitingFor();
   return (
     <>
       <HeroCard
         label={t("plan.yours")}
-        value={t(`plan.names.${me?.plan ?? "free"}`)}
+        value={t(me?.renewalUnconfirmed ? "plan.onHold" : `plan.names.${me?.plan ?? "free"}`)}
         notes={statusLines(words, me, session.serverNow())}
       />
-      {useAwaitsConfirmation() && <Notice tone="warning" text={t("plan.outcomes.unconfirmed")} />}
+      {waitingFor && <Notice tone="warning" text={t(`plan.outcomes.${waitingFor}`)} />}
     </>
   );
 }

@@ -10,6 +10,8 @@ import { Labelled } from "@/components/form/Field";
 import { Segments } from "@/components/form/Segments";
 import { PageTitle, Scroller } from "@/components/layout/Page";
 import { LegalLinks } from "@/components/LegalLinks";
+import { openComparison } from "@/components/pay/CompareButton";
+import { SituationRow } from "@/components/pay/SituationRow";
 import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
@@ -74,7 +76,7 @@ export function ProfileScreen(): ReactElement {
       />
       <PlanCard />
       {!me && <Button label={t("signIn.title")} onPress={() => router.push("/sign-in")} />}
-      {me?.plan !== "go" && (
+      {me?.plan !== "go" && !me?.renewalUnconfirmed && (
         <Button
           kind={me ? "solid" : "outline"}
           label={t("plan.get")}
@@ -96,6 +98,13 @@ export function ProfileScreen(): ReactElement {
           label={t("calculator.title")}
           onPress={() => router.push("/calculator")}
         />
+        <Row
+          role="link"
+          icon="git-compare-outline"
+          label={t("compare.title")}
+          onPress={() => openComparison()}
+        />
+        <SituationRow />
       </RowGroup>
       <AlertSettings />
       <RowGroup title={t("profile.subscription")}>
@@ -121,7 +130,7 @@ export function ProfileScreen(): ReactElement {
       {result && <Notice {...result} />}
       <Appearance />
       <SourcesStatement />
-      <AccountActions />
+      {me && <AccountActions key={me.id} />}
       <LegalLinks />
     </Scroller>
   );

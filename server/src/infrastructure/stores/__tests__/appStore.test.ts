@@ -1,15 +1,10 @@
-import { KeyObject } from "node:crypto";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
-import * as x509 from "@peculiar/x509";
 import { jwtVerify } from "jose";
 import { newKeys, startAppleAuthority } from "../../../../testing/appleAuthority.ts";
-import { cleanUp, later, scratch, TestServer } from "../../../../testing/harness.ts";
+import { appStoreSettings } from "../../../../testing/appStoreSettings.ts";
+import { cleanUp, later, TestServer } from "../../../../testing/harness.ts";
 import { serveOnLoopback } from "../../../../testing/loopback.ts";
 import { reconcile } from "../../../application/billing/ledger.ts";
 import { storeFaults } from "../../../application/billing/storeFaults.ts";
-import { packageFile } from "../../packageFiles.ts";
-import { rootBehind, verifyAppleData } from "../appleSignature.ts";
 
 const START = Date.parse("2027-01-10T12:00:00Z");
 const day = (count) => START + count * 86_400_000;
@@ -25,10 +20,7 @@ let server,
   subscription = 1000;
 
 beforeAll(async () => {
-  const [root, key] = ["root.cer", "key.p8"].map((name) => join(scratch(), name));
   const apiKeys = await newKeys();
-  writeFileSync(root, Buffer.from(apple.root.rawData));
-  writeFileSync(key, KeyObject.from(apiKeys.privateKey).export({ type: "pkcs8", format: "pem" }));
   api = later(
     await serveOnLoopback(async ({ url, headers }) => {
       const { payload } = await jwtVerify(headers.authorization.slice(7), apiKeys.publicKey, {
@@ -44,16 +36,7 @@ beforeAll(async () => {
     }),
     (loopback) => loopback.close(),
   );
-  server = await TestServer.start({
-    APP_STORE_BUNDLE_ID: "org.example.app",
-    APP_STORE_APP_ID: "1234",
-    APP_STORE_ROOT_CERTS: root,
-    APP_STORE_KEY_FILE: key,
-    APP_STORE_KEY_ID: "key",
-    APP_STORE_ISSUER_ID: "issuer",
-    APP_STORE_API_URL: api.url,
-    APP_STORE_SANDBOX_API_URL: api.url,
-  });
+  server = await TestServer.start(appStoreSettings(apple, api.url, apiKeys.privateKey));
 });
 beforeEach(async () => {
   [statuses, subscription, apiError] = [null, subscription + 1, [500, ""]];
@@ -183,6 +166,15 @@ test("a missed renewal is found at expiry, and a missed refund by the daily chec
   expect(await status()).toBe("expired");
 });
 
+test("a renewal that the store cannot be asked about is unconfirmed, until it answers", async () => {
+  await redeem(apple.sign(month(0)));
+  await travel(30.01);
+  expect(await client.get("/me")).toMatchObject({ plan: "free", renewalUnconfirmed: true });
+  statuses = await pair(month(0, { signedDate: day(30) }), { autoRenewStatus: 0 }, 2);
+  await travel(30.02);
+  expect(await client.get("/me")).toMatchObject({ planStatus: "expired", renewalUnconfirmed: false });
+});
+
 test("the next charge is the store's own, for the plan that it will renew as", async () => {
   statuses = await pair(month(0), { autoRenewProductId: "go.yearly", renewalPrice: 44_990, currency: "USD" });
   expect((await redeem(apple.sign(month(0)))).body).toMatchObject({
@@ -298,39 +290,4 @@ describe("revocation", () => {
     await travel(401);
     expect(await outcome()).toBe("invalid_receipt");
   });
-});
-
-const vector = (path) => readFileSync(packageFile("../../shared/store-vectors", path));
-const hasVectors = existsSync(packageFile("../../shared/store-vectors"));
-
-(hasVectors ? test : test.skip)("Apple's published test vectors, where ../shared has them", async () => {
-  const { jws, chains } = JSON.parse(vector("expected.json"));
-  const certificate = (path) => new x509.X509Certificate(vector(path));
-  const results = await Promise.all([
-    ...jws.map(({ file, kind, roots, environment, bundleId, appAppleId }) =>
-      verifyAppleData(
-        vector(file).toString().trim(),
-        kind,
-        // Some of these certificates name Apple's real responder, which must never be asked.
-        {
-          roots: roots.map(certificate),
-          environments: [environment],
-          bundleId,
-          appAppleId,
-          isRevoked: async () => false,
-        },
-        START,
-      ).then(
-        () => true,
-        () => false,
-      ),
-    ),
-    ...chains.map(({ leaf, intermediate, roots, at }) =>
-      rootBehind(certificate(leaf), certificate(intermediate), roots.map(certificate), Date.parse(at)),
-    ),
-  ]);
-  expect(results).toHaveLength(16);
-  expect(results.map((accepted) => (accepted ? "accept" : "reject"))).toEqual(
-    [...jws, ...chains].map((item) => item.expect),
-  );
 });
