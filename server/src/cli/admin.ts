@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { runProgram } from "./program.ts";
+import { addReadCommand } from "./readCommand.ts";
 import { addRecordCommands } from "./recordCommands.ts";
 import { addSourceCommands } from "./sourceCommands.ts";
 import { addStatusCommand } from "./statusCommand.ts";
@@ -12,6 +13,7 @@ const program = new Command("destinos-admin").description(
 );
 for (const add of [
   addSourceCommands,
+  addReadCommand,
   addStatusCommand,
   addUpkeepCommands,
   addRecordCommands,

@@ -44,6 +44,8 @@ export interface DocumentFacts {
   closingDates: ClosingDate[];
   /** What a correction adds to the term of the call that it cites. */
   extension: Term | null;
+  /** A correction that starts the call's term again from its own publication, without saying how long it is. */
+  restartsTerm?: boolean;
   mentionedCodes: string[];
   changes: FigureChange[];
   /**
@@ -55,8 +57,6 @@ export interface DocumentFacts {
   partial: boolean;
   /** The checks that the reading failed, described for the operator. Empty for a whole reading. */
   problems: string[];
-  /** The same as `problems`. */
-  unread?: string[];
 }
 
 /** A person named by a document. `name` is null once the person has been erased. */

@@ -1,4 +1,5 @@
-import { getDocumentProxy } from "unpdf";
+import { groupBy } from "@destinos/core";
+import { drawnPages, WORD_GAP, type DrawnPage, type DrawnWord } from "./pdfDrawing.ts";
 
 /** A run of text. `y` is its baseline, and grows down the page as the text is read, however the page is turned. */
 export interface TextRun {
@@ -9,69 +10,66 @@ export interface TextRun {
   size: number;
 }
 
-const MAX_PAGES = 400;
-const FURNITURE =
-  /^(BOLETÍN OFICIAL DEL ESTADO$|Núm\. \d+$|Sec\. [IV]+|Pág\. \d+$|cve: ?BOE|Verificable en|https?:\/\/www\.boe\.es$|D\. ?L\.: M-|(Lunes|Martes|Miércoles|Jueves|Viernes|Sábado|Domingo) \d+ de \w+ de \d{4}$)/;
+/** Runs further apart than this share of the font's size are in different columns. */
+const COLUMN_GAP = 0.7;
 
-/** The runs of each page in reading order, without the gazette's running heads or text set in another direction. */
-export async function pdfPages(bytes: Buffer): Promise<TextRun[][]> {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-  try {
-    if (pdf.numPages > MAX_PAGES) throw new Error(`the PDF has over ${MAX_PAGES} pages`);
-    const pages: TextRun[][] = [];
-    for (let number = 1; number <= pdf.numPages; number++) {
-      const { items } = await (await pdf.getPage(number)).getTextContent();
-      const runs = items.flatMap((item) => {
-        if (!("str" in item) || item.str.trim() === "" || FURNITURE.test(item.str.trim())) return [];
-        const [a, b, , , x, y] = item.transform as [number, number, number, number, number, number];
-        const turn = Math.round(Math.atan2(b, a) / (Math.PI / 2));
-        const [cos, sin] = [Math.cos((turn * Math.PI) / 2), Math.sin((turn * Math.PI) / 2)];
-        const left = x * cos + y * sin;
-        return [
-          {
-            turn,
-            text: item.str.trim().replaceAll("\0", ""),
-            left,
-            right: left + item.width,
-            y: x * sin - y * cos,
-            size: Math.hypot(a, b),
-          },
-        ];
-      });
-      const share = (turn: number): number => runs.filter((run) => run.turn === turn).length;
-      const [main] = [0, 1, -1, 2, -2].sort((p, q) => share(q) - share(p));
-      pages.push(linesOf(runs.filter((run) => run.turn === main)).flat());
-    }
-    return pages;
-  } finally {
-    await pdf.loadingTask.destroy();
-  }
+/** Where a point of the page lies for someone who has turned the page to read text set at `turn`. */
+export function seenAt(turn: number, x: number, y: number): [across: number, down: number] {
+  const [cos, sin] = [[1, 0, -1, 0][turn] as number, [0, 1, 0, -1][turn] as number];
+  return [x * cos + y * sin, x * sin - y * cos];
 }
 
-/** Groups runs by baseline, top to bottom, joining those that touch. */
-export function linesOf(runs: readonly TextRun[]): TextRun[][] {
-  const lines: TextRun[][] = [];
+export function runOf({ text, x, y, width, size, turn }: DrawnWord): TextRun {
+  const [left, down] = seenAt(turn, x, y);
+  return { text, left, right: left + width, y: down, size };
+}
+
+/** The direction in which most of the text runs. */
+export function mainTurn(words: readonly DrawnWord[]): number {
+  const turns = [...groupBy(words, (word) => word.turn)].sort(([, a], [, b]) => b.length - a.length);
+  return turns[0]?.[0] ?? 0;
+}
+
+/** Groups runs by baseline, top to bottom and left to right. */
+export function linesOf<T extends TextRun>(runs: readonly T[]): T[][] {
+  const lines: T[][] = [];
   for (const run of [...runs].sort((a, b) => a.y - b.y)) {
     const line = lines.at(-1);
-    if (line?.[0] && run.y - line[0].y < run.size * 0.4) line.push(run);
+    if (line?.[0] && run.y - line[0].y < Math.max(run.size, line[0].size) * 0.45) line.push(run);
     else lines.push([run]);
   }
-  return lines.map((line) =>
-    line
-      .sort((a, b) => a.left - b.left)
-      .reduce<TextRun[]>((joined, run) => {
-        const last = joined.at(-1);
-        const gap = last ? run.left - last.right : Infinity;
-        if (!last || gap > run.size * 0.35) return [...joined, { ...run }];
-        Object.assign(last, {
-          text: last.text + (gap > run.size * 0.1 ? " " : "") + run.text,
-          right: run.right,
-        });
-        return joined;
-      }, []),
-  );
+  return lines.map((line) => line.sort((a, b) => a.left - b.left));
+}
+
+/** Joins a line's words into one run, or into a run for each column. */
+export function joinRuns(line: readonly TextRun[], maxGap = COLUMN_GAP): TextRun[] {
+  const joined: TextRun[] = [];
+  line.forEach((run, at) => {
+    const [last, before] = [joined.at(-1), line[at - 1]];
+    // Some programs make bold type by drawing a word twice.
+    if (before?.text === run.text && run.left - before.left < run.size * 0.1) return;
+    const gap = last ? (run.left - last.right) / run.size : Infinity;
+    if (!last || gap > maxGap) return void joined.push({ ...run });
+    last.text += gap > WORD_GAP && !last.text.endsWith(" ") ? ` ${run.text}` : run.text;
+    last.right = run.right;
+  });
+  return joined.map((run) => ({ ...run, text: run.text.trim() }));
+}
+
+export function textOfLine(line: readonly TextRun[]): string {
+  return joinRuns(line, Infinity)[0]?.text ?? "";
 }
 
 export function plainLines(runs: readonly TextRun[]): string[] {
-  return linesOf(runs).map((line) => line.map((run) => run.text).join(" "));
+  return linesOf(runs).map(textOfLine);
+}
+
+function mainText({ words }: DrawnPage): TextRun[] {
+  const turn = mainTurn(words);
+  return words.filter((word) => word.turn === turn).map(runOf);
+}
+
+/** The words of each page, without those set in another direction. */
+export async function pdfPages(bytes: Buffer): Promise<TextRun[][]> {
+  return (await drawnPages(bytes)).map(mainText);
 }

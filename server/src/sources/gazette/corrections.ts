@@ -1,55 +1,185 @@
-import { distinct, onlyOne, parseGroups } from "@destinos/core";
+// Reads a correction's "donde dice … debe decir …" pairs. Only figures and names are kept, never the quoted text.
+import { onlyOne, phraseOf } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
-import type { FigureChange, HolderMention } from "../../domain/gazetteFacts.ts";
-import { codeIn, readAllowance, readLevel, readPerson } from "./postText.ts";
+import { termIn, type Term } from "../../domain/deadlines.ts";
+import type { FigureChange, HolderMention, RowReference } from "../../domain/gazetteFacts.ts";
+import { tidyPostName } from "../../domain/names.ts";
+import { readAnnex } from "./annex/annex.ts";
+import { namesPost, namesUnit } from "./annex/phrases.ts";
+import { readPostCell } from "./annex/postCell.ts";
+import { fieldsOf } from "./annex/prose.ts";
+import { rolesOf, type Role } from "./annex/labels.ts";
+import { amountsIn, groupsIn, readAllowance, readLevel, readLocality, readPerson } from "./annex/values.ts";
+import { isGrid, isText, type Block } from "./layout.ts";
+import { postCodesIn, referencesIn } from "./references.ts";
 
-const PAIR =
-  /donde dice:?,? ?[«"“]([^»"”]{1,600})[»"”][^«"“]{0,40}?debe(?:ría)? decir:?,? ?[«"“]([^»"”]{1,600})[»"”]/gi;
-
-/** Post codes that a text quotes as such, in brackets, between dashes or after the word "código" or "puesto". */
-export function codesIn(text: string): string[] {
-  const quoted = text.matchAll(
-    /(?:\(|[–—]|c[oó]digo(?: del?)?(?: puesto)?(?: de trabajo)?(?: n[.úºmero]{1,5})?:? ?|puesto(?: de trabajo)?(?: n[.úºmero]{1,5})?:? )(\d{6,8})\b(?![/*])/gi,
-  );
-  return distinct([...quoted].flatMap(([, digits = ""]) => codeIn(digits) ?? []));
+export interface Corrections {
+  /** The document without the text that it quotes, and with the tables that it gives as right. */
+  blocks: Block[];
+  changes: FigureChange[];
+  renames: HolderMention[];
+  extension: Term | null;
+  problems: string[];
 }
 
-function figuresIn(
-  text: string,
-  context: string,
-): Record<"level" | "yearlyAllowanceCents" | "postCode" | "groups", FigureChange["was"]> {
-  const level = /\bnivel:? ?(\d\d?)\b/i.exec(text)?.[1] ?? (/\bnivel\b/i.test(context) ? text : "");
+interface Pair {
+  /** The words that lead up to it, which say what it is about. */
+  context: string;
+  was: Block[];
+  now: Block[];
+}
+
+const MARK =
+  /((?:donde|dónde) (?:dice|pone|figura)|deb(?:e|en|ería|erá) (?:decir|figurar(?=:|,? «)))[:,]? ?/i;
+const CLOSING_WORDS =
+  /^(Madrid, \d|Contra (la presente|esta)|Lo que se|(En (la|el|los|las)|Asimismo|Por (lo )?tanto|El plazo|Los plazos|Se |Esta |La presente)\b)/;
+/** What the app does not show, so that a correction of it changes nothing. */
+const NOT_KEPT =
+  /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones|bases?|cuerpo|escala|nrp|n r p|dni|registro de personal|procedencia|cese|situacion|puntuacion|puntos|administracion|adm|firma|parrafo|sumario|titulo|comision|ex ?\d\d)\b/;
+const ABOUT_PERSON = /\b(procedencia|cese|datos personales|nrp|n r p|dni|registro de personal)\b/;
+
+/** A quotation ends at its closing mark, or else with its sentence. */
+function quoteAtStart(text: string): [quote: string, rest: string] {
+  const quoted = /^[^«"“]{0,3}[«"“]([^»"”]*)[»"”][.,;]?/.exec(text);
+  if (quoted) return [quoted[1] as string, text.slice(quoted[0].length)];
+  const end = text.search(/[.;] (?=En |Y |Asimismo|Se |El plazo)/);
+  return end < 0 ? [text.replace(/^[«"“]/, ""), ""] : [text.slice(0, end), text.slice(end + 1)];
+}
+
+/** Parts a document into its pairs and the blocks around them. */
+function pairsIn(blocks: readonly Block[]): { pairs: Pair[]; others: Block[] } {
+  const pairs: Pair[] = [];
+  const others: Block[] = [];
+  let side: Block[] | null = null;
+  let context = "";
+  const add = (block: Block): void => {
+    if (side && isText(block) && side.length > 0 && CLOSING_WORDS.test(block)) side = null;
+    if (!side || !isText(block)) {
+      if (isText(block)) context = `${context} ${block}`.slice(-400);
+      return void (side ?? others).push(block);
+    }
+    const [quote, rest] = quoteAtStart(block);
+    side.push(quote);
+    if (quote !== block && /[»"”]|[.;] /.test(block.slice(quote.length))) side = null;
+    if (/\p{L}{3}/u.test(rest)) add(rest.trim());
+  };
+
+  for (const block of blocks) {
+    if (!isText(block)) add(block);
+    else
+      block.split(MARK).forEach((part, at) => {
+        if (at % 2 === 0) return /[\p{L}\d]/u.test(part) && add(part.trim());
+        if (/^d[oó]nde/i.test(part) || pairs.length === 0) pairs.push({ context, was: [], now: [] });
+        side = (pairs.at(-1) as Pair)[/^d[oó]nde/i.test(part) ? "was" : "now"];
+        context = "";
+      });
+  }
+  return { pairs, others };
+}
+
+type Figures = { [Field in FigureChange["field"]]: FigureChange["was"] };
+
+/** What a quotation says of a row. A bare value is known by the column that the context names. */
+function figuresIn(text: string, context: string): Figures {
+  const fields = fieldsOf(text);
+  const labelled = (role: Role): string | undefined =>
+    fields.find(({ label }) => rolesOf(label)[0] === role)?.value;
+  const bare = fields.find(({ label }) => !label)?.value ?? "";
+  const post = readPostCell([labelled("post") ?? bare]);
+  const isName = namesPost(post.name) || labelled("post") !== undefined || /\bdenominacion\b/.test(context);
+  const isPlace = /\b(localidad|provincia|ciudad)\b/.test(context) && !isName && !namesUnit(bare);
+  const levels = text.match(
+    /(?<=\b(?:nivel(?: c\.? ?d\.?)?:? |N ?))\d\d?\b|(?<=^|[\s;|])[123]\d(?=$|[\s;|]|[.,](?!\d))(?! de )/gi,
+  );
+  const showsLevel = /\bnivel\b/.test(`${context} ${phraseOf(text)}`) || amountsIn(text).length > 0;
+  const showsGroups = !/\b(adm|admon|administracion)\b/.test(context.slice(-60));
   return {
-    level: readLevel(level),
-    yearlyAllowanceCents: readAllowance(/\d[\d.]{0,8},\d\d\b/.exec(text)?.[0] ?? ""),
-    postCode: /\b(n\.? ?r\.? ?p|dni|registro de personal)\b/i.test(context + text) ? null : codeIn(text),
-    groups: parseGroups(/\b(?:A1|A2|B|C1|C2|E)(?:[/ ]?(?:A2|B|C1|C2|E))?\b/.exec(text)?.[0] ?? ""),
+    level: showsLevel ? readLevel(labelled("level") ?? levels?.at(-1) ?? "") : null,
+    yearlyAllowanceCents: readAllowance(
+      amountsIn(text).length > 0 || /especifico/.test(context) ? text : "",
+      context.slice(-40),
+    ),
+    groups: showsGroups
+      ? groupsIn(labelled("groups") ?? text.replace(/\badm[^.;,]{0,20}\.?:? A\d/gi, ""))
+      : null,
+    unit: readLocality(labelled("unit") ?? post.headings.at(-1) ?? ""),
+    locality: readLocality(labelled("locality") ?? (isPlace ? bare : "")),
+    postName: isName ? tidyPostName(post.name.replace(/[,.;] (nivel|\d).*/i, "")) : null,
+    // The code comes last, because the other changes find their row by the old one.
+    postCode: onlyOne(postCodesIn(text)) ?? null,
   };
 }
 
-/** Reads a correction's "donde dice «…», debe decir «…»" pairs. Only figures and names are kept, never the quoted text. */
-export function readCorrections(text: string): { changes: FigureChange[]; renames: HolderMention[] } {
-  const changes: FigureChange[] = [];
-  const renames: HolderMention[] = [];
-  let from = 0;
-  for (const pair of text.matchAll(PAIR)) {
-    const [whole, was = "", now = ""] = pair;
-    const context = text.slice(Math.max(from, pair.index - 300), pair.index);
-    from = pair.index + whole.length;
-    const [before, after] = [figuresIn(was, context), figuresIn(now, context)];
-    const postCode = onlyOne(codesIn(`${context} ${was}`)) ?? null;
-    const order = postCode
-      ? null
-      : Number(/(?:orden|puesto n[.úºmero]{1,5}):? (\d{1,3})\b/i.exec(context)?.[1]) || null;
-    // The code changes last, because the other changes find their row by the old one.
-    for (const field of ["level", "yearlyAllowanceCents", "groups", "postCode"] as const) {
-      if (before[field] && after[field] && !isDeepStrictEqual(before[field], after[field]))
-        changes.push({ field, was: before[field], now: after[field], postCode, order });
+function changesBetween(before: Figures, after: Figures, row: RowReference): FigureChange[] {
+  return (Object.keys(before) as (keyof Figures)[])
+    .filter((field) => before[field] && after[field] && !isDeepStrictEqual(before[field], after[field]))
+    .map((field) => ({ field, was: before[field], now: after[field], ...row }));
+}
+
+function renameIn(was: string, now: string, context: string): HolderMention | null {
+  const isName = (quote: string): boolean => !/\d/.test(quote) && quote.length < 120;
+  const saysPerson = /\b(apellidos?|nombre|adjudicatari[oa]|funcionari[oa]|don|dona)\b/.test(
+    `${context} ${phraseOf(was)}`,
+  );
+  if (!isName(was) || !isName(now) || !(saysPerson || was.includes(","))) return null;
+  const [replaces, name] = [was, now].map((quote) =>
+    readPerson(quote.replace(/^.*(?::|\bdoña|\bdon) |[….]{2,}|…/gi, "")),
+  );
+  return replaces && name && replaces !== name ? { name, replaces, rowIndex: null } : null;
+}
+
+/** A table given as right is read as rows. Only a row's new code needs the table given as wrong. */
+function recodedRows({ was, now }: Pair): FigureChange[] {
+  const [before = [], after = []] = [was, now].map((blocks) => readAnnex(blocks, false).rows);
+  return before.flatMap(({ postCode, order }, at) => {
+    const recoded = before.length === after.length ? after[at]?.postCode : null;
+    return postCode && recoded && recoded !== postCode
+      ? { field: "postCode" as const, was: postCode, now: recoded, postCode, order }
+      : [];
+  });
+}
+
+export function readCorrections(blocks: readonly Block[], namesPeople: boolean): Corrections {
+  const { pairs, others } = pairsIn(blocks);
+  const read: Corrections = { blocks: others, changes: [], renames: [], extension: null, problems: [] };
+  let rows: RowReference[] = [];
+
+  pairs.forEach((pair, at) => {
+    if (pair.now.some(isGrid)) {
+      read.blocks.push("ANEXO", ...pair.now);
+      return read.changes.push(...recodedRows(pair));
     }
-    const [replaces, name] = [was, now].map((quote) =>
-      /\d/.test(quote) ? null : readPerson(quote.replace(/^.*(?::|\bdoña|\bdon) |[….]{2,}|…/gi, "")),
-    );
-    if (replaces && name && replaces !== name) renames.push({ name, replaces, rowIndex: null });
-  }
-  return { changes, renames };
+    const [was, now] = [pair.was, pair.now].map((side) => side.filter(isText).join(" ").slice(0, 1500)) as [
+      string,
+      string,
+    ];
+    // The title of the corrected document, in the opening paragraph, says nothing of what is corrected.
+    const lead = pair.context.replace(/^.*\b(rectificaci|correcci|subsan)[^.:]{0,80}[.:] /, "");
+    const context = phraseOf(lead);
+    const named = [referencesIn(lead).slice(-10), referencesIn(was)].find((found) => found.length > 0);
+    // "…y donde dice…" goes on about the same row.
+    rows = named ?? (/\b(puesto|pagina|anexo)\b/.test(context) ? [] : rows);
+    const [before, after] = [figuresIn(was, context), figuresIn(now, context)];
+    const targets = rows.length > 0 ? rows : [{ postCode: null, order: null }];
+    const changes = ABOUT_PERSON.test(context)
+      ? []
+      : targets.flatMap((row) => changesBetween(before, after, row));
+    const rename = namesPeople && changes.length === 0 ? renameIn(was, now, context) : null;
+    const [oldTerm, newTerm] = [termIn(was), termIn(now)];
+
+    read.changes.push(...changes);
+    if (rename) read.renames.push(rename);
+    else if (
+      oldTerm &&
+      newTerm &&
+      !isDeepStrictEqual(oldTerm, newTerm) &&
+      /solicitud|instancia/.test(`${context} ${was}`)
+    ) {
+      if (oldTerm.unit === newTerm.unit && newTerm.count > oldTerm.count)
+        read.extension = { ...newTerm, count: newTerm.count - oldTerm.count };
+      else read.problems.push(`correction ${at + 1} changes the term for applying`);
+    } else if (changes.length === 0 && !NOT_KEPT.test(`${context} ${phraseOf(was)}`))
+      read.problems.push(`correction ${at + 1} was not understood`);
+  });
+  return read;
 }

@@ -1,122 +1,144 @@
-import { phraseOf, type GazetteNature } from "@destinos/core";
-import { lastDayOf, termIn } from "../../domain/deadlines.ts";
+import { distinct, phraseOf, type GazetteNature } from "@destinos/core";
 import type { DocumentFacts, HolderMention } from "../../domain/gazetteFacts.ts";
-import { pdfPages } from "../pdfText.ts";
-import { readHeader, type AnnexHeader } from "./annexColumns.ts";
-import { readAnnexProse } from "./annexProse.ts";
-import { readAnnexRows } from "./annexTable.ts";
-import { codesIn, readCorrections } from "./corrections.ts";
-import { Headings } from "./headings.ts";
-import { parseHtmlPage } from "./htmlPage.ts";
-import type { Block } from "./layout.ts";
-import { pdfBlocks } from "./pdfAnnex.ts";
-import { namesUnit, type Annex } from "./postText.ts";
+import { readNewTerm, readOrders } from "./amendments.ts";
+import { readAnnex } from "./annex/annex.ts";
+import type { NamedRow } from "./annex/draft.ts";
+import { readCorrections } from "./corrections.ts";
+import { readDeadline } from "./deadline.ts";
+import { htmlLayout } from "./htmlPage.ts";
+import { isGrid, isText, PICTURE, type Block } from "./layout.ts";
+import { pdfLayout } from "./pdf/pdfLayout.ts";
+import { postCodesIn } from "./references.ts";
 
-export interface ReadDocument {
+export interface Reading {
   facts: DocumentFacts;
   mentions: HolderMention[];
+}
+
+export interface ReadDocument extends Reading {
   /** Why the posts are still missing, where a later try may find them. */
   unreadReason: string | null;
 }
 
-const isText = (block: Block): block is string => typeof block === "string";
+const NO_POSTS = "no list of posts was found in the text";
+const MAX_PROBLEMS = 20;
+/** An application form takes one or two pictures. More may be a second list of posts. */
+const MAX_FORM_PICTURES = 2;
+const SPARES_THE_REST =
+  /\b(anula(r|n|cion)?|sin efecto) parcial|\ben lo (relativo|referente|que (se refiere|respecta|afecta))|\b(solo|unicamente|exclusivamente)\b|\bnumero de orden\b/;
 
-/** Drops what a correction quotes as wrong: the blocks between "donde dice:" and "debe decir". */
-function withoutMistakes(blocks: Block[]): Block[] {
-  let mistaken = false;
-  return blocks.flatMap((block) => {
-    const marks = isText(block) ? [...block.matchAll(/donde dice|debe(?:ría)? decir/gi)] : [];
-    const last = marks.at(-1);
-    if (!last) return mistaken ? [] : [block];
-    mistaken = /donde/i.test(last[0]);
-    return [];
-  });
+/** Takes the awardees' names out of the rows, so that they reach only the holders' table. */
+function readingOf(rows: NamedRow[], found: Partial<DocumentFacts>, renames: HolderMention[] = []): Reading {
+  const problems = distinct(found.problems ?? []);
+  if (problems.length > MAX_PROBLEMS)
+    problems.splice(MAX_PROBLEMS, Infinity, `and ${problems.length - MAX_PROBLEMS} more problems`);
+  return {
+    facts: {
+      rows: rows.map(({ person: _, ...row }) => row),
+      deadlineText: null,
+      closingDates: [],
+      extension: null,
+      mentionedCodes: [],
+      changes: [],
+      withdrawn: [],
+      partial: false,
+      ...found,
+      problems,
+    },
+    mentions: [
+      ...rows.flatMap(({ person }, rowIndex) => (person ? { name: person, rowIndex, replaces: null } : [])),
+      ...renames,
+    ],
+  };
 }
 
-function readAnnex(blocks: Block[]): Annex {
-  const annex: Annex = { rows: [], unread: [] };
-  const headings = new Headings();
-  let header: AnnexHeader | null = null;
-  for (const block of blocks) {
-    if (isText(block)) {
-      if (block.length < 200 && namesUnit(block)) headings.add(block);
-      if (/^anexo/i.test(block)) header = null;
-      continue;
-    }
-    const own = readHeader(block);
-    const continues: boolean = header !== null && block.some((row) => row.length === header?.width);
-    header = own ?? (continues ? header : null);
-    if (!header) continue;
-    const { rows, unread } = readAnnexRows(block.slice(own?.rows ?? 0), header, headings);
-    annex.rows.push(...rows);
-    annex.unread.push(...unread);
-  }
-  return annex.rows.length > 0 ? annex : { ...annex, rows: readAnnexProse(blocks.filter(isText)) };
+function readCall(annexBlocks: Block[], bases: Block[], publishedOn: string | null): Reading {
+  const { rows, problems } = readAnnex(annexBlocks, true);
+  const deadline = readDeadline(bases, publishedOn);
+  if (rows.length === 0) problems.push(NO_POSTS);
+  if (!deadline.deadlineText) problems.push("no term for applying was found");
+  const unnamed = rows.map((row) => ({ ...row, person: null }));
+  return readingOf(unnamed, { ...deadline, problems: [...problems, ...deadline.problems] });
 }
 
-/** The sentence that gives the term for applying, as opposed to the one for appealing or taking up the post. */
-function deadlineIn(paragraphs: string[]): string | null {
-  const sentences = paragraphs.flatMap((paragraph) =>
-    paragraph.split(/(?<=[\p{Ll}»)]{2}\.)(?<!\b(?:Sra?|núm|Excm[oa]|Ilm[oa]|art|Avda)\.) (?=\p{Lu})/u),
+function readAward(blocks: Block[]): Reading {
+  const annex = readAnnex(blocks, false);
+  const { reassigned, withdrawn, problems } =
+    annex.rows.length > 0 ? { ...annex, reassigned: [], withdrawn: [] } : readOrders(blocks);
+  const rows = [...annex.rows, ...reassigned];
+  if (rows.length === 0) return readingOf([], { problems: [NO_POSTS] });
+  const unnamed = rows.every(({ person }) => !person) && !/desiert/i.test(JSON.stringify(blocks));
+  return readingOf(rows, { withdrawn, problems: unnamed ? [...problems, "no awardee was read"] : problems });
+}
+
+/** A correction, an annulment or a notice of unfilled posts. Each is about the rows of an earlier document. */
+function readAmendment(blocks: Block[], nature: GazetteNature, publishedOn: string | null): Reading {
+  const text = blocks.filter(isText).join(" ");
+  const corrections = readCorrections(
+    blocks,
+    /resuelve|resolvi|adjudic|designa |cese/i.test(text) || !/convoca/i.test(text),
   );
-  const found = sentences.find((sentence) => {
-    const phrase = phraseOf(sentence);
-    return (
-      /\bplazo\b/.test(phrase) &&
-      /\b(dias|hasta el|finaliza)/.test(phrase) &&
-      /\b(solicitud(es)?|instancias?|presenta)/.test(phrase) &&
-      !/\b(recurso|toma de posesion)\b/.test(phrase)
-    );
-  });
-  return found?.slice(0, 1200) ?? null;
+  const orders = readOrders(corrections.blocks);
+  const annex = readAnnex(orders.blocks, false);
+  const term = nature === "correction" ? readNewTerm(corrections.blocks, publishedOn) : undefined;
+  const isReassigned = (row: NamedRow): boolean =>
+    orders.reassigned.some(({ postCode }) => postCode && postCode === row.postCode);
+  // These documents name a post by its code and name, and need not give its level.
+  const problems = [annex, corrections, orders, term]
+    .flatMap((part) => part?.problems ?? [])
+    .filter((problem) => !problem.startsWith("no level"));
+  return readingOf(
+    [...annex.rows.filter((row) => !isReassigned(row)), ...orders.reassigned],
+    {
+      ...term,
+      extension: term?.extension ?? corrections.extension,
+      mentionedCodes: postCodesIn(text.replace(/\b(NRP|N\.R\.P|DNI)\b.{0,120}?deb\S+ decir.{0,30}/g, " ")),
+      changes: corrections.changes,
+      withdrawn: orders.withdrawn,
+      partial: orders.withdrawn.length > 0 || SPARES_THE_REST.test(phraseOf(text)),
+      problems,
+    },
+    corrections.renames,
+  );
 }
 
-/** Reads a gazette page. The PDF is asked for only when the page shows its annex as an image. */
+/** `bases` is the text that gives a call's term, where that is not in the same file as its annex. */
+export function readBlocks(
+  blocks: Block[],
+  nature: GazetteNature,
+  publishedOn: string | null,
+  bases = blocks,
+): Reading {
+  if (nature === "call") return readCall(blocks, bases, publishedOn);
+  return nature === "award" ? readAward(blocks) : readAmendment(blocks, nature, publishedOn);
+}
+
+/** Reads a gazette page. The PDF is asked for only when the page may show posts as pictures. */
 export async function readDocument(
   html: string,
   nature: GazetteNature,
   getPdf: () => Promise<Buffer | null>,
   publishedOn: string | null = null,
 ): Promise<ReadDocument> {
-  const { blocks, hasImages } = parseHtmlPage(html);
-  const paragraphs = blocks.filter(isText);
-  const text = paragraphs.join(" ");
-  const corrections = nature === "correction" ? readCorrections(text) : { changes: [], renames: [] };
-  const listsPosts = nature === "call" || nature === "award";
-  const mentionedCodes = listsPosts ? [] : codesIn(text);
+  const { blocks } = htmlLayout(html);
+  const fromPage = readBlocks(blocks, nature, publishedOn);
+  const { rows, problems } = fromPage.facts;
+  const pictures = blocks.filter((block) => block === PICTURE).length;
+  const lacksPosts = rows.length === 0;
+  const mayLackSome =
+    problems.length > 0 ||
+    pictures > MAX_FORM_PICTURES ||
+    blocks.indexOf(PICTURE) < blocks.findLastIndex(isGrid);
+  if (pictures === 0 || !(lacksPosts || mayLackSome)) return { ...fromPage, unreadReason: null };
 
-  let annex = readAnnex(withoutMistakes(blocks));
-  let unreadReason: string | null = null;
-  if (annex.rows.length === 0 && hasImages) {
-    const pdf = await getPdf();
-    if (pdf) annex = readAnnex(withoutMistakes(pdfBlocks(await pdfPages(pdf))));
-    else unreadReason = "the annex is an image, and the PDF is missing";
-  }
-  if (annex.rows.length === 0 && listsPosts) unreadReason ??= "no list of posts was found in the text";
-
-  const partial =
-    /\b(anula(r|n|cion)?|sin efecto) parcial|\ben lo (relativo|referente|que (se refiere|respecta|afecta))|\b(solo|unicamente|exclusivamente)\b|\bnumero de orden\b/.test(
-      phraseOf(text),
-    );
-  const awardees = annex.rows.flatMap(({ person }, rowIndex) =>
-    person && nature !== "call" ? [{ name: person, rowIndex, replaces: null }] : [],
-  );
-  const deadlineText = nature === "call" || nature === "correction" ? deadlineIn(paragraphs) : null;
-  const term = termIn(deadlineText ?? "");
-  return {
-    facts: {
-      rows: annex.rows.map(({ person: _, ...row }) => row),
-      deadlineText,
-      closingDates: term && publishedOn ? [{ day: lastDayOf(term, publishedOn), label: null }] : [],
-      extension: null,
-      withdrawn: [],
-      problems: annex.unread,
-      mentionedCodes,
-      changes: corrections.changes,
-      partial,
-      unread: annex.unread,
-    },
-    mentions: [...awardees, ...corrections.renames],
-    unreadReason,
-  };
+  const pdf = await getPdf();
+  if (!pdf)
+    return { ...fromPage, unreadReason: lacksPosts ? "the annex is an image, and the PDF is missing" : null };
+  const printed = (await pdfLayout(pdf)).blocks;
+  const bases = fromPage.facts.deadlineText ? blocks : printed;
+  const fromPdf = readBlocks(printed, nature, publishedOn, bases);
+  const isBetter =
+    fromPdf.facts.rows.length > rows.length ||
+    (fromPdf.facts.rows.length === rows.length && fromPdf.facts.problems.length < problems.length);
+  return { ...(isBetter ? fromPdf : fromPage), unreadReason: null };
 }

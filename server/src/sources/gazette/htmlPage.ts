@@ -1,59 +1,81 @@
 import { collapseSpace } from "@destinos/core";
-import { load, type CheerioAPI } from "cheerio";
-import type { Block, Grid, GridCell } from "./layout.ts";
+import { Parser } from "htmlparser2";
+import { spelledDays } from "../../domain/calendar.ts";
+import { PICTURE, type Block, type Cell, type Grid, type Layout } from "./layout.ts";
 
-type Element = ReturnType<ReturnType<CheerioAPI["root"]>["children"]>[number];
+const BODY = /<div\b[^<>]{0,200}\bid=["']?textoxslt\b[^<>]{0,200}>/;
+const BREAKS = new Set("p br div li dd h1 h2 h3 h4 h5 h6 table caption tr td th blockquote".split(" "));
+const PICTURE_NOTICE = /^.{0,20}(aparecen? (varias|una) im[aá]gen|texto no disponible|im[aá]genes omitidas)/i;
+const MAX_SPAN = 100;
 
-const MAX_COLUMNS = 60;
+const spanOf = (value = ""): number => Math.min(Math.max(Number.parseInt(value, 10) || 1, 1), MAX_SPAN);
 
-function paragraphsOf(node: Element["children"][number], into: string[] = [""]): string[] {
-  if (node.type === "text") into[into.length - 1] += node.data;
-  else if (node.type === "tag") {
-    const breaks = /^(p|br|div|li|h\d)$/.test(node.name);
-    if (breaks) into.push("");
-    for (const child of node.children) paragraphsOf(child, into);
-    if (breaks) into.push("");
+class TableBuilder {
+  readonly grid: Grid = [];
+  /** The cells that reach down into later rows, each with the last row that it covers. */
+  private tall: { cell: Cell; lastRow: number }[] = [];
+  private column = 0;
+
+  addRow(): void {
+    this.tall = this.tall.filter(({ lastRow }) => lastRow >= this.grid.length).slice(0, MAX_SPAN);
+    this.grid.push(this.tall.map(({ cell }) => cell).sort((a, b) => a.left - b.left));
+    this.column = 0;
   }
-  return into;
+
+  addCell({ colspan, rowspan }: Record<string, string>): Cell {
+    if (this.grid.length === 0) this.addRow();
+    const row = this.grid.at(-1) as Cell[];
+    for (const { left, right } of row) if (left <= this.column && this.column < right) this.column = right;
+    const cell: Cell = { paragraphs: [], left: this.column, right: this.column + spanOf(colspan) };
+    if (row.length >= MAX_SPAN) return cell;
+    row.splice(row.findLastIndex(({ left }) => left < cell.left) + 1, 0, cell);
+    if (spanOf(rowspan) > 1) this.tall.push({ cell, lastRow: this.grid.length + spanOf(rowspan) - 2 });
+    return cell;
+  }
 }
 
-function textsOf(element: Element): GridCell {
-  return paragraphsOf(element).map(collapseSpace).filter(Boolean);
-}
+/** The body of a gazette page. It is read as a stream, because building a tree takes several times as long. */
+export function htmlLayout(html: string): Layout {
+  const start = html.search(BODY);
+  if (start < 0) throw new Error("the page has no document text");
+  const blocks: Block[] = [];
+  const depth = { div: 0, table: 0, tfoot: 0 };
+  let table = new TableBuilder();
+  let cell: Cell | null = null;
+  let text = "";
+  let ended = false;
 
-function gridOf($: CheerioAPI, table: Element): Grid {
-  const rows = $(table).children("thead, tbody").children("tr").toArray();
-  const grid: Grid = rows.map(() => []);
-  rows.forEach((row, top) => {
-    let column = 0;
-    for (const cell of row.children.filter((child): child is Element => child.type === "tag")) {
-      while (grid[top]?.[column]) column++;
-      const span = (name: string): number => Math.max(1, Number.parseInt(cell.attribs[name] ?? "", 10) || 1);
-      const content = textsOf(cell);
-      const end = Math.min(column + span("colspan"), MAX_COLUMNS);
-      for (const covered of grid.slice(top, top + span("rowspan")))
-        for (let at = column; at < end; at++) covered[at] = content;
-      column = end;
-    }
-  });
-  return grid.map((row) => Array.from(row, (cell) => cell ?? []));
-}
-
-/** The body of a gazette page. */
-export function parseHtmlPage(html: string): { blocks: Block[]; hasImages: boolean } {
-  const $ = load(html, { sourceCodeLocationInfo: true });
-  const body = $("#textoxslt");
-  if (!body[0]) throw new Error("the page has no document text");
-  if (!body[0].sourceCodeLocation?.endTag) throw new Error("the page is cut short");
-  const blocks = body
-    .find("p, h3, h4, h5, h6, table")
-    .toArray()
-    .filter((element) => $(element).parents("table").length === 0)
-    .flatMap((element): Block[] => (element.name === "table" ? [gridOf($, element)] : textsOf(element)));
-  return {
-    blocks,
-    hasImages:
-      body.find("img").length > 0 ||
-      /aparecen? (varias|una) im[aá]gen|texto no disponible/i.test(body.text()),
+  const endParagraph = (): void => {
+    const paragraph = text && collapseSpace(text.replaceAll("\u00ad", ""));
+    text = "";
+    if (!paragraph) return;
+    if (cell) cell.paragraphs.push(paragraph);
+    else blocks.push(PICTURE_NOTICE.test(paragraph) ? PICTURE : paragraph);
   };
+  const parser: Parser = new Parser({
+    ontext: (more) => (text += more),
+    onopentag(name, attributes) {
+      if (BREAKS.has(name)) endParagraph();
+      if (name === "div" || name === "table" || name === "tfoot") depth[name]++;
+      if (name === "img") blocks.push(PICTURE);
+      // A table inside a cell is more of the cell's text, and a footer holds notes, not rows.
+      if (depth.table !== 1 || depth.tfoot > 0) return;
+      if (name === "table") table = new TableBuilder();
+      else if (name === "tr") table.addRow();
+      else if (name === "td" || name === "th") cell = table.addCell(attributes);
+    },
+    onclosetag(name) {
+      if (BREAKS.has(name)) endParagraph();
+      if (depth.table === 1 && (name === "td" || name === "th" || name === "table")) cell = null;
+      if (depth.table === 1 && name === "table") blocks.push(table.grid);
+      if (name === "div" || name === "table" || name === "tfoot") depth[name]--;
+      ended = depth.div === 0;
+      if (ended) parser.pause();
+    },
+  });
+  parser.write(html.slice(start));
+  if (!ended) throw new Error("the page is cut short");
+
+  const issue = /núm\.(?:<\/abbr>)?\s{1,9}\d+, de ([^,<]{10,30}),/.exec(html.slice(0, start))?.[1] ?? "";
+  return { blocks, publishedOn: spelledDays(issue)[0] ?? null };
 }

@@ -1,15 +1,42 @@
-/** A table cell, as its paragraphs. */
-export type GridCell = string[];
+// What a page and a PDF both become, so that one piece of code reads them.
 
-/** A table with its spans expanded. A cell that spans columns is the same array in each of them. */
-export type Grid = GridCell[][];
+/** `left` and `right` are column numbers in a page, and points in a PDF. */
+export interface Cell {
+  /** A line break inside one marks where a PDF wrapped the text. */
+  paragraphs: string[];
+  left: number;
+  right: number;
+}
 
-/** A document's paragraphs and tables, in order. */
-export type Block = string | Grid;
+/** A cell that spans rows is the same object in each of them. */
+export type Row = Cell[];
+export type Grid = Row[];
 
-/** No value that is read is this long, and the cut bounds the time that patterns take. */
-export const MAX_CELL_LENGTH = 600;
+/** A picture in a page, which may be the application form or the annex itself. */
+export const PICTURE = Symbol("picture");
+/** A PDF's page with no text, as a scanned one is. */
+export const BLANK_PAGE = Symbol("blank page");
 
-export function textOf(cell: GridCell | undefined): string {
-  return cell?.join(" ").slice(0, MAX_CELL_LENGTH) ?? "";
+/** A document's paragraphs, tables and pictures, in order. */
+export type Block = string | Grid | typeof PICTURE | typeof BLANK_PAGE;
+
+export interface Layout {
+  blocks: Block[];
+  /** The day of the gazette's issue, where the document prints it. */
+  publishedOn: string | null;
+}
+
+/** No name or figure is this long, and the cut bounds the time that patterns take. */
+export const MAX_CELL_LENGTH = 800;
+
+export const isText = (block: Block | undefined): block is string => typeof block === "string";
+export const isGrid = (block: Block | undefined): block is Grid => Array.isArray(block);
+export const isFilled = (cell: Cell): boolean => cell.paragraphs.length > 0;
+
+export function textOf(paragraphs: readonly string[] = []): string {
+  return paragraphs.join(" ").slice(0, MAX_CELL_LENGTH).replaceAll("\n", " ");
+}
+
+export function isAnnexTitle(block: Block): boolean {
+  return isText(block) && /^A(NEXO|nexo)\b(?! [IVX\d]+,? (de|a|y|que)\b)/.test(block) && block.length < 200;
 }

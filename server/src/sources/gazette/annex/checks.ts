@@ -1,0 +1,104 @@
+// A reading is compared with the document, so that a post is never lost or misread in silence.
+import { distinct } from "@destinos/core";
+import { isDeepStrictEqual } from "node:util";
+import { isAnnexTitle, isGrid, isText, textOf, type Block } from "../layout.ts";
+import type { Annex, Draft, NamedRow } from "./draft.ts";
+import { amountsIn, codesIn, readLevel, readOrders } from "./values.ts";
+
+const FIGURES = ["level", "groups", "yearlyAllowanceCents"] as const;
+const isKnown = (value: unknown): boolean => (Array.isArray(value) ? value.length > 0 : value !== null);
+
+/** True for the cells of a row with a level beside an amount or a code. */
+export function looksLikePost(texts: string[]): boolean {
+  const hasLevel = texts.some((text) => text.length < 10 && (readLevel(text) ?? 0) >= 10);
+  return (
+    hasLevel &&
+    texts.some((text) => codesIn(text).length > 0 || amountsIn(text).some((euros) => euros > 1000))
+  );
+}
+
+/** A later annex may list the posts again, with their merits. Each post keeps one row. */
+export function withoutRepeats({ rows, problems }: Annex): Annex {
+  const firsts = new Map<string, NamedRow>();
+  const conflicts: string[] = [];
+  const kept = rows.filter((row) => {
+    const byOrder = row.level === null && !row.postCode ? firsts.get(`order ${row.order}`) : undefined;
+    const first = byOrder ?? firsts.get(`code ${row.postCode}`);
+    if (!first) {
+      if (row.postCode) firsts.set(`code ${row.postCode}`, row);
+      if (row.order) firsts.set(`order ${row.order}`, row);
+      return true;
+    }
+    const differs = (field: keyof NamedRow): boolean =>
+      isKnown(first[field]) && isKnown(row[field]) && !isDeepStrictEqual(first[field], row[field]);
+    if ([...FIGURES, "order" as const, "person" as const].some(differs)) {
+      conflicts.push(`post ${row.postCode ?? row.order} is listed twice, with different details`);
+      return true;
+    }
+    Object.assign(
+      first,
+      Object.fromEntries(Object.entries(row).filter(([field]) => !isKnown(first[field as keyof NamedRow]))),
+    );
+    return false;
+  });
+  return { rows: kept, problems: [...problems, ...conflicts] };
+}
+
+function listed(numbers: (string | number)[]): string {
+  return numbers.slice(0, 5).join(", ") + (numbers.length > 5 ? ` and ${numbers.length - 5} more` : "");
+}
+
+function missingOrders(drafts: Draft[]): number[] {
+  const orders = new Set(drafts.flatMap(({ fields }) => readOrders(textOf(fields.order))));
+  const highest = [...orders].reduce((a, b) => Math.max(a, b), 0);
+  return Array.from({ length: highest }, (_, at) => at + 1).filter((order) => !orders.has(order));
+}
+
+/** The texts of the annexes, which follow the bases. */
+function annexTexts(blocks: readonly Block[]): string[] {
+  const start = blocks.findIndex((block) => isAnnexTitle(block) || isGrid(block));
+  return blocks
+    .slice(Math.max(start, 0))
+    .flatMap((block) =>
+      isGrid(block) ? distinct(block.flat()).flatMap((cell) => cell.paragraphs) : isText(block) ? block : [],
+    );
+}
+
+/** Post codes and allowances that the annexes print and no row has. Numbers among duties and merits are neither. */
+function strayFigures(rows: NamedRow[], drafts: Draft[], blocks: readonly Block[]): string[] {
+  const described = new Set(
+    drafts.flatMap(({ fields }) =>
+      [fields.duties, fields.merits, fields.other].flatMap((texts) => texts ?? []),
+    ),
+  );
+  const text = annexTexts(blocks)
+    .filter((paragraph) => /\d{3}/.test(paragraph) && !described.has(paragraph))
+    .join(" | ");
+  const known = new Set(rows.map((row) => row.postCode));
+  const codes = codesIn(text).filter((code) => code.length > 5 && !known.has(code));
+  const read = new Set(drafts.flatMap(({ fields }) => amountsIn(textOf(fields.allowance))));
+  const amounts = distinct(amountsIn(text)).filter((euros) => euros > 3000 && !read.has(euros));
+  return [
+    ...(codes.length > 0 ? [`the annex has post codes that are in no row: ${listed(codes)}`] : []),
+    ...(amounts.length > 0 ? [`the annex has amounts that are in no row: ${listed(amounts)}`] : []),
+  ];
+}
+
+export function problemsOf(
+  rows: NamedRow[],
+  drafts: Draft[],
+  blocks: readonly Block[],
+  isWhole: boolean,
+): string[] {
+  const problems: string[] = [];
+  const without = (has: (row: NamedRow) => unknown): (string | number)[] =>
+    rows.flatMap((row, at) => (has(row) ? [] : (row.order ?? at + 1)));
+  const noLevel = without((row) => row.level);
+  if (noLevel.length > 0) problems.push(`no level was read in row ${listed(noLevel)}`);
+  // An award also prints the figures of the post that the awardee leaves, and numbers that may be personal.
+  if (!isWhole) return problems;
+
+  const gaps = missingOrders(drafts);
+  if (gaps.length > 0) problems.push(`order number ${listed(gaps)} is missing`);
+  return rows.length > 0 ? [...problems, ...strayFigures(rows, drafts, blocks)] : problems;
+}

@@ -1,0 +1,150 @@
+// Some annexes draw no lines between their rows, and a few draw none at all. This works out where they would be.
+import { phraseOf } from "@destinos/core";
+import { joinRuns, linesOf, type TextRun } from "../../pdfText.ts";
+import { isHeaderRow, isLabel } from "../annex/labels.ts";
+import { isUnfinished, namesPost, namesUnit } from "../annex/phrases.ts";
+import { amountsIn, codesIn, holdsFigure, readLevel } from "../annex/values.ts";
+import { isAnnexTitle } from "../layout.ts";
+import type { Word } from "./paragraphs.ts";
+import { middleOf, type Frame, type Rule, type WordCell } from "./ruledTables.ts";
+
+const GROUP_LABEL = /^(adscripcion|puestos? (adjudicados?|de (procedencia|cese))|datos personales.*)$/;
+
+const wholeLines = (words: Word[]): TextRun[] => linesOf(words).flatMap((line) => joinRuns(line, Infinity));
+
+/** Each post has one level, so several levels in a cell, each with an amount, number or code, are several rows. */
+function levelMarks(cells: TextRun[][]): TextRun[] {
+  const tells = (lines: TextRun[], levels: TextRun[]): boolean =>
+    lines.filter(({ text }) => amountsIn(text).length + codesIn(text).length > 0).length >= levels.length ||
+    (lines === cells.find((cell) => cell.length > 0) &&
+      lines.filter(({ text }) => /^\d+\.?$/.test(text)).length === levels.length);
+  const marks = cells.find(
+    (levels, at) =>
+      levels.length > 1 &&
+      levels.every(({ text }) => (readLevel(text) ?? 0) >= 10) &&
+      cells.slice(0, at).some((lines) => lines.some(({ text }) => /\p{L}{4}/u.test(text))) &&
+      cells.some((lines) => lines !== levels && tells(lines, levels)),
+  );
+  return marks ?? [];
+}
+
+/** The blank strip that parts two rows: the one just above `next`, unless a strip further up is clearly wider. */
+function stripAbove(next: TextRun, previous: TextRun, lines: TextRun[]): number {
+  const baselines = lines
+    .map(({ y }) => y)
+    .filter((y) => y >= previous.y && y <= next.y + next.size / 2)
+    .sort((a, b) => a - b);
+  const strips = baselines
+    .slice(1)
+    .map((y, at) => ({ y, height: y - (baselines[at] as number) }))
+    .filter(({ height }) => height > next.size / 2);
+  const widest = strips.reduce((a, b) => (b.height > a.height ? b : a), { y: next.y, height: 0 });
+  const last = strips.at(-1) ?? widest;
+  const chosen = last.height > next.size * 1.7 || last.height > widest.height * 0.9 ? last : widest;
+  return chosen.y - next.size * 0.75;
+}
+
+/** The heights of the lines that would part a row holding several posts. */
+export function rowLinesFor(row: WordCell[]): number[] {
+  const cells = row.map((cell) => wholeLines(cell.words));
+  const marks = levelMarks(cells);
+  if (marks.length === 0) return [];
+  const posts = cells.find((lines) => lines.some(({ text }) => namesPost(text))) ?? [];
+  const units = posts.filter(({ text }, at) => namesUnit(text) && !isUnfinished(posts[at - 1]?.text ?? ""));
+  const firstPost = posts.find(({ text }) => namesPost(text))?.y ?? 0;
+  const unitsFollowPosts =
+    units.every(({ y }) => y > firstPost) && units.some(({ y }) => y > (marks.at(-1)?.y ?? 0));
+
+  return marks.slice(1).map((mark, at) => {
+    const previous = marks[at] as TextRun;
+    const post = posts.find(({ text, y }) => y > previous.y - mark.size * 1.5 && namesPost(text));
+    const postEnd = post && post.y < mark.y - mark.size ? Math.max(post.y, previous.y) : previous.y;
+    // A unit's heading goes with the row below it.
+    const heading = units.find(({ y }) => !unitsFollowPosts && y > postEnd + 1 && y < mark.y);
+    return stripAbove(heading ?? mark, previous, cells.flat());
+  });
+}
+
+/** The middle of the widest strip between `from` and `to` that the fewest runs cross. */
+function gutter(from: number, to: number, runs: TextRun[]): number {
+  const edges = [from, to, ...runs.flatMap(({ left, right }) => [left, right])]
+    .filter((x) => x >= from && x <= to)
+    .sort((a, b) => a - b);
+  const strips = edges.slice(1).map((right, at) => {
+    const middle = (right + (edges[at] as number)) / 2;
+    const crossings = runs.filter((run) => run.left <= middle && middle <= run.right).length;
+    return { middle, crossings, width: right - middle };
+  });
+  return strips.sort((a, b) => a.crossings - b.crossings || b.width - a.width)[0]?.middle ?? from;
+}
+
+/** Labels that stand above one another head one column. */
+function guttersUnder(labels: TextRun[], body: TextRun[]): number[] {
+  const gutters: number[] = [];
+  let end: number | undefined;
+  for (const { left, right } of labels.toSorted((a, b) => a.left - b.left)) {
+    if (end !== undefined && left > end) gutters.push(gutter(end, left, body));
+    end = Math.max(end ?? right, right);
+  }
+  return gutters;
+}
+
+/** The first and last lines of a header, which may take several. */
+function headerLines(lines: TextRun[][]): [first: number, end: number] | null {
+  const main = lines.findIndex((line) => line.length > 2 && isHeaderRow(line.map(({ text }) => text)));
+  const joins = (at: number, neighbour: number): boolean => {
+    const [line, near] = [lines[at], lines[neighbour]?.[0]];
+    if (!line?.[0] || !near || Math.abs(line[0].y - near.y) > near.size * 1.7) return false;
+    return line.some(({ text }) => isLabel(text)) && !line.some(({ text }) => holdsFigure(text));
+  };
+  if (main < 0) return null;
+  let [first, last] = [main, main];
+  while (joins(first - 1, first)) first--;
+  while (joins(last + 1, last)) last++;
+  return [first, last + 1];
+}
+
+/**
+ * A table with no column lines: its frame, and its text in runs that no column line may cut.
+ * A page with no header goes on with the columns of the page before.
+ */
+export function unruledTable(
+  words: Word[],
+  across: Rule[],
+  before: Frame | undefined,
+): { frame: Frame; runs: TextRun[] } | null {
+  const lines = linesOf(words).map((line) => joinRuns(line));
+  const [first, bodyStart] = headerLines(lines) ?? [0, 0];
+  const header = lines.slice(first, bodyStart).flat();
+  const groups = header
+    .filter(({ text }) => GROUP_LABEL.test(phraseOf(text)))
+    .sort((a, b) => a.left - b.left);
+  // Nothing shows which columns a grouping label covers, so an award is safe only if its own post comes first.
+  if (groups.some(({ text }) => /^puesto/i.test(text)) && !/adjudicado/i.test(groups[0]?.text ?? ""))
+    return null;
+  const labels = header.filter((run) => !groups.includes(run));
+
+  const rest = lines.slice(bodyStart);
+  const end = rest.findIndex(
+    ([run, other]) => run && !other && (isAnnexTitle(run.text) || run.text.length > 100),
+  );
+  const body = rest.slice(0, end < 0 ? undefined : end).flat();
+  const columns = labels.length > 0 ? guttersUnder(labels, body) : before?.down.map(({ at }) => at);
+  if (!columns || !body[0] || !body.some(({ text }) => readLevel(text))) return null;
+
+  const heights = [...header, ...body].map(middleOf);
+  const [top, bottom] = [Math.min(...heights) - 3, Math.max(...heights) + 3];
+  const underHeader = Math.max(top, ...header.map(({ y }) => y));
+  const rowLines = [underHeader, ...across.map(({ at }) => at).filter((y) => y > underHeader && y < bottom)];
+  const [from, to] = [
+    Math.min(...words.map(({ left }) => left)),
+    Math.max(...words.map(({ right }) => right)),
+  ];
+  const frame = {
+    top,
+    bottom,
+    across: rowLines.map((at) => ({ at, from, to })),
+    down: columns.map((at) => ({ at, from: top, to: bottom })),
+  };
+  return { frame, runs: [...labels, ...body] };
+}
