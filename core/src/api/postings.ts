@@ -8,7 +8,7 @@ import { ministryId, yesOrNo } from "./filterValues.ts";
 export const MISSION_TYPES = ["embassy", "consulate", "permanent_representation"] as const;
 export type MissionType = (typeof MISSION_TYPES)[number];
 
-export const POSTING_SORTS = ["city", "allowance", "level"] as const;
+export const POSTING_SORTS = ["closing", "city", "allowance", "level"] as const;
 export type PostingSort = (typeof POSTING_SORTS)[number];
 
 /** How a post is filled. `eventual` is open to career staff and to political appointees alike. */
@@ -31,6 +31,11 @@ export const postingSchema = z.object({
   level: z.int().nullable(),
   specificAllowanceEur: z.number().nullable().describe("Monthly: the published yearly amount ÷ 14"),
   abroadModuleEur: z.number().nullable().describe("Monthly"),
+  abroadMultiplier: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe("The country's M1 × M2, where abroadModuleEur is null"),
   figuresSource: z.enum(["staffing", "gazette", "operator"]),
   figuresDate: day.describe("The date of the allowance's source, or else of the newest source"),
   ministry: z.string().default(FOREIGN_MINISTRY).describe("An id that outlives the ministry's renamings"),

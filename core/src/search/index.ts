@@ -1,6 +1,15 @@
+export * from "./filters.ts";
 export * from "./gazetteSearch.ts";
+export { withoutGo, type Results, type SearchOptions } from "./listSearch.ts";
+export * from "./marks.ts";
+export * from "./nameSearch.ts";
 export * from "./postingSearch.ts";
-export * from "./spellings.ts";
-export * from "./textIndex.ts";
+export * from "./postingTexts.ts";
+export type { Found } from "./quantities.ts";
 export * from "./query.ts";
+export type { DateReader, ReadOptions } from "./reader.ts";
 export * from "./regions.ts";
+export { isInRange, type Page, type Paging } from "./rowSets.ts";
+export * from "./slips.ts";
+export * from "./spellings.ts";
+export * from "./words.ts";

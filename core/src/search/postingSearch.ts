@@ -1,97 +1,205 @@
 import type { Posting, PostingFilter, PostingSort } from "../api/postings.ts";
 import { remembered } from "../collections.ts";
-import { compareText, fold, wordsOf } from "../text.ts";
-import { citySpellings, countrySpellings, termSpellings } from "./spellings.ts";
-import { facetsOf, pageOf, TextIndex, type Indexed, type Page, type Paging } from "./textIndex.ts";
+import { daysFromTo } from "../days.ts";
+import { openUntil } from "../openCalls.ts";
+import { compareText, fold, phraseOf } from "../text.ts";
+import { criteriaOf } from "./filters.ts";
+import { ListSearch, withoutGo, type OfType, type Results, type SearchOptions } from "./listSearch.ts";
+import { PlaceFacets } from "./placeFacets.ts";
+import { Gazetteer, type RowPlace } from "./places.ts";
+import { postingTexts } from "./postingTexts.ts";
+import type { Criterion, Query, State } from "./query.ts";
+import { Reader, type ReadOptions } from "./reader.ts";
+import { Facet, inOrder, isInRange, rowsWhere, type Page, type Paging, type RowSet } from "./rowSets.ts";
+import { tradeTerms } from "./vocabulary.ts";
+import { noRows } from "./wordIndex.ts";
+import { tellingWordsOf } from "./words.ts";
 
-/** The words that find a posting, and with it the gazette items that name it. */
-export function indexedPosting(posting: Posting): Indexed {
-  const names = `${posting.missionName} ${posting.postName}`;
-  return {
-    text: `${posting.city} ${posting.countryNameEs} ${names} ${posting.postCode ?? ""}`,
-    spellings: [
-      posting.countryNameEn,
-      ...countrySpellings(posting.countryId),
-      ...citySpellings(posting.city),
-      ...wordsOf(names).map(termSpellings),
-    ].join(" "),
-    facets: [
-      `country:${posting.countryId}`,
-      `missionType:${posting.missionType}`,
-      ...posting.groups.map((group) => `group:${group}`),
-    ],
-  };
-}
-
-export function usesAdvancedFilters(filter: PostingFilter): boolean {
-  return Boolean(filter.group ?? filter.levelMin ?? filter.levelMax ?? filter.postName);
-}
-
-/** Highest first, with unknown values last. */
-const SORT_VALUE: Record<Exclude<PostingSort, "city">, (posting: Posting) => number> = {
-  allowance: (posting) => posting.specificAllowanceEur ?? -1,
-  level: (posting) => posting.level ?? -1,
+/** Lowest first. Unknown values come last. */
+const SORT_KEYS: Record<PostingSort, (posting: Posting, today: string) => number> = {
+  city: () => 0,
+  allowance: (posting) => -(posting.specificAllowanceEur ?? -1),
+  level: (posting) => -(posting.level ?? -1),
+  closing: (posting, today) => daysFromTo(today, openUntil(posting, today) ?? "9999-12-31"),
 };
 
-/** Searches the active postings. */
-export class PostingSearch {
-  private readonly byCity: Posting[];
-  private readonly index: TextIndex;
-  private readonly orders = new Map<PostingSort, number[]>();
-  private postNames?: TextIndex;
+/** Conditions about gazette items, which no posting can meet. */
+const ITEM_TYPES = new Set<Criterion["type"]>(["kind", "nature", "reference", "published"]);
+const ROWS_PER_STEP = 200;
+
+function byCity(postings: readonly Posting[]): Posting[] {
+  const folded = new Map<string, string>();
+  const key = (text: string): string => remembered(folded, text, () => fold(text));
+  return postings
+    .map((posting) => {
+      const { city, missionName, level, postName, id } = posting;
+      return {
+        posting,
+        key: `${key(city)}\t${key(missionName)}\t${99 - (level ?? 0)}\t${key(postName)}\t${id}`,
+      };
+    })
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ posting }) => posting);
+}
+
+function statesOf(posting: Posting, today: string): State[] {
+  const states: State[] = [];
+  if (openUntil(posting, today)) states.push("open");
+  else if (posting.closingDays.length > 0) states.push("closed");
+  if (posting.vacant) states.push("vacant");
+  if (posting.diplomatsOnly) states.push("diplomatsOnly");
+  return states;
+}
+
+/** Searches postings, on the phone and on the server. Only the active ones are listed. */
+export class PostingSearch extends ListSearch<Posting> {
+  private readonly positions = new Map(this.rows.map(({ id }, position) => [id, position]));
+  private readonly active = rowsWhere(this.rows, (posting) => posting.active);
+  private readonly byPlace = new PlaceFacets(
+    this.rows,
+    (posting) => [posting.city],
+    (posting) => [posting.countryId],
+  );
+  private readonly byMissionType = new Facet(this.rows, (posting) => [posting.missionType]);
+  private readonly byMinistry = new Facet(this.rows, (posting) => [posting.ministry]);
+  private readonly byGroup = new Facet(this.rows, (posting) => posting.groups);
+  private readonly byLevel = new Facet(this.rows, (posting) => [posting.level]);
+  private readonly byProvision = new Facet(this.rows, (posting) => [posting.provision]);
+  private readonly byPostName = new Facet(this.rows, (posting) => [posting.postName]);
+  /** What changes at midnight. */
+  private daily?: { today: string; byState: Facet<Posting, State>; orders: Map<PostingSort, number[]> };
+  private reader?: Reader;
 
   constructor(postings: readonly Posting[]) {
-    this.byCity = postings
-      .filter((posting) => posting.active)
-      .map((posting) => ({
-        posting,
-        key: fold(
-          `${posting.city}\t${posting.missionName}\t${99 - (posting.level ?? 0)}\t${posting.postName}\t${posting.id}`,
-        ),
-      }))
-      .sort((a, b) => compareText(a.key, b.key))
-      .map(({ posting }) => posting);
-    this.index = new TextIndex(this.byCity.map(indexedPosting));
+    super(byCity(postings), (posting) => posting.postName);
   }
 
-  private at(position: number): Posting {
-    return this.byCity[position] as Posting;
+  /** Indexes the words in small steps. Without this, the first typed search indexes them all at once. */
+  async prepare(pause: () => Promise<unknown>): Promise<void> {
+    while (this.words.size < this.rows.length) {
+      this.indexUpTo(this.words.size + ROWS_PER_STEP);
+      await pause();
+    }
+    this.readerOfAll();
   }
 
-  private orderBy(sort: keyof typeof SORT_VALUE): number[] {
-    const value = SORT_VALUE[sort];
-    return remembered(this.orders, sort, () =>
-      this.byCity.map((_, position) => position).sort((a, b) => value(this.at(b)) - value(this.at(a))),
+  private indexUpTo(end: number): void {
+    for (const posting of this.rows.slice(this.words.size, end)) this.words.add(postingTexts(posting));
+  }
+
+  private readerOfAll(): Reader {
+    this.indexUpTo(this.rows.length);
+    return (this.reader ??= new Reader({
+      words: this.words,
+      places: new Gazetteer(this.places()),
+      terms: tradeTerms(this.byMinistry.values()),
+      accepts: ({ type }) => !ITEM_TYPES.has(type),
+    }));
+  }
+
+  /** One posting's place for each city. */
+  places(): RowPlace[] {
+    return [...new Map(this.rows.map((posting) => [posting.countryId + posting.city, posting])).values()];
+  }
+
+  posting(id: string): Posting | undefined {
+    return this.rows[this.positions.get(id) ?? -1];
+  }
+
+  private on(today: string): NonNullable<PostingSearch["daily"]> {
+    if (this.daily?.today !== today)
+      this.daily = { today, byState: new Facet(this.rows, (row) => statesOf(row, today)), orders: new Map() };
+    return this.daily;
+  }
+
+  protected rowsOf(criterion: Exclude<Criterion, OfType<"words">>, today: string): RowSet {
+    switch (criterion.type) {
+      case "place":
+        return this.byPlace.within(criterion.anyOf);
+      case "missionType":
+        return this.byMissionType.withAny(criterion.anyOf);
+      case "ministry":
+        return this.byMinistry.withAny(criterion.anyOf);
+      case "group":
+        return this.byGroup.withAny(criterion.anyOf);
+      case "level":
+        return this.byLevel.where((level) => criterion.anyOf.some((range) => isInRange(level, range)));
+      case "procedure":
+        return this.byProvision.withAny(criterion.anyOf);
+      case "state":
+        return this.on(today).byState.withAny(criterion.anyOf);
+      case "postName":
+        return this.rowsNamed(criterion.anyOf[0] ?? "");
+      case "allowance":
+        return rowsWhere(this.rows, ({ specificAllowanceEur }) =>
+          criterion.anyOf.some((range) => isInRange(specificAllowanceEur, range)),
+        );
+      case "closes":
+        return rowsWhere(this.rows, ({ closingDays }) =>
+          closingDays.some((day) => criterion.anyOf.some((range) => isInRange(day, range))),
+        );
+      default:
+        return noRows(0);
+    }
+  }
+
+  /** The posts of exactly this name. Where there are none, those whose name has its words. */
+  private rowsNamed(wanted: string): RowSet {
+    const phrase = phraseOf(wanted);
+    const exact = this.byPostName.where((name) => phraseOf(name) === phrase);
+    if (!exact.isEmpty()) return exact;
+    this.indexUpTo(this.rows.length);
+    return tellingWordsOf(wanted).reduce(
+      (rows, word) => rows.intersection(this.words.inNames(word)),
+      this.allRows(),
     );
   }
 
-  search(filter: PostingFilter & Paging): Page<Posting> {
-    const { country, missionType, group, levelMin, levelMax, postName, sort = "city" } = filter;
-    const found = this.index.find(filter.q ?? "", facetsOf({ country, missionType, group }));
-    if (postName) {
-      this.postNames ??= new TextIndex(
-        this.byCity.map((posting) => ({
-          text: posting.postName,
-          spellings: wordsOf(posting.postName).map(termSpellings).join(" "),
-          facets: [],
-        })),
-      );
-      found.intersection(this.postNames.find(postName));
-    }
-    if (levelMin ?? levelMax) {
-      for (const position of found.array()) {
-        const { level } = this.at(position);
-        if (level === null || level < (levelMin ?? level) || level > (levelMax ?? level))
-          found.remove(position);
-      }
-    }
-    if (sort === "city") return pageOf(this.byCity, found, filter);
+  protected override meeting(criteria: readonly Criterion[], today: string): RowSet {
+    if (criteria.some(({ type }) => type === "words")) this.indexUpTo(this.rows.length);
+    return super.meeting(criteria, today);
+  }
 
-    const { offset = 0, limit = Infinity } = filter;
-    const sorted = this.orderBy(sort).filter((position) => found.has(position));
-    return {
-      items: sorted.slice(offset, offset + limit).map((position) => this.at(position)),
-      total: sorted.length,
-    };
+  read(text: string, options: ReadOptions): Query {
+    return this.readerOfAll().read(text, options);
+  }
+
+  private queryOf({ q }: PostingFilter, { today, go }: SearchOptions): Query | undefined {
+    if (!q?.trim()) return undefined;
+    const query = this.read(q, { today });
+    return go ? query : withoutGo(query);
+  }
+
+  /** The active postings that meet every criterion: the best match first, unless an order is given. */
+  find(
+    criteria: readonly Criterion[],
+    options: { today: string; sort?: PostingSort } & Paging,
+  ): Page<Posting> {
+    const { today, sort } = options;
+    const found = this.meeting(criteria, today).intersection(this.active);
+    if (!sort) return this.bestPage(found, criteria, today, options);
+    const order = remembered(this.on(today).orders, sort, () => {
+      const keys = this.rows.map((posting) => SORT_KEYS[sort](posting, today));
+      return [...keys.keys()].sort((a, b) => (keys[a] ?? 0) - (keys[b] ?? 0));
+    });
+    return { items: this.rowsAt(inOrder(found, order, options)), total: found.size() };
+  }
+
+  /** Every posting that meets the criteria, inactive ones too. */
+  everyMeeting(criteria: readonly Criterion[], today: string): Posting[] {
+    return this.rowsAt(this.meeting(criteria, today).array());
+  }
+
+  search(filter: PostingFilter & Paging, options: SearchOptions = { today: "" }): Results<Posting> {
+    const { sort, limit, offset } = filter;
+    const query = this.queryOf(filter, options);
+    return { ...this.find(criteriaOf(filter, query), { today: options.today, sort, limit, offset }), query };
+  }
+
+  /** A test of whether `search` would list a posting for this filter. */
+  matcher(filter: PostingFilter, options: SearchOptions): (postingId: string) => boolean {
+    const criteria = criteriaOf(filter, this.queryOf(filter, options));
+    const found = this.meeting(criteria, options.today).intersection(this.active);
+    return (postingId) => found.has(this.positions.get(postingId) ?? this.rows.length);
   }
 }

@@ -22,6 +22,9 @@ const days = z.object({ min: day, max: day }).partial();
 const typed = z.object({ text: z.string(), start: z.int(), end: z.int() });
 export type Typed = z.infer<typeof typed>;
 
+const STATES = ["open", "closed", "vacant", "diplomatsOnly"] as const;
+export type State = (typeof STATES)[number];
+
 const flag = typed.extend({ negated: z.boolean().optional() });
 
 const conditionSchema = z.discriminatedUnion("type", [
@@ -34,11 +37,14 @@ const conditionSchema = z.discriminatedUnion("type", [
   flag.extend({ type: z.literal("level"), anyOf: z.array(numbers) }),
   flag.extend({ type: z.literal("allowance"), anyOf: z.array(numbers) }),
   flag.extend({ type: z.literal("procedure"), anyOf: z.array(z.enum(PROCEDURES)) }),
-  flag.extend({ type: z.literal("state"), anyOf: z.array(z.enum(["open", "vacant", "diplomatsOnly"])) }),
+  flag.extend({ type: z.literal("state"), anyOf: z.array(z.enum(STATES)) }),
   flag.extend({ type: z.literal("kind"), anyOf: z.array(z.enum(GAZETTE_KINDS)) }),
   flag.extend({ type: z.literal("nature"), anyOf: z.array(z.enum(GAZETTE_NATURES)) }),
   flag.extend({ type: z.literal("reference"), anyOf: z.array(z.string()) }),
   flag.extend({ type: z.literal("published"), anyOf: z.array(days) }),
+  flag.extend({ type: z.literal("closes"), anyOf: z.array(days) }),
+  // Only the filter of that name gives this one.
+  flag.extend({ type: z.literal("postName"), anyOf: z.array(z.string()) }),
 ]);
 
 /** A row meets a condition if it fits any of its alternatives, or none of them where it is negated. */

@@ -1,4 +1,5 @@
 import { phraseOf } from "../text.ts";
+import { stemOf } from "./words.ts";
 
 /** Other names of countries, beyond the short Spanish and English ones. Model-labelled. */
 const COUNTRIES: Record<string, string> = {
@@ -65,7 +66,7 @@ const CITIES: Record<string, string> = {
   Belgrado: "Belgrade|Beograd",
   Berna: "Bern",
   Bisáu: "Bissau",
-  Bombay: "Mumbai",
+  Bombay: "Mumbai|Mumbay",
   Bruselas: "Brussels|Bruxelles",
   Bucarest: "Bucharest|București",
   Burdeos: "Bordeaux",
@@ -141,9 +142,12 @@ const CITIES: Record<string, string> = {
   Varsovia: "Warsaw|Warszawa",
   Viena: "Vienna|Wien",
   Vilna: "Vilnius",
+  Washington: "Washington DC|Washington D.C.",
   Yakarta: "Jakarta",
   Yaundé: "Yaoundé",
 };
+
+export const SPELLED_CITIES = Object.keys(CITIES);
 
 const citiesByPhrase = new Map(
   Object.entries(CITIES).map(([city, names]) => [phraseOf(city), names.split("|")]),
@@ -157,27 +161,48 @@ export function citySpellings(city: string): string[] {
   return citiesByPhrase.get(phraseOf(city)) ?? [];
 }
 
-/** English and short forms of the Spanish words in the names of missions and posts. */
-const TERMS = new Map(
-  Object.entries({
-    embajada: "embassy",
-    consulado: "consulate consular general",
-    representacion: "representation",
-    permanente: "permanent",
-    embajador: "ambassador",
-    canciller: "chancellor",
-    visados: "visa visas",
-    secretario: "secretary",
-    consejero: "counsellor",
-    adjunto: "deputy",
-    comunicaciones: "communications",
-    otan: "nato",
-    ocde: "oecd",
-    naciones: "onu un united nations",
-    europea: "ue eu european",
-  }),
-);
+/** English and short forms of the Spanish words in the names of missions and posts. Model-labelled. */
+const TERMS = {
+  adjunto: "deputy",
+  administrativo: "administrative",
+  agregado: "attache",
+  agregaduria: "attache office",
+  agricultura: "agriculture",
+  analista: "analyst",
+  asesor: "adviser advisor",
+  auxiliar: "assistant",
+  ayudante: "assistant",
+  canciller: "chancellor",
+  comercial: "commercial trade",
+  comunicaciones: "communications",
+  consejeria: "office",
+  consejero: "counsellor counselor",
+  consulado: "consulate consular general",
+  cooperacion: "cooperation",
+  defensa: "defence defense",
+  economica: "economic",
+  educacion: "education",
+  embajada: "embassy",
+  embajador: "ambassador",
+  europea: "ue eu european reper",
+  finanzas: "finance",
+  informatica: "computing",
+  jefe: "head chief",
+  naciones: "onu un united nations nnuu",
+  ocde: "oecd",
+  oea: "oas",
+  oficina: "office",
+  operador: "operator",
+  otan: "nato",
+  permanente: "permanent",
+  representacion: "representation",
+  secretario: "secretary",
+  trabajo: "labour labor",
+  turismo: "tourism",
+  visados: "visa visas",
+};
+const termsByStem = new Map(Object.entries(TERMS).map(([word, spellings]) => [stemOf(word), spellings]));
 
 export function termSpellings(word: string): string {
-  return TERMS.get(word) ?? "";
+  return termsByStem.get(stemOf(word)) ?? "";
 }

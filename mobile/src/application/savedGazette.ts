@@ -1,11 +1,4 @@
-import {
-  GazetteSearch,
-  indexedPosting,
-  newestFirst,
-  type GazetteItem,
-  type Posting,
-  type ResponseOf,
-} from "@destinos/core";
+import { GazetteSearch, newestFirst, type GazetteItem, PostingSearch, type ResponseOf } from "@destinos/core";
 import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 import { PUBLIC } from "./queries";
 
@@ -30,14 +23,8 @@ function savedItems(client: QueryClient): GazetteItem[] {
 }
 
 /** The server's search, over the items that the phone has, for when the server cannot be reached. */
-export function searchOfSavedItems(client: QueryClient, postings?: Map<string, Posting>): GazetteSearch {
-  const search = new GazetteSearch();
-  for (const item of savedItems(client).sort(newestFirst)) {
-    const matched = item.matchedPostingIds.flatMap((id) => postings?.get(id) ?? []).map(indexedPosting);
-    search.add(item, {
-      text: matched.map(({ text }) => text).join(" "),
-      spellings: matched.map(({ spellings }) => spellings).join(" "),
-    });
-  }
+export function searchOfSavedItems(client: QueryClient, postings = new PostingSearch([])): GazetteSearch {
+  const search = new GazetteSearch(postings);
+  for (const item of savedItems(client).sort(newestFirst)) search.add(item, "");
   return search;
 }

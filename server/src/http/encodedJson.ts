@@ -1,5 +1,5 @@
 import { gzipSync } from "node:zlib";
-import { remembered, type Page } from "@destinos/core";
+import { remembered, type Results } from "@destinos/core";
 import type { CatalogueSnapshot } from "../application/catalogue/snapshot.ts";
 import { digestOf } from "../domain/ids.ts";
 
@@ -18,15 +18,19 @@ function encodingsOf(snapshot: CatalogueSnapshot): Encodings {
 }
 
 const OPENING = Buffer.from('{"items":[');
+const COMMA = Buffer.from(",");
 
-/** Each row is encoded once, with the comma that precedes it in a list. */
-export function encodePage(snapshot: CatalogueSnapshot, { items, total }: Page<object>): Buffer {
+/** Turning rows into JSON costs more than finding them, so each row's is kept for the day. */
+export function encodePage(snapshot: CatalogueSnapshot, { items, total, query }: Results<object>): Buffer {
   const { rows } = encodingsOf(snapshot);
-  const parts = items.map((item, index) => {
-    const encoded = remembered(rows, item, () => Buffer.from(`,${JSON.stringify(item)}`));
-    return index === 0 ? encoded.subarray(1) : encoded;
-  });
-  return Buffer.concat([OPENING, ...parts, Buffer.from(`],"total":${total}}`)]);
+  const parts: Buffer[] = [OPENING];
+  for (const item of items) {
+    if (parts.length > 1) parts.push(COMMA);
+    parts.push(remembered(rows, item, () => Buffer.from(JSON.stringify(item))));
+  }
+  const howRead = query ? `,"query":${JSON.stringify(query)}` : "";
+  parts.push(Buffer.from(`],"total":${total}${howRead}}`));
+  return Buffer.concat(parts);
 }
 
 interface EncodedCatalogue {

@@ -1,4 +1,4 @@
-import { compareText, fold, pageOf, TextIndex } from "@destinos/core";
+import { compareText, fold, NameSearch } from "@destinos/core";
 import { useMemo, useState, type ReactElement } from "react";
 import { OptionSheet } from "./OptionSheet";
 import { SearchBox } from "./SearchBox";
@@ -17,16 +17,11 @@ interface Props {
 /** A long list of a filter's values, in alphabetical order. */
 export function SearchableSheet({ allLabel, options, ...rest }: Props): ReactElement {
   const [query, setQuery] = useState("");
-  const { sorted, index } = useMemo(() => {
-    const inOrder = [...options].sort((a, b) => compareText(fold(a.label), fold(b.label)));
-    return {
-      sorted: inOrder,
-      index: new TextIndex(
-        inOrder.map(({ label, spellings = "" }) => ({ text: label, spellings, facets: [] })),
-      ),
-    };
+  const search = useMemo(() => {
+    const sorted = [...options].sort((a, b) => compareText(fold(a.label), fold(b.label)));
+    return new NameSearch(sorted, ({ label, spellings }) => ({ name: label, spellings }));
   }, [options]);
-  const found = pageOf(sorted, index.find(query), {}).items;
+  const found = search.search(query);
   return (
     <OptionSheet
       {...rest}

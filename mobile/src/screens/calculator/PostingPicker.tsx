@@ -5,6 +5,7 @@ import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchBox } from "@/components/form/SearchBox";
 import { postingName } from "@/components/pay/payWords";
 import { useCatalogue } from "@/hooks/useCatalogue";
+import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
 
 interface Props {
@@ -15,7 +16,8 @@ interface Props {
 export function PostingSheet({ posting, onChange, onClose }: Props & { onClose(): void }): ReactElement {
   const { t, euros } = useWords();
   const [q, setQ] = useState("");
-  const found = useCatalogue().data?.search.search({ q }).items ?? [];
+  const today = useToday();
+  const found = useCatalogue().data?.search.search({ q }, { today }).items ?? [];
   return (
     <OptionSheet
       title={t("calculator.choosePosting")}

@@ -4,8 +4,10 @@ import { useMemo } from "react";
 import { PUBLIC } from "@/application/queries";
 import { searchOfSavedItems } from "@/application/savedGazette";
 import { useCatalogue } from "@/hooks/useCatalogue";
+import { useAllowed } from "@/hooks/useGate";
 import { usePages, type PagedList } from "@/hooks/usePages";
 import { useOffline, useServices } from "@/hooks/useServices";
+import { useToday } from "@/hooks/useToday";
 
 export interface GazetteList extends PagedList<ResponseOf<"gazette">> {
   /** The server could not be asked, so the results come from the items on the phone and may be incomplete. */
@@ -16,7 +18,9 @@ export function useGazetteList(filter: GazetteFilter): GazetteList {
   const { client, queries } = useServices();
   const query = useInfiniteQuery({ ...queries.gazette(filter), placeholderData: keepPreviousData });
   const list = usePages(query);
-  const postings = useCatalogue().data?.byId;
+  const postings = useCatalogue().data?.search;
+  const today = useToday();
+  const go = useAllowed("advancedFilters");
 
   const unanswered = query.data === undefined || query.isPlaceholderData;
   const searchSaved = useOffline() && unanswered;
@@ -24,7 +28,7 @@ export function useGazetteList(filter: GazetteFilter): GazetteList {
     () => (searchSaved ? searchOfSavedItems(client, postings) : null),
     [searchSaved, client, postings],
   );
-  const found = useMemo(() => saved?.search(filter), [saved, filter]);
+  const found = useMemo(() => saved?.search(filter, { today, go }), [saved, filter, today, go]);
 
   const savedAt = client
     .getQueryCache()

@@ -13,6 +13,7 @@ import { renderPosting } from "@/components/PostingCard";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useAllowed } from "@/hooks/useGate";
 import { useSearchText } from "@/hooks/useSearchText";
+import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
 import { layout } from "@/theme";
 import { PostingFilters, SortButton } from "./PostingFilters";
@@ -31,7 +32,11 @@ export function PostingsScreen(): ReactElement {
     [advanced, chosen],
   );
   const search = catalogue.data?.search;
-  const items = useMemo(() => search?.search({ ...filter, q }).items ?? [], [search, filter, q]);
+  const today = useToday();
+  const items = useMemo(
+    () => search?.search({ ...filter, q }, { today, go: advanced }).items ?? [],
+    [search, filter, q, today, advanced],
+  );
   const clear = (): void => {
     setChosen({ sort: chosen.sort });
     clearSearch();

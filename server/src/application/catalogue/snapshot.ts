@@ -2,20 +2,19 @@ import {
   closesOn,
   distinct,
   GazetteSearch,
-  indexedPosting,
   openUntil,
   PostingSearch,
   Refusal,
   remembered,
   type Catalogue,
   type GazetteItem,
-  type Indexed,
   type LastCall,
   type Posting,
   type SalaryTable,
 } from "@destinos/core";
 import { MissionDirectory } from "../../domain/missions.ts";
-import { countryName, everydayNamesOf } from "../../domain/places.ts";
+import { countryName } from "../../domain/places.ts";
+import { readDates } from "../../domain/typedDates.ts";
 
 export interface PostingEntry {
   posting: Posting;
@@ -43,11 +42,10 @@ export class CatalogueSnapshot {
   readonly postings: Posting[];
   readonly salaryTable: SalaryTable | null;
   readonly postingSearch: PostingSearch;
-  readonly gazetteSearch = new GazetteSearch();
+  readonly gazetteSearch: GazetteSearch;
   /** For recognising places in questions. */
   readonly directory: MissionDirectory;
   private day = "";
-  private readonly postingWords = new Map<string, Indexed>();
   private readonly itemById = new Map<string, GazetteItem>();
   private readonly itemsByPosting = new Map<string, GazetteItem[]>();
   private readonly itemsByCall = new Map<string, GazetteItem[]>();
@@ -56,6 +54,7 @@ export class CatalogueSnapshot {
     this.postings = [...content.postings.values()].map(({ posting }) => posting);
     this.salaryTable = content.salaryTable;
     this.postingSearch = new PostingSearch(this.postings);
+    this.gazetteSearch = new GazetteSearch(this.postingSearch, readDates);
     const cities = new Map(this.postings.map((posting) => [posting.cityId, posting]));
     this.directory = new MissionDirectory(
       [...cities].map(([unitCode, posting]) => ({
@@ -71,16 +70,7 @@ export class CatalogueSnapshot {
     this.itemById.set(item.id, item);
     for (const id of item.matchedPostingIds) remembered(this.itemsByPosting, id, () => []).push(item);
     if (item.callId) remembered(this.itemsByCall, item.callId, () => []).push(item);
-    const matched = item.matchedPostingIds.map((id) =>
-      remembered(this.postingWords, id, () => indexedPosting(this.posting(id))),
-    );
-    this.gazetteSearch.add(item, {
-      text: [words, ...matched.map(({ text }) => text)].join(" "),
-      spellings: distinct([
-        ...matched.map(({ spellings }) => spellings),
-        ...item.countryIds.flatMap(everydayNamesOf),
-      ]).join(" "),
-    });
+    this.gazetteSearch.add(item, words);
   }
 
   /** The day in Madrid that the rows' `openUntil` and `closesOn` are worked out for. */

@@ -1,0 +1,123 @@
+// Joins the pieces of a typed text into conditions: "A2 o C1" is one with two alternatives,
+// "jefe de visados" is one with two words, and "excepto" negates what follows it.
+import { GAZETTE_NATURES } from "../api/gazette.ts";
+import { wordsOf } from "../text.ts";
+import type { Area, Condition, Criterion, Query } from "./query.ts";
+import { regionsOf } from "./regions.ts";
+import type { WordIndex } from "./wordIndex.ts";
+import type { Span } from "./words.ts";
+
+export interface Piece extends Span {
+  meaning: Criterion | "not" | "idle" | "unknown";
+}
+
+/** What stands between two conditions. A comma or a slash is a `list`. */
+type Link = "or" | "and" | "list" | "none";
+
+function linkIn(between: string): Link {
+  const words = wordsOf(between);
+  if (words.some((word) => /^(o|u|or|ni|nor)$/.test(word))) return "or";
+  if (words.some((word) => /^(y|e|and)$/.test(word))) return "and";
+  return /[,;/]/.test(between) ? "list" : "none";
+}
+
+function liesIn({ city, countryId }: Area, wider: Area): boolean {
+  if (!countryId || wider.city) return false;
+  return wider.region ? regionsOf(countryId).includes(wider.region) : !!city && wider.countryId === countryId;
+}
+
+/** Whether the second is another choice for the first, rather than something more that a row must meet. */
+function isAlternative(first: Criterion, second: Criterion, link: Link): boolean {
+  if (link === "or") return true;
+  if (first.type === "place" && second.type === "place") {
+    // "Roma, Italia" is one place.
+    const isNested = first.anyOf.some((a) => second.anyOf.some((b) => liesIn(a, b) || liesIn(b, a)));
+    return link === "and" || (link === "list" && !isNested);
+  }
+  // "vacantes y abiertas" asks for both, and so does "desde 2023 y hasta 2024".
+  if (first.type === "state") return false;
+  const isOpenRange = (value: unknown): boolean =>
+    typeof value === "object" && value !== null && Object.values(value).filter(Boolean).length < 2;
+  return ![...first.anyOf, ...second.anyOf].some(isOpenRange);
+}
+
+type Words = Extract<Criterion, { type: "words" }>;
+
+/** "Económica y Comercial" is one name, but no row has both of "cónsules y cancilleres". */
+function joinWords(first: Words, second: Words, link: Link, index: WordIndex): Words["anyOf"] | undefined {
+  const last = first.anyOf.at(-1) ?? [];
+  const next = second.anyOf[0] ?? [];
+  const shareARow = (): boolean =>
+    index.match(last.at(-1) ?? "").wholeOrStart.intersects(index.match(next[0] ?? "").wholeOrStart);
+  if (link === "or" || (link !== "none" && !shareARow())) return [...first.anyOf, ...second.anyOf];
+  if (first.whole !== second.whole || second.anyOf.length > 1) return undefined;
+  return [...first.anyOf.slice(0, -1), [...last, ...next]];
+}
+
+/** A kind of item as its natures, so that "convocatorias y nombramientos" can be one condition. */
+function asNatures(criterion: Criterion): Criterion {
+  if (criterion.type !== "kind") return criterion;
+  const anyOf = GAZETTE_NATURES.filter((nature) =>
+    criterion.anyOf.includes(nature === "call" ? "call" : "resolution"),
+  );
+  return { type: "nature", anyOf };
+}
+
+/** The two as one, or undefined where they stay apart. */
+function joined(first: Criterion, second: Criterion, link: Link, index: WordIndex): Criterion | undefined {
+  if (first.type === "words" && second.type === "words") {
+    const anyOf = joinWords(first, second, link, index);
+    return anyOf && { ...first, anyOf };
+  }
+  const [a, b] =
+    first.type === second.type || link === "none" ? [first, second] : [asNatures(first), asNatures(second)];
+  if (a.type !== b.type || !isAlternative(a, b, link)) return undefined;
+  return { ...a, anyOf: [...a.anyOf, ...b.anyOf] } as Criterion;
+}
+
+/** In "abiertas hoy", the day says when they are open, not when they were published. */
+function withoutIdleToday(conditions: Condition[]): Condition[] {
+  if (!conditions.some(({ type }) => type === "state")) return conditions;
+  return conditions.filter(({ type, text }) => type !== "published" || !/\b(hoy|today)$/i.test(text));
+}
+
+export function joinPieces(
+  text: string,
+  pieces: Piece[],
+  index: WordIndex,
+  whole: boolean,
+): Omit<Query, "corrections"> {
+  const conditions: Condition[] = [];
+  const unknown: string[] = [];
+  let negation: Span | undefined;
+
+  for (const { meaning, start, end } of pieces) {
+    if (meaning === "not") negation ??= { start, end };
+    if (meaning === "unknown") unknown.push(text.slice(start, end));
+    if (typeof meaning === "string") continue;
+
+    const previous = conditions.at(-1);
+    const link = previous ? linkIn(text.slice(previous.end, start)) : "none";
+    // "Asia excepto China" is two conditions, and "ni Lima ni Quito" is one.
+    const mayJoin = previous && (!negation || previous.negated);
+    const both = mayJoin ? joined(previous, meaning, link, index) : undefined;
+    if (previous && both) {
+      const span = { start: previous.start, end, text: text.slice(previous.start, end) };
+      conditions[conditions.length - 1] = { ...both, ...span, ...(previous.negated && { negated: true }) };
+    } else {
+      // No condition can say "embassies or consuls", and a question must not be answered as if it said "and".
+      if (whole && previous && link === "or" && !negation) unknown.push(text.slice(previous.start, end));
+      const from = negation?.start ?? start;
+      conditions.push({
+        ...meaning,
+        start: from,
+        end,
+        text: text.slice(from, end),
+        ...(negation && { negated: true }),
+      });
+    }
+    negation = undefined;
+  }
+  if (whole && negation) unknown.push(text.slice(negation.start, negation.end));
+  return { conditions: withoutIdleToday(conditions), locked: [], unknown };
+}
