@@ -17,11 +17,14 @@ export function madridDay(now: Date): string {
   return `${year}-${month}-${day}`;
 }
 
-export function nextMadridMidnight(now: Date): Date {
-  const tomorrow = shiftDay(madridDay(now), 1);
+export function startOfMadridDay(day: string): Date {
   // Madrid is two hours ahead of UTC in summer, and one in winter.
-  const inSummer = new Date(Date.parse(tomorrow) - 2 * HOUR_MS);
-  return madridDay(inSummer) === tomorrow ? inSummer : new Date(Date.parse(tomorrow) - HOUR_MS);
+  const inSummer = new Date(Date.parse(day) - 2 * HOUR_MS);
+  return madridDay(inSummer) === day ? inSummer : new Date(Date.parse(day) - HOUR_MS);
+}
+
+export function nextMadridMidnight(now: Date): Date {
+  return startOfMadridDay(shiftDay(madridDay(now), 1));
 }
 
 export function shiftDay(day: string, days: number): string {

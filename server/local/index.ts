@@ -1,6 +1,7 @@
 // Local mode: stand-ins for sign-in, the store, push, mail and the clock. Production never loads this folder.
 import { localEmailSchema, Refusal } from "@destinos/core";
 import type { Identity } from "../src/application/accounts/ports.ts";
+import { mailboxSender } from "../src/application/alerts/mailbox.ts";
 import type { StandIns } from "../src/application/ports.ts";
 import type { Db } from "../src/db/queries.ts";
 import { SettableClock } from "./clock.ts";
@@ -22,7 +23,7 @@ export async function standIns(db: Db): Promise<StandIns> {
     clock,
     identify,
     store: localStore(db),
-    push: recordingSender(db, clock, "push"),
+    push: recordingSender(db, clock, "push", mailboxSender(db)),
     email: recordingSender(db, clock, "email"),
   };
 }

@@ -1,18 +1,24 @@
-import type { OutboxItem, Page } from "@destinos/core";
+import type { Channel, OutboxItem, Page } from "@destinos/core";
 import { eq } from "drizzle-orm";
-import type { Sender } from "../src/application/alerts/ports.ts";
+import type { Outcome, Sender } from "../src/application/outbox/ports.ts";
 import type { Clock } from "../src/application/ports.ts";
+import { insertNew } from "../src/db/bulk.ts";
 import type { Db } from "../src/db/queries.ts";
 import { localOutbox } from "../src/db/schema.ts";
 
-/** Local mode's push and mail: it records each message once. */
-export function recordingSender(db: Db, clock: Clock, channel: OutboxItem["channel"]): Sender {
+/** Local mode's push and mail: it records each message once, after passing it to `real` if there is one. */
+export function recordingSender(db: Db, clock: Clock, channel: Channel, real?: Sender): Sender {
   return {
-    async send(message) {
-      await db
-        .insert(localOutbox)
-        .values({ ...message, channel, sentAt: clock.now() })
-        .onConflictDoNothing();
+    batchSize: 1000,
+    concurrency: 1,
+    async send(messages) {
+      const outcomes = (await real?.send(messages)) ?? messages.map((): Outcome => ({ result: "sent" }));
+      const sentAt = clock.now();
+      const rows = messages
+        .filter((_, index) => outcomes[index]?.result === "sent")
+        .map(({ unsubscribeUrl: _, ...message }) => ({ ...message, channel, sentAt }));
+      await insertNew(db, localOutbox, rows);
+      return outcomes;
     },
   };
 }

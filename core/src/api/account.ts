@@ -29,6 +29,7 @@ export const meSchema = z.object({
   store: z.enum(STORES).nullable(),
   emailAlerts: z.boolean(),
   pushAlerts: z.boolean(),
+  callAlerts: z.boolean().default(true),
   reminderAlerts: z.boolean().default(true),
   resultAlerts: z.boolean().default(true),
   createdAt: instant,
@@ -110,6 +111,7 @@ export const accountEndpoints = {
       .object({
         emailAlerts: z.boolean(),
         pushAlerts: z.boolean(),
+        callAlerts: z.boolean(),
         reminderAlerts: z.boolean(),
         resultAlerts: z.boolean(),
         language,

@@ -1,11 +1,12 @@
 // What the application needs from the outside world. `infrastructure/` provides it.
-import type { OidcProvider, StoreName } from "@destinos/core";
+import type { Channel, OidcProvider, StoreName } from "@destinos/core";
 import type { Db } from "../db/queries.ts";
 import type { Mode } from "../db/schema.ts";
 import type { Identity, IdentityProvider } from "./accounts/ports.ts";
-import type { Sender } from "./alerts/ports.ts";
 import type { AnswerModel } from "./assistant/ports.ts";
 import type { Store } from "./billing/ports.ts";
+import type { Sender } from "./outbox/ports.ts";
+import type { Rounds } from "./outbox/rounds.ts";
 
 export interface Clock {
   now(): Date;
@@ -35,7 +36,8 @@ export interface Context {
   publicUrl: string;
   /** Who runs the service. The name and contact are public; `email` gets the notices about faults. */
   operator: { name: string | null; contact: string | null; email: string | null };
-  senders: Partial<Record<"push" | "email", Sender>>;
+  senders: Partial<Record<Channel, Sender>>;
+  rounds: Rounds;
   stores: Partial<Record<StoreName, Store>>;
   providers: Partial<Record<OidcProvider, IdentityProvider>>;
   identifyLocally?: StandIns["identify"];

@@ -4,6 +4,8 @@ import { subDays } from "date-fns/subDays";
 import { and, eq, gt, ne, sql } from "drizzle-orm";
 import { supportTickets, users } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
+import { digestOf } from "../domain/ids.ts";
+import { sendMail } from "./alerts/sendAlerts.ts";
 import type { Context } from "./ports.ts";
 
 /** The same text within a day is the same ticket, so a double tap or a retry after a lost reply adds nothing. */
@@ -66,14 +68,19 @@ export async function answerTicket(context: Context, id: string, text: string): 
   if (!email) throw new InputError("This user has no verified e-mail address.");
   if (!context.senders.email)
     throw new InputError("No mail sender is configured. Set SMTP_URL and MAIL_FROM.");
-  await context.senders.email.send({
-    id: randomUUID(),
+  // The same reply to the same ticket goes once, so the command can be repeated.
+  const key = `${id} ${digestOf(text)}`;
+  const { status, reason } = await sendMail(context, {
+    kind: "support",
+    key,
     userId,
-    to: email,
     subject: `Re: ${subject}`,
     text,
-    gazetteItemId: null,
   });
+  if (status !== "sent")
+    throw new InputError(
+      `The reply was not sent${status === "queued" ? " yet, and will be tried again" : ""}. ${reason ?? ""}`,
+    );
   await context.db.update(supportTickets).set({ status: "answered" }).where(eq(supportTickets.id, id));
 }
 

@@ -1,3 +1,4 @@
+import { constants } from "node:os";
 import { resolve } from "node:path";
 import { day } from "@destinos/core";
 import { InvalidArgumentError } from "commander";
@@ -10,7 +11,7 @@ import { nameOfPostgres, openDatabase, type Database } from "../infrastructure/d
 import { hasEmbedded } from "../infrastructure/database/embedded.ts";
 import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
 import { readSettings, type Settings } from "../infrastructure/settings.ts";
-import { print, printAside } from "./program.ts";
+import { print, printAside, stopSignal } from "./program.ts";
 
 /** Names the database. An operator who forgot DATABASE_URL must not get a new, empty one and a report of success. */
 export function commandSettings(): Settings {
@@ -23,6 +24,13 @@ export function commandSettings(): Settings {
     );
   printAside(`Database: ${url ? nameOfPostgres(url) : `embedded, in ${folder}`}`);
   return settings;
+}
+
+/** A command can be cut short anywhere, except between sending a mail and recording that it was sent. */
+async function exitOnSignal({ rounds }: Context): Promise<void> {
+  const signal = await stopSignal();
+  await rounds.stop();
+  process.exit(128 + constants.signals[signal]);
 }
 
 /** Runs a command in the mode that its database was last served in, and prints what it returns. */
@@ -39,8 +47,12 @@ export async function withContext(
       stored?.mode ?? (settings.DATABASE_URL ? "production" : "local"),
       print,
     );
+    void exitOnSignal(context);
     await loadOperatorFiles(context);
-    const report = await work(context, settings, database).finally(() => serversCaughtUp(database.db));
+    const report = await work(context, settings, database).finally(async () => {
+      await context.rounds.ended();
+      await serversCaughtUp(database.db);
+    });
     if (report) print(report);
   } finally {
     await database.close();

@@ -22,8 +22,15 @@ export async function runProgram(program: Command): Promise<void> {
   }
 }
 
-export async function serveUntilSignal(server: RunningServer): Promise<void> {
+let signalled: Promise<NodeJS.Signals> | undefined;
+
+/** Resolves with the first request to stop. Once this is called, no such signal ends the process by itself. */
+export function stopSignal(): Promise<NodeJS.Signals> {
   // A terminal and a parent process may each send the signal, and the second must not cut the shutdown short.
-  await new Promise((signalled) => process.on("SIGINT", signalled).on("SIGTERM", signalled));
+  return (signalled ??= new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve)));
+}
+
+export async function serveUntilSignal(server: RunningServer): Promise<void> {
+  await stopSignal();
   await server.stop();
 }

@@ -4,7 +4,7 @@ import type { Mode } from "../db/schema.ts";
 import { startServer } from "../http/server.ts";
 import { jsonLog } from "../infrastructure/logging.ts";
 import type { Settings } from "../infrastructure/settings.ts";
-import { print, serveUntilSignal } from "./program.ts";
+import { print, serveUntilSignal, stopSignal } from "./program.ts";
 
 export interface ServeOptions {
   lan?: true;
@@ -34,7 +34,7 @@ export async function serve(
   { lan, from, ingest }: ServeOptions,
 ): Promise<void> {
   const log = jsonLog();
-  const server = await startServer({ settings, mode, lan, from, ingest, log });
+  const server = await startServer({ settings, mode, lan, from, ingest, log, stopSignal });
   if (mode === "local" && settings.WEB_DIR)
     print(`Open ${server.url} (local mode)\n${phoneAdvice(server.url, lan ?? false)}`);
   else log(`The API is at ${server.url}/api (${mode} mode)`);

@@ -11,18 +11,16 @@ export const users = pgTable(
     subject: text().notNull(),
     email: text(),
     language: text().$type<Language>().notNull().default("es"),
-    pushToken: text(),
-    /** The digest of the session that set the push token. */
-    pushSession: text(),
     emailAlerts: boolean().notNull().default(true),
     pushAlerts: boolean().notNull().default(true),
+    callAlerts: boolean().notNull().default(true),
     reminderAlerts: boolean().notNull().default(true),
     resultAlerts: boolean().notNull().default(true),
     /** The secret in the unsubscribe link of the user's mail. */
     unsubscribeToken: uuid().notNull().defaultRandom().unique(),
     createdAt: moment().notNull(),
   },
-  (table) => [unique().on(table.provider, table.subject), index().on(table.pushToken)],
+  (table) => [unique().on(table.provider, table.subject)],
 );
 
 export const owner = () => uuid().references(() => users.id, { onDelete: "cascade" });

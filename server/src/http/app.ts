@@ -21,6 +21,7 @@ import { favouritesHandlers } from "./handlers/favourites.ts";
 import { jobsHandlers } from "./handlers/jobs.ts";
 import { serviceHandlers } from "./handlers/service.ts";
 import { addProviderRoutes } from "./providerRoutes.ts";
+import { addUnsubscribeRoutes } from "./unsubscribeRoutes.ts";
 
 const MAX_BODY_BYTES = 128 * 1024;
 const REQUESTS_PER_MINUTE = 1200;
@@ -91,6 +92,7 @@ async function addApi(api: FastifyInstance, parts: AppParts): Promise<void> {
   for (const [name, handler] of Object.entries({ ...always, ...local }))
     addEndpoint(api, context, name as EndpointName, handler as AnyHandler);
   await addProviderRoutes(api, context);
+  await addUnsubscribeRoutes(api, context);
   api.get("/openapi.json", { schema: { summary: "This document" } }, async () => api.swagger());
 }
 

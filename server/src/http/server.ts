@@ -25,6 +25,8 @@ export interface ServerOptions {
   /** Keeps the database in memory, marks the data as invented, and adds more of it after each ingestion. */
   sandbox?: (context: Context) => Promise<void>;
   log: Log;
+  /** Resolves when the process is told to stop, which may be while the start is still sending alerts. */
+  stopSignal?: () => Promise<unknown>;
 }
 
 export interface RunningServer {
@@ -77,6 +79,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       () => catalogue.stop(),
       () => schedule.stop(),
     );
+    void options.stopSignal?.().then(() => schedule.stop());
     const ingest = async (): Promise<void> => {
       if (!options.ingest) throw new Refusal("invalid_request", "This server was started with --no-ingest.");
       await schedule.ingest();

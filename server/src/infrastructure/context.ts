@@ -1,5 +1,7 @@
 // The composition root: which adapter serves each port, by mode and settings.
+import { mailboxSender } from "../application/alerts/mailbox.ts";
 import { listingModel } from "../application/assistant/ask.ts";
+import { Rounds } from "../application/outbox/rounds.ts";
 import type { Context } from "../application/ports.ts";
 import { type Mode } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
@@ -38,9 +40,10 @@ export async function createContext(
       email: settings.OPERATOR_EMAIL ?? null,
     },
     senders: {
-      push: local?.push,
+      push: local?.push ?? mailboxSender(db),
       email: mail ? smtpSender(mail.SMTP_URL, mail.MAIL_FROM) : local?.email,
     },
+    rounds: new Rounds(),
     stores: {
       apple: appStore(settings, clock),
       google: playStore(settings, clock),

@@ -12,6 +12,9 @@ const { address, settings, mode, from } = workerData as IngestionTask;
 const database = connectTo(address);
 try {
   const context = await createContext(database, settings, mode, (line) => parentPort?.postMessage(line));
+  // The server is stopping. In a thread, `process.exit` ends only the thread.
+  parentPort?.once("message", () => context.rounds.stop().then(() => process.exit()));
+  parentPort?.unref();
   const ran = await unlessBusy(context.locks, INGESTION_LOCK, () =>
     ingestEverything(context, from ? savedSources(from) : liveSources(settings)),
   );

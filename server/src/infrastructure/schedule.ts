@@ -91,11 +91,12 @@ export class Schedule {
     void this.upkeep();
   }
 
-  /** A run that is cut short resumes on the next start. */
+  /** A run that is cut short resumes on the next start. Mail in flight is recorded first, or it would go again. */
   async stop(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.refreshTimer);
     for (const cron of this.crons) cron.stop();
-    await this.thread?.terminate();
+    this.thread?.postMessage("stop");
+    await Promise.all([this.context.rounds.stop(), this.ingesting]);
   }
 }

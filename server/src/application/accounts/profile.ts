@@ -24,6 +24,7 @@ export async function describeUser(context: Context, user: User): Promise<Me> {
     store: store && store !== "operator" ? store : null,
     emailAlerts: user.emailAlerts,
     pushAlerts: user.pushAlerts,
+    callAlerts: user.callAlerts,
     reminderAlerts: user.reminderAlerts,
     resultAlerts: user.resultAlerts,
     createdAt: user.createdAt.toISOString(),

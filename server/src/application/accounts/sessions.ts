@@ -3,7 +3,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { deletedSessions, nonces, sessions, users } from "../../db/schema.ts";
 import { digestOf, randomToken } from "../../domain/ids.ts";
-import { isRealUser } from "../billing/entitlement.ts";
+import { isRealUser } from "../planConditions.ts";
 import type { Context } from "../ports.ts";
 import type { Identity, IdentityProvider } from "./ports.ts";
 import { keepRefreshToken } from "./providerTokens.ts";

@@ -1,59 +1,93 @@
-import { formatDay, type Language } from "@destinos/core";
-import type { PostingData } from "../../domain/catalogue/postings.ts";
+import { closesOn, compareText, formatDay, type AlertKindName, type Language } from "@destinos/core";
+import { translate } from "../../i18n/index.ts";
+import type { Item, Post } from "./threads.ts";
 
-const WORDS = {
-  es: {
-    call: "Nueva convocatoria",
-    correction: "Corrección de una convocatoria",
-    more: (count: number) => `y ${count} más`,
-    lead: (reference: string, day: string) =>
-      `El BOE del ${day} (${reference}) incluye estos puestos de tus favoritos:`,
-    open: "Ver la convocatoria y su plazo",
-    stop: "Para dejar de recibir estos avisos, desactiva «Avisos por correo» en Perfil",
-    notice:
-      "Basado en datos de la Agencia Estatal Boletín Oficial del Estado. Destinos no es un servicio oficial.",
-  },
-  en: {
-    call: "New call",
-    correction: "Correction to a call",
-    more: (count: number) => `and ${count} more`,
-    lead: (reference: string, day: string) =>
-      `The gazette of ${day} (${reference}) lists these posts from your favourites:`,
-    open: "See the call and its deadline",
-    stop: "To stop these messages, turn off “E-mail alerts” in Profile",
-    notice:
-      "Based on data from the Agencia Estatal Boletín Oficial del Estado. Destinos is not an official service.",
-  },
-};
-
-interface Call {
-  id: string;
-  gazetteRef: string;
-  publishedOn: string;
-  nature: string;
+/** What one alert says. */
+export interface News {
+  kind: AlertKindName;
+  item: Item;
+  /** The call that the item is, corrects or decides. */
+  call: Item;
+  posts: Post[];
+  today: string;
+  language: Language;
 }
 
-export function alertText(
-  channel: "push" | "email",
-  call: Call,
-  postings: PostingData[],
-  language: Language,
+/** A wide saved search can find hundreds of posts in one call. */
+const POSTS_IN_A_MAIL = 50;
+
+function titleOf({ kind, item, language }: News): string {
+  const { nature } = item;
+  const isAmendment = kind !== "reminder" && (nature === "correction" || nature === "annulment");
+  return translate[language](`alertTitle_${isAmendment ? nature : kind}`);
+}
+
+function namesOf({ posts }: News): string[] {
+  return posts
+    .toSorted((a, b) => compareText(a.city, b.city) || compareText(a.postName, b.postName))
+    .map(
+      ({ postName, missionName, city }) =>
+        `${postName}, ${missionName}${missionName.endsWith(city) ? "" : ` (${city})`}`,
+    );
+}
+
+/** The first name, and how many follow. */
+function shortList(news: News): string {
+  const [first = "", ...rest] = namesOf(news);
+  return rest.length > 0
+    ? `${first} ${translate[news.language]("alertMore", { count: rest.length })}`
+    : first;
+}
+
+/** Null where there is no date to give, as for a call that was annulled. */
+function deadlineOf({ kind, call, today, language }: News): string | null {
+  const t = translate[language];
+  const day = closesOn(call, today);
+  if (call.annulled) return null;
+  if (!day) return kind === "result" ? null : t("alertDeadlineUnknown");
+  const date = formatDay(day, language);
+  if (day < today) return t("alertClosed", { date });
+  return t(call.closingDates.length === 1 ? "alertCloses" : "alertClosesNext", { date });
+}
+
+const lines = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join("\n");
+
+/** For a phone's notification, and the list of past alerts. */
+export function shortText(news: News): { title: string; body: string } {
+  return { title: titleOf(news), body: lines(shortList(news), deadlineOf(news)) };
+}
+
+/** `text` takes the reader's own unsubscribe link, because the rest is shared by everyone with the same posts. */
+export function mailText(
+  news: News,
   publicUrl: string,
-): { subject: string; text: string } {
-  const words = WORDS[language];
-  const heading = call.nature === "correction" ? words.correction : words.call;
-  const names = postings.map(
-    ({ postName, missionName, city }) =>
-      `${postName}, ${missionName}${missionName.endsWith(city) ? "" : ` (${city})`}`,
+): { subject: string; text(unsubscribeUrl: string): string } {
+  const { kind, item, call, language } = news;
+  const t = translate[language];
+  const names = namesOf(news);
+  const unlisted = names.length - POSTS_IN_A_MAIL;
+  const dates = call.closingDates.map(
+    ({ day, label }) => `- ${formatDay(day, language)}${label ? `: ${label}` : ""}`,
   );
-  const short = [names[0], names.length > 1 && words.more(names.length - 1)].filter(Boolean).join(" ");
-  if (channel === "push") return { subject: heading, text: short };
+  const isToApply = kind !== "result" && dates.length > 0;
   const paragraphs = [
-    words.lead(call.gazetteRef, formatDay(call.publishedOn, language)),
-    names.map((name) => `- ${name}`).join("\n"),
-    `${words.open}: ${publicUrl}/gazette/${call.id}`,
-    `${words.stop}: ${publicUrl}/profile`,
-    words.notice,
+    t(`alertLead_${kind}`, { reference: item.gazetteRef, date: formatDay(item.publishedOn, language) }),
+    lines(
+      ...names.slice(0, POSTS_IN_A_MAIL).map((name) => `- ${name}`),
+      unlisted > 0 && t("alertMore", { count: unlisted }),
+    ),
+    lines(
+      deadlineOf(news),
+      ...(isToApply && dates.length > 1 ? dates : []),
+      isToApply && t("alertCheckDeadline"),
+    ),
+    `${t("alertOpen")}: ${publicUrl}/gazette/${item.id}`,
+    t("alertSource"),
+    t("alertStop"),
   ];
-  return { subject: `${heading}: ${short}`, text: paragraphs.join("\n\n") };
+  const shared = paragraphs.filter(Boolean).join("\n\n");
+  return {
+    subject: `${titleOf(news)}: ${shortList(news)}`,
+    text: (unsubscribeUrl) => `${shared} ${unsubscribeUrl}`,
+  };
 }

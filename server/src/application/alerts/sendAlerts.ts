@@ -1,170 +1,39 @@
-import { FEATURE_PLANS, groupBy, inBatches, madridDay, shiftDay } from "@destinos/core";
-import { and, eq, gte, inArray, lt, ne, sql, type SQL } from "drizzle-orm";
-import {
-  alertDeliveries,
-  alertedMatches,
-  favourites,
-  gazetteItems,
-  gazetteMatches,
-  postings,
-  users,
-} from "../../db/schema.ts";
-import { gazetteItemId } from "../../domain/catalogue/holders.ts";
-import { isOnPlan } from "../billing/entitlement.ts";
-import { inTurn } from "../locking.ts";
+import { eq } from "drizzle-orm";
+import { setTimeout as sleep } from "node:timers/promises";
+import { outbox } from "../../db/schema.ts";
+import { reasonOf } from "../../domain/errors.ts";
+import { unlessBusy } from "../locking.ts";
+import { deliver } from "../outbox/deliver.ts";
+import { queueMail, type Mail, type OutboxRow } from "../outbox/outbox.ts";
 import type { Context } from "../ports.ts";
-import { alertText } from "./alertText.ts";
+import { raiseAlerts } from "./raiseAlerts.ts";
 
-const ALERT_DAYS = 30;
-/** With a try every ten minutes, about three days. */
-const MAX_ATTEMPTS = 400;
-const SENT_TOGETHER = 10;
-const LOADED_TOGETHER = 500;
-/** This many failures in a row mean that the channel is down, and the rest wait for the next round. */
-const FAILURES_IN_A_ROW = 30;
+const LOCK_RETRY_MS = 100;
 
-type Channel = "push" | "email";
+/** One round: queues every alert that is owed, then attempts every message that is due. */
+export function sendAlerts(context: Context): Promise<void> {
+  const { rounds, locks } = context;
+  const round = async (): Promise<void> => {
+    await raiseAlerts(context);
+    await deliver(context);
+  };
+  return rounds.run(async () => {
+    while (!rounds.stopping && !(await unlessBusy(locks, "alerts", round))) await sleep(LOCK_RETRY_MS);
+  });
+}
 
-const WANTS: Record<Channel, SQL> = {
-  push: sql`${users.pushAlerts} and ${users.pushToken} is not null`,
-  email: sql`${users.emailAlerts} and ${users.email} is not null`,
-};
-
-function isRecentCall({ clock }: Context): SQL | undefined {
-  return and(
-    eq(gazetteItems.kind, "call"),
-    gte(gazetteItems.publishedOn, shiftDay(madridDay(clock.now()), -ALERT_DAYS)),
+/** Starts a round without waiting for it, as when a user has just gained GO. Call it outside any transaction. */
+export function sendAlertsSoon(context: Context): void {
+  sendAlerts(context).catch((error: unknown) =>
+    context.log(`alerts: failed, and will be tried again. ${reasonOf(error)}`),
   );
 }
 
-/** One statement marks each new match as checked and queues its deliveries, so a crash does neither. */
-async function queueDeliveries(context: Context): Promise<void> {
-  await context.db.execute(sql`
-    with fresh as (
-      insert into ${alertedMatches} (gazette_ref, posting_id)
-      select ${gazetteItems.gazetteRef}, jsonb_array_elements_text(${gazetteMatches.postingIds})
-      from ${gazetteItems} join ${gazetteMatches} using (gazette_ref)
-      where ${isRecentCall(context)}
-      on conflict do nothing
-      returning gazette_ref, posting_id
-    )
-    insert into ${alertDeliveries} (user_id, gazette_ref, channel)
-    select distinct ${users.id}, fresh.gazette_ref, channel
-    from fresh
-    join ${favourites} using (posting_id)
-    join ${users} on ${users.id} = ${favourites.userId}
-    cross join (values ('push'), ('email')) as channels (channel)
-    where ${isOnPlan(context, FEATURE_PLANS.alerts)} and case channel when 'push' then ${WANTS.push} else ${WANTS.email} end
-    on conflict do nothing`);
-}
-
-async function deliver(context: Context, channel: Channel): Promise<void> {
-  const { db, senders, clock, publicUrl, log } = context;
-  const sender = senders[channel];
-  if (!sender) return;
-  const due = await db
-    .select({
-      id: alertDeliveries.id,
-      userId: users.id,
-      to: channel === "push" ? users.pushToken : users.email,
-      language: users.language,
-      gazetteRef: alertDeliveries.gazetteRef,
-    })
-    .from(alertDeliveries)
-    .innerJoin(users, eq(users.id, alertDeliveries.userId))
-    .innerJoin(gazetteItems, eq(gazetteItems.gazetteRef, alertDeliveries.gazetteRef))
-    .where(
-      and(
-        eq(alertDeliveries.channel, channel),
-        ne(alertDeliveries.status, "sent"),
-        lt(alertDeliveries.attempts, MAX_ATTEMPTS),
-        WANTS[channel],
-        isRecentCall(context),
-        isOnPlan(context, FEATURE_PLANS.alerts),
-      ),
-    )
-    .orderBy(alertDeliveries.attempts);
-  const counts = { sent: 0, failed: 0, failedInARow: 0 };
-
-  for (const [gazetteRef, deliveries] of groupBy(due, (delivery) => delivery.gazetteRef)) {
-    const [row] = await db
-      .select()
-      .from(gazetteItems)
-      .innerJoin(gazetteMatches, eq(gazetteMatches.gazetteRef, gazetteItems.gazetteRef))
-      .where(eq(gazetteItems.gazetteRef, gazetteRef));
-    if (!row) continue;
-    const call = { ...row.gazette_items, id: gazetteItemId(gazetteRef) };
-    const matched = await db
-      .select()
-      .from(postings)
-      .where(inArray(postings.id, row.gazette_matches.postingIds))
-      .orderBy(postings.key);
-
-    for (const loaded of inBatches(deliveries, LOADED_TOGETHER)) {
-      const saved = groupBy(
-        await db
-          .select()
-          .from(favourites)
-          .where(
-            inArray(
-              favourites.userId,
-              loaded.map(({ userId }) => userId),
-            ),
-          ),
-        ({ userId }) => userId,
-      );
-      const messages = loaded.flatMap(({ id, userId, to, language }) => {
-        const own = matched
-          .filter((posting) => saved.get(userId)?.some(({ postingId }) => postingId === posting.id))
-          .map(({ data }) => data);
-        return own.length > 0 && to
-          ? [
-              {
-                id,
-                userId,
-                to,
-                gazetteItemId: call.id,
-                ...alertText(channel, call, own, language, publicUrl),
-              },
-            ]
-          : [];
-      });
-      for (const batch of inBatches(messages, SENT_TOGETHER)) {
-        if (counts.failedInARow >= FAILURES_IN_A_ROW) break;
-        const results = await Promise.allSettled(batch.map((message) => sender.send(message)));
-        for (const [status, group] of groupBy(batch, (message) =>
-          results[batch.indexOf(message)]?.status === "fulfilled" ? "sent" : "failed",
-        )) {
-          await db
-            .update(alertDeliveries)
-            .set({
-              status,
-              attempts: sql`${alertDeliveries.attempts} + 1`,
-              sentAt: status === "sent" ? clock.now() : null,
-            })
-            .where(
-              inArray(
-                alertDeliveries.id,
-                group.map(({ id }) => id),
-              ),
-            );
-          counts[status] += group.length;
-        }
-        counts.failedInARow = results.some(({ status }) => status === "fulfilled")
-          ? 0
-          : counts.failedInARow + batch.length;
-      }
-    }
-  }
-  if (counts.sent + counts.failed > 0)
-    log(`alerts: ${counts.sent} sent by ${channel}, ${counts.failed} to try again`);
-}
-
-/** Queues alerts for recent calls that have gained a posting, then attempts every delivery that is due. */
-export async function sendAlerts(context: Context): Promise<void> {
-  await inTurn(context.locks, "alerts", async () => {
-    await queueDeliveries(context);
-    await deliver(context, "push");
-    await deliver(context, "email");
-  });
+/** Queues an e-mail and attempts it. While it is `queued`, later rounds try it again. */
+export async function sendMail(context: Context, mail: Mail): Promise<Pick<OutboxRow, "status" | "reason">> {
+  const id = await queueMail(context, mail);
+  await sendAlerts(context);
+  const { status, reason } = outbox;
+  const [row] = await context.db.select({ status, reason }).from(outbox).where(eq(outbox.id, id));
+  return row ?? { status: "dropped", reason: null };
 }

@@ -5,6 +5,7 @@ import pLimit from "p-limit";
 import type { Db } from "../../db/queries.ts";
 import { subscriptions, users } from "../../db/schema.ts";
 import { reasonOf } from "../../domain/errors.ts";
+import { sendAlertsSoon } from "../alerts/sendAlerts.ts";
 import type { Context } from "../ports.ts";
 import { addFacts, checkAgainSoon, nextCheck, setOwner, type Subscription } from "./subscriptions.ts";
 import { isFinalRefusal, type Store, type StoreStatement } from "./ports.ts";
@@ -90,6 +91,7 @@ export async function redeemReceipt(
       throw error;
     });
   await recordStatement(context, store, statement, claim);
+  sendAlertsSoon(context);
 }
 
 export async function receiveNotification(
@@ -100,6 +102,7 @@ export async function receiveNotification(
 ): Promise<void> {
   for (const statement of (await configured(context, store).readNotification?.(body, authorization)) ?? [])
     await recordStatement(context, store, statement);
+  sendAlertsSoon(context);
 }
 
 /** Asks the store about one subscription. No error takes away what is stored. */
@@ -116,6 +119,8 @@ export async function reconcileOne(context: Context, subscription: Subscription)
     const statements = await lookUp(id);
     await checkAtUsualTime();
     for (const statement of statements) await recordStatement(context, store, statement);
+    // It had lapsed, so a renewal may have brought GO back, and with it the alerts that waited.
+    if (subscription.accessUntil <= now) sendAlertsSoon(context);
   } catch (error) {
     await noteFault(context, subscription, "A subscription could not be checked.", error);
     const longOver = facts.length > 0 && !nextCheck(facts, now.getTime());

@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import { users } from "../../db/schema.ts";
 import { InputError } from "../../domain/errors.ts";
 import type { User } from "../accounts/sessions.ts";
+import { sendAlertsSoon } from "../alerts/sendAlerts.ts";
 import { subscriptionsOf } from "../billing/entitlement.ts";
 import { addFacts, setOwner } from "../billing/subscriptions.ts";
 import type { Context } from "../ports.ts";
@@ -21,7 +22,8 @@ export async function findUser({ db }: Context, idOrEmail: string): Promise<User
 }
 
 /** A grant is a subscription of its own, so it never disturbs one bought in a store. */
-export async function grantGo({ db, clock }: Context, userId: string, days: number): Promise<void> {
+export async function grantGo(context: Context, userId: string, days: number): Promise<void> {
+  const { db, clock } = context;
   const now = clock.now();
   const [key, periodId, signedAt] = [
     { store: "operator" as const, id: userId },
@@ -49,6 +51,7 @@ export async function grantGo({ db, clock }: Context, userId: string, days: numb
     );
     await setOwner(tx, key, userId);
   });
+  sendAlertsSoon(context);
 }
 
 /** Voids every period that the user has now. A period that a store bills later counts again. */

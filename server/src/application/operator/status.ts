@@ -1,16 +1,9 @@
 import { madridDay, shiftDay, yearOf } from "@destinos/core";
 import { count, desc, isNotNull, max } from "drizzle-orm";
-import {
-  alertDeliveries,
-  gazetteItems,
-  holders,
-  postings,
-  salaryTables,
-  sourceRuns,
-  staffingLists,
-} from "../../db/schema.ts";
+import { gazetteItems, holders, postings, salaryTables, sourceRuns, staffingLists } from "../../db/schema.ts";
 import type { Problem } from "../../domain/catalogue/amendments.ts";
 import { assembleCatalogue } from "../../domain/catalogue/assemble.ts";
+import { outboxStatus } from "../alerts/outboxStatus.ts";
 import { loadFacts } from "../catalogue/rebuild.ts";
 import { newestItemDay } from "../ingestion/gazetteItems.ts";
 import type { Context } from "../ports.ts";
@@ -25,7 +18,8 @@ export interface Status {
   unmatchedRows: Problem[];
 }
 
-export async function statusOf({ db, clock }: Context): Promise<Status> {
+export async function statusOf(context: Context): Promise<Status> {
+  const { db, clock } = context;
   const today = madridDay(clock.now());
   const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
   const [newestList] = await db.select({ day: max(staffingLists.asOf) }).from(staffingLists);
@@ -38,10 +32,6 @@ export async function statusOf({ db, clock }: Context): Promise<Status> {
     .from(gazetteItems)
     .groupBy(gazetteItems.kind)
     .orderBy(gazetteItems.kind);
-  const alerts = await db
-    .select({ status: alertDeliveries.status, total: count() })
-    .from(alertDeliveries)
-    .groupBy(alertDeliveries.status);
   const unread = await db
     .select({ gazetteRef: gazetteItems.gazetteRef, text: gazetteItems.unreadReason })
     .from(gazetteItems)
@@ -52,7 +42,7 @@ export async function statusOf({ db, clock }: Context): Promise<Status> {
       postings: await db.$count(postings),
       ...Object.fromEntries(kinds.map(({ kind, total }) => [`${kind}s`, total])),
       holders: await db.$count(holders),
-      ...Object.fromEntries(alerts.map(({ status, total }) => [`alerts ${status}`, total])),
+      ...(await outboxStatus(context)).totals,
     },
     runs,
     silent: [
