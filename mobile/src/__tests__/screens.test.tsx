@@ -1,4 +1,5 @@
 // The release build's screens, on React Native's own components. The browser tests cover the local build.
+import { catalogueSchema } from "@destinos/core";
 import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { CATALOGUE, INFO, phoneWith, RABAT, serverAnswers, SUBSCRIBER } from "./phone";
 
@@ -17,7 +18,7 @@ test("offline, a stored posting leads to an estimate with the user's own trienni
 
 test("a star stays with its posting as the results change", async () => {
   await phoneWith({});
-  serverAnswers({ "GET /catalogue": CATALOGUE, "GET /info": INFO });
+  serverAnswers({ "GET /catalogue": catalogueSchema.parse(CATALOGUE), "GET /info": INFO });
   open("/");
   fireEvent.press(await screen.findByLabelText(/^Add to favourites.*Lima/));
   fireEvent.changeText(screen.getByLabelText(/^Search/), "consulado marruecos");
@@ -45,7 +46,7 @@ test.each([
   ["/sign-in", "This server has no sign-in provider set up."],
 ])("%s has no stand-in, even against a server in local mode", async (path, notice) => {
   await phoneWith({});
-  serverAnswers({ "GET /catalogue": CATALOGUE, "GET /info": INFO });
+  serverAnswers({ "GET /catalogue": catalogueSchema.parse(CATALOGUE), "GET /info": INFO });
   open(path);
   expect(await screen.findByText(notice)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Buy|Continue/, disabled: false })).toBeNull();
