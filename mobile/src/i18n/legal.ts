@@ -32,7 +32,7 @@ export const legalEn = {
         },
         account: {
           title: "With an account",
-          text: "The server also keeps your provider's id for you, your verified e-mail address, language, favourites, saved searches, alert settings, the alerts sent to you, questions, support messages and the state of your subscription. With Sign in with Apple it keeps a token, only to revoke access when you delete the account.\n\nEach of your phones collects its notifications from a mailbox on the service's own server, with no third party in between.\n\nThe App Store is given your account's random id with a purchase. The server never sees your payment details.",
+          text: "The server also keeps your provider's id for you, your verified e-mail address, language, favourites, saved searches, alert settings, the alerts sent to you, questions, support messages and the state of your subscription. With Sign in with Apple it keeps a token, only to revoke access when you delete the account.\n\nEach of your phones collects its notifications from a mailbox on the service's own server, named by a random token, with no third party in between.\n\nThe App Store is given your account's random id with a purchase. The server never sees your payment details.",
         },
         rights: {
           title: "Deleting your data",
@@ -77,7 +77,7 @@ export const legalEs: typeof legalEn = {
         },
         account: {
           title: "Con cuenta",
-          text: "El servidor guarda además el identificador que te asigna tu proveedor, tu correo verificado, idioma, favoritos, búsquedas guardadas, ajustes de avisos, los avisos que te ha enviado, preguntas, mensajes de soporte y el estado de tu suscripción. Si accedes con Apple, guarda un token solo para revocar el acceso cuando elimines la cuenta.\n\nCada uno de tus teléfonos recoge sus notificaciones de un buzón en el servidor del propio servicio, sin terceros de por medio.\n\nAl comprar, el App Store recibe el identificador aleatorio de tu cuenta. El servidor nunca ve tus datos de pago.",
+          text: "El servidor guarda además el identificador que te asigna tu proveedor, tu correo verificado, idioma, favoritos, búsquedas guardadas, ajustes de avisos, los avisos que te ha enviado, preguntas, mensajes de soporte y el estado de tu suscripción. Si accedes con Apple, guarda un token solo para revocar el acceso cuando elimines la cuenta.\n\nCada uno de tus teléfonos recoge sus notificaciones de un buzón en el servidor del propio servicio, identificado por un token aleatorio, sin terceros de por medio.\n\nAl comprar, el App Store recibe el identificador aleatorio de tu cuenta. El servidor nunca ve tus datos de pago.",
         },
         rights: {
           title: "Borrar tus datos",
