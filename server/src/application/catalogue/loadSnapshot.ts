@@ -100,6 +100,7 @@ export async function loadSnapshot(
   if (isUnchanged) return previous;
 
   const snapshot = new CatalogueSnapshot(content);
+  await snapshot.postingSearch.prepare(yieldToRequests);
   for (const batch of inBatches([...content.items.values()], 50)) {
     await yieldToRequests();
     for (const entry of batch) snapshot.addItem(entry);
