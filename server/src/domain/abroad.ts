@@ -1,6 +1,6 @@
 // Tells a post abroad from one in Spain by its unit's name and its locality.
 // A post is abroad only on evidence, because nearly every row of every annex is in Spain.
-import { phraseOf } from "@destinos/core";
+import { fold, phraseOf } from "@destinos/core";
 import type { AnnexRow, DocumentFacts } from "./gazetteFacts.ts";
 import { missionTypeIn, type MissionDirectory } from "./missions.ts";
 import { countryIn } from "./places.ts";
@@ -32,10 +32,11 @@ const NAMESAKES = anyOf(
 /** The kinds of office that ministries keep abroad. Regions have "consejerías" too, so the name needs a place. */
 const OFFICE_KIND = new RegExp(
   `^(${[
-    "consejerias?|cons(?! gral)|consej|agre\\w*durias?|agreg|ofecomes?|oet|otc",
+    "consejerias?|cons(?! gral)|consej|agr\\w*durias?|agreg|ofecomes?|oet|otc",
     "(oficinas?|of|ofic) (econ\\w*|ec|comercial(es)?|(espanolas? )?de turismo|laboral(es)?|tecnicas? de coop\\w*|de (la )?coop\\w*)",
     "representacion(es)?|seccion(es)? (laboral(es)?|de (trabajo|empleo))",
-    "centros? (de formacion|cultural(es)?) de (la cooperacion|espana)",
+    "centros? (de formacion|cultural(es)?) de (la cooperacion|espana)|centros? de cultura",
+    "(colegio|academia|real academia|casa) de espana",
   ].join("|")})\\b`,
 );
 
@@ -52,7 +53,7 @@ export function officeHeadings({ headings, unit }: RowPlace): string[] {
 }
 
 function namesForeignPlace(text: string, directory: MissionDirectory): boolean {
-  return directory.placesIn(phraseOf(text).replace(NAMESAKES, "")).found.length > 0;
+  return directory.placesIn(fold(text).replace(NAMESAKES, "")).found.length > 0;
 }
 
 /** "Lima" and "Almaty (Kazajistán)" are foreign localities, but "Avenida de Portugal" is not. */

@@ -10,7 +10,7 @@ import {
   type Place,
 } from "./missions.ts";
 import { titleCase } from "./names.ts";
-import { cityKey, countryName } from "./places.ts";
+import { cityKey, countryName, joinInitials } from "./places.ts";
 
 export interface PublishedOffice {
   ministry: string;
@@ -24,7 +24,7 @@ export interface PublishedOffice {
 const VOCABULARY =
   `Consejería Agricultura Agregaduría Alimentación Economía Económica Comercio Comercial Oficina Educación
   Turismo Trabajo Migraciones Seguridad Social Finanzas Defensa Industria Energía Pesca Técnica Cooperación
-  Representación Permanente Española Sección`
+  Representación Permanente Española Sección Ambiente`
     .split(/\s+/)
     .map((word) => ({ word, folded: fold(word) }));
 
@@ -32,25 +32,28 @@ const VOCABULARY =
 function spelledOut(token: string): string {
   const [, letters = "", mark = ""] = /^([\p{L}\d]+)(.*)$/u.exec(token) ?? [];
   const word = fold(letters).replace(/(?<=^(consejeria|agregaduria|oficina))s$/, "");
+  const isAbbreviation = mark !== "" && word.length > 1;
+  const isSlipOf = (folded: string): boolean =>
+    word.length > 8 && folded.startsWith(word.slice(0, 5)) && folded.endsWith(word.slice(-2));
   const known =
     VOCABULARY.find(({ folded }) => folded === word) ??
-    VOCABULARY.find(({ folded }) =>
-      mark && word.length > 1 && folded.startsWith(word)
-        ? true
-        : word.length > 7 && folded.startsWith(word.slice(0, 6)) && folded.endsWith(word.slice(-2)),
-    );
+    VOCABULARY.find(({ folded }) => (isAbbreviation && folded.startsWith(word)) || isSlipOf(folded));
   if (known) return known.word + mark.replace(".", "");
   if (LINKING_WORDS.has(word) && !mark) return word;
   return titleCase(letters) + (word.length > 4 ? mark.replace(".", "") : mark);
 }
 
+const INITIALS: [RegExp, string][] = [
+  [/\bM(ED)?\. ?A(MB(IENTE)?)?\b\.?/i, "Medio Ambiente"],
+  [/\bS\. ?S\./i, "Seguridad Social"],
+  [/\bR\. ?P\./i, "Rep. Permanente"],
+];
 const STARTS_THE_PLACE = /^(ante|embajada|emb|consulado|mision|mis|delegacion|republica|rep|reino)$/;
 
 /** Splits a name into what the office is, as in "Consejería de Turismo", and the words that say where. */
 function splitName(name: string, directory: MissionDirectory): { what: string; where: string } {
-  const tokens =
-    name.replace(/\bM(ED)?\. ?A(MB(IENTE)?)?\b\.?/i, "MEDIO AMBIENTE ").match(/[\p{L}\d]+\.?,?|[-–—(]/gu) ??
-    [];
+  const expanded = INITIALS.reduce((text, [initials, words]) => text.replace(initials, ` ${words} `), name);
+  const tokens: string[] = expanded.match(/[\p{L}\d]+\.?,?|[-–—(]/gu) ?? [];
   const outsidePlaces = new Set(directory.placesIn(tokens.join(" ")).rest);
   const startsThePlace = (token: string, at: number): boolean => {
     const word = phraseOf(token);
@@ -61,7 +64,8 @@ function splitName(name: string, directory: MissionDirectory): { what: string; w
   const end = [...tokens, "-"].findIndex(startsThePlace);
   const words = tokens.slice(0, end).map(spelledOut);
   while (LINKING_WORDS.has(words.at(-1) ?? "")) words.pop();
-  return { what: words.join(" ").replace(/,$/, ""), where: tokens.slice(end).join(" ") };
+  const what = words.join(" ").replace(/^(Consejería|Agregaduría) (?=\p{Lu}\p{Ll}+,)/u, "$1 de ");
+  return { what: what.replace(/,$/, ""), where: tokens.slice(end).join(" ") };
 }
 
 /** Organisations at which only other ministries have a unit. */
@@ -74,8 +78,7 @@ const AGENCIES: [string, RegExp][] = [
 ];
 
 function organisationOf(where: string): string | undefined {
-  const undotted = where.replace(/\b(?:\p{L}\. ?){2,}/gu, (initials) => `${initials.replace(/[. ]/g, "")} `);
-  const text = undotted.replace(/\bN\. ?UNIDAS\b/i, "Naciones Unidas");
+  const text = joinInitials(where).replace(/\bN\. ?UNIDAS\b/i, "Naciones Unidas");
   return AGENCIES.find(([, pattern]) => pattern.test(phraseOf(text)))?.[0] ?? organisationIn(text);
 }
 
@@ -140,7 +143,8 @@ export function ministryOffice(office: PublishedOffice, directory: MissionDirect
     type === "permanent_representation"
       ? `Representación Permanente ${organisation ? `ante ${organisation}` : `en ${city}`}`
       : `${type === "consulate" ? "Consulado" : "Embajada"} en ${city}`;
-  const name = isBare ? host : isRepresentation ? `${what}, ${host}` : `${what} en ${city}`;
+  const isHosted = type === "permanent_representation" && !what.startsWith("Representación");
+  const name = isBare ? host : isHosted ? `${what}, ${host}` : `${what} en ${city}`;
   const subject = SUBJECTS.find(([, pattern]) => pattern.test(phraseOf(what)))?.[0] ?? office.ministry;
   const key = `office:${subject}:${cityKey(countryId, city)}:${phraseOf(organisation ?? "")}`;
   return { key, ministry: office.ministry, type, countryId, city, name };

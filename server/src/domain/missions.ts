@@ -60,7 +60,7 @@ export function missionTypeIn(text: string): MissionType | null {
 const ORGANISATIONS: [string, RegExp][] = [
   ["la UNESCO", /unesco|educacion la ciencia/],
   ["la OTAN", /\botan\b|atlantico norte/],
-  ["la OCDE", /\bocde\b|desarrollo economico/],
+  ["la OCDE", /\bocde\b|desarr\w* econom/],
   ["la OSCE", /\bosce\b|seguridad y (la )?cooperacion/],
   ["la OEA", /\boea\b|estados americanos/],
   ["el Consejo de Europa", /consejo de europa/],
@@ -163,9 +163,9 @@ export class MissionDirectory {
   /** The mission city of a country that a misspelt name stands for: the one that starts the same. */
   cityLike(name: string, countryId: string): string | undefined {
     const start = /^((san|santa|nueva|porto|puerto) )?.{0,5}/.exec(phraseOf(name))?.[0] ?? "";
-    return this.missions().find(
-      (mission) => mission.countryId === countryId && phraseOf(mission.city).startsWith(start),
-    )?.city;
+    const startsAlike = (city: string): boolean =>
+      [city, ...citySpellings(city)].some((spelling) => phraseOf(spelling).startsWith(start));
+    return this.missions().find((mission) => mission.countryId === countryId && startsAlike(mission.city))?.city;
   }
 
   private missions(): Mission[] {
@@ -243,10 +243,8 @@ export class MissionDirectory {
       onlyOne(cities) ?? cityIn(heading) ?? (locality && !countryIn(locality) ? titleCase(locality) : null);
     const country = countryId ?? (city && this.cityNamed(city)?.countryId);
     if (!city || !country) return undefined;
-    const misspelled = all.some(
-      (mission) =>
-        mission.countryId === country && phraseOf(mission.city).startsWith(phraseOf(city).slice(0, 5)),
-    );
+    const alike = this.cityLike(city, country);
+    const misspelled = all.some((mission) => mission.countryId === country && mission.city === alike);
     return misspelled ? undefined : { ...missionOf(type, country, city, heading), unlisted: true };
   }
 }

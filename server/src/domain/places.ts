@@ -31,8 +31,13 @@ export class Phrasebook<T> {
   }
 }
 
+/** "N.Y." and "O.C.D.E." become one word each. */
+export function joinInitials(text: string): string {
+  return text.replace(/(?<![\p{L}\d])(?:\p{L}\. ?)+\p{L}(?![\p{L}\d])/gu, (initials) => initials.replace(/[. ]/g, ""));
+}
+
 function tellingWords(text: string): string[] {
-  return wordsOf(text).filter((word) => !LINKING_WORDS.has(word));
+  return wordsOf(joinInitials(text)).filter((word) => !LINKING_WORDS.has(word));
 }
 
 const regionNames = {
@@ -62,9 +67,14 @@ export function everydayNamesOf(id: string): string[] {
   return [countryName(id), countryName(id, "en"), ...countrySpellings(id)];
 }
 
-/** Documents also use Mexico's formal name, which a search for "Estados Unidos" must not find. */
+/** Names that only documents use. A search for "Estados Unidos" must not find Mexico by them. */
+const NAMES_IN_DOCUMENTS: Record<string, string[]> = {
+  GB: ["R. Unido"],
+  MX: ["Estados Unidos Mexicanos", "Estados Unidos de México", "Estados Unidos de Méjico"],
+};
+
 export function namesOfCountry(id: string): string[] {
-  return [...everydayNamesOf(id), ...(id === "MX" ? ["Estados Unidos Mexicanos"] : [])];
+  return [...everydayNamesOf(id), ...(NAMES_IN_DOCUMENTS[id] ?? [])];
 }
 
 const countries = new Phrasebook<string>();
