@@ -3,12 +3,8 @@ import { amendment, award, call, decree } from "../../testing/inventedPages.ts";
 import { LIMA, post, RABAT, RABAT_CONSULATE } from "../../testing/somePosts.ts";
 import { changeCatalogue } from "../application/catalogue/rebuild.ts";
 import { importModules } from "../application/ingestion/payImports.ts";
-import {
-  correctHolder,
-  correctMatch,
-  correctPosting,
-  eraseHolder,
-} from "../application/operator/corrections.ts";
+import { correctMatch, correctPosting } from "../application/operator/corrections.ts";
+import { correctHolder, eraseHolder } from "../application/operator/holderCorrections.ts";
 import { statusOf } from "../application/operator/status.ts";
 
 let server;

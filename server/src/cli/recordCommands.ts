@@ -8,19 +8,15 @@ import {
 } from "@destinos/core";
 import { Option, type Command } from "commander";
 import { holdersAt } from "../application/catalogue/details.ts";
-import {
-  correctHolder,
-  correctMatch,
-  correctPosting,
-  eraseHolder,
-  findPosting,
-} from "../application/operator/corrections.ts";
+import { correctClosingDay, correctMatch, correctPosting, findPosting } from "../application/operator/corrections.ts";
+import { addHolder, correctHolder, eraseHolder, removeAddedHolder } from "../application/operator/holderCorrections.ts";
 import type { Context } from "../application/ports.ts";
 import { InputError } from "../domain/errors.ts";
 import { MAX_YEARLY_ALLOWANCE_EUR } from "../sources/staffing/staffingFile.ts";
 import { argument, dayArgument, wholeArgument, withContext } from "./commandContext.ts";
 
 const POSTING = ["<posting>", "a posting's id or post code"] as const;
+const REFERENCE = ["<reference>", "such as BOE-A-2020-14254"] as const;
 const nameArgument = argument((text) => text.trim() || null, "a name");
 const UNKNOWN = "unknown";
 
@@ -98,6 +94,24 @@ function addPostingCommands(posting: Command): void {
 
 function addHolderCommands(holder: Command): void {
   holder
+    .command("add")
+    .description("add a holder whom no resolution names")
+    .argument(...POSTING)
+    .requiredOption("--name <text>", "the person's full name", nameArgument)
+    .requiredOption("--from <date>", "the start", dayArgument)
+    .option("--to <date>", "the end, for a past holder", dayArgument)
+    .action((id: string, { name, from, to }: { name: string; from: string; to?: string }) =>
+      withContext(async (context) => {
+        await addHolder(context, id, { name, fromDate: from, toDate: to ?? null });
+        return describePosting(context, id);
+      }),
+    );
+  holder
+    .command("remove")
+    .description('take back a "holder add"')
+    .argument("<id>", 'from "posting show"')
+    .action((id: string) => withContext((context) => removeAddedHolder(context, id).then(() => "Removed.")));
+  holder
     .command("correct")
     .description("set a holder's name or dates")
     .argument("<id>", 'from "posting show"')
@@ -123,6 +137,22 @@ function addHolderCommands(holder: Command): void {
     );
 }
 
+function addCallCommands(call: Command): void {
+  call
+    .command("correct")
+    .description("set a call's closing date, over whatever the gazette says")
+    .argument(...REFERENCE)
+    .option("--closes-on <date>", "the last day for applying", dayArgument)
+    .addOption(new Option("--clear", "go back to the gazette's date").conflicts("closesOn"))
+    .action((reference: string, options: { closesOn?: string; clear?: true }) => {
+      const { closesOn = null } = given(options);
+      return withContext(async (context) => {
+        await correctClosingDay(context, reference.toUpperCase(), closesOn);
+        return closesOn ? `The call closes on ${closesOn}.` : "The call closes when the gazette says.";
+      });
+    });
+}
+
 export function addRecordCommands(program: Command): void {
   addPostingCommands(program.command("posting").description("show or correct a posting"));
   const match = program.command("match").description("correct which postings a gazette item is about");
@@ -133,7 +163,7 @@ export function addRecordCommands(program: Command): void {
     match
       .command(name)
       .description(`${name} an item and a posting`)
-      .argument("<reference>", "such as BOE-A-2020-14254")
+      .argument(...REFERENCE)
       .argument(...POSTING)
       .action((reference: string, id: string) =>
         withContext((context) =>
@@ -143,5 +173,6 @@ export function addRecordCommands(program: Command): void {
         ),
       );
   }
-  addHolderCommands(program.command("holder").description("correct or erase a holder"));
+  addCallCommands(program.command("call").description("correct a call"));
+  addHolderCommands(program.command("holder").description("add, correct or erase a holder"));
 }
