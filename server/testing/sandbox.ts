@@ -66,7 +66,7 @@ const program = new Command("sandbox")
     const settings = readSettings(
       Object.fromEntries(
         Object.entries(process.env).filter(([name]) =>
-          /^(PORT|HOST|WEB_DIR|RATE_LIMIT|GOOGLE_.*|APPLE_.*)$/.test(name),
+          /^(PORT|HOST|WEB_DIR|RATE_LIMIT|OPERATOR_NAME|OPERATOR_CONTACT|GOOGLE_.*|APPLE_.*)$/.test(name),
         ),
       ),
     );
