@@ -8,8 +8,18 @@ import {
 } from "@destinos/core";
 import { Option, type Command } from "commander";
 import { holdersAt } from "../application/catalogue/details.ts";
-import { correctClosingDay, correctMatch, correctPosting, findPosting } from "../application/operator/corrections.ts";
-import { addHolder, correctHolder, eraseHolder, removeAddedHolder } from "../application/operator/holderCorrections.ts";
+import {
+  correctClosingDay,
+  correctMatch,
+  correctPosting,
+  findPosting,
+} from "../application/operator/corrections.ts";
+import {
+  addHolder,
+  correctHolder,
+  eraseHolder,
+  removeAddedHolder,
+} from "../application/operator/holderCorrections.ts";
 import type { Context } from "../application/ports.ts";
 import { InputError } from "../domain/errors.ts";
 import { MAX_YEARLY_ALLOWANCE_EUR } from "../sources/staffing/staffingFile.ts";

@@ -81,9 +81,13 @@ export function whereaboutsOf(row: RowPlace, directory: MissionDirectory): Where
   return isOffice && (missionTypeIn(unit) || namesForeignPlace(unit, directory)) ? "abroad" : "unknown";
 }
 
-/** "Embajada en Perú" does, but "Unidad de Apoyo a Consulados" is an office in Madrid. */
+/** "Embajada en Perú" does, but "División de Consulados" is an office in Madrid. */
 function startsWithMission(heading: string): boolean {
-  return missionTypeIn(phraseOf(heading).split(" ").slice(0, 3).join(" ")) !== null;
+  const start = phraseOf(heading).split(" ").slice(0, 3).join(" ");
+  return (
+    missionTypeIn(start) !== null &&
+    !/ (de|a|para) (consulados|embajadas)$|^\w+ de (oficinas|misiones)/.test(start)
+  );
 }
 
 export function hasPostAbroad(document: Pick<DocumentFacts, "rows">, directory: MissionDirectory): boolean {

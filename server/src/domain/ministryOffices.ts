@@ -47,6 +47,9 @@ const INITIALS: [RegExp, string][] = [
   [/\bM(ED)?\. ?A(MB(IENTE)?)?\b\.?/i, "Medio Ambiente"],
   [/\bS\. ?S\./i, "Seguridad Social"],
   [/\bR\. ?P\./i, "Rep. Permanente"],
+  [/\bOFECOME\b/i, "Oficina Económica y Comercial"],
+  [/\bOET\b/, "Oficina Española de Turismo"],
+  [/\bOTC\b/, "Oficina Técnica de Cooperación"],
 ];
 const STARTS_THE_PLACE = /^(ante|embajada|emb|consulado|mision|mis|delegacion|republica|rep|reino)$/;
 
@@ -119,8 +122,8 @@ function placeOf(
 
 /** What an office deals with. It outlasts the office's renamings and its moves between ministries. */
 const SUBJECTS: [string, RegExp][] = [
-  ["turismo", /turismo|^oet\b/],
-  ["comercio", /comerci|ofecome/],
+  ["turismo", /turismo/],
+  ["comercio", /comerci/],
   ["trabajo", /trabajo|empleo|laboral/],
   ["formacion", /centro de formacion/],
   ["cultura", /centro cultural/],

@@ -165,7 +165,8 @@ export class MissionDirectory {
     const start = /^((san|santa|nueva|porto|puerto) )?.{0,5}/.exec(phraseOf(name))?.[0] ?? "";
     const startsAlike = (city: string): boolean =>
       [city, ...citySpellings(city)].some((spelling) => phraseOf(spelling).startsWith(start));
-    return this.missions().find((mission) => mission.countryId === countryId && startsAlike(mission.city))?.city;
+    return this.missions().find((mission) => mission.countryId === countryId && startsAlike(mission.city))
+      ?.city;
   }
 
   private missions(): Mission[] {

@@ -33,7 +33,9 @@ export class Phrasebook<T> {
 
 /** "N.Y." and "O.C.D.E." become one word each. */
 export function joinInitials(text: string): string {
-  return text.replace(/(?<![\p{L}\d])(?:\p{L}\. ?)+\p{L}(?![\p{L}\d])/gu, (initials) => initials.replace(/[. ]/g, ""));
+  return text.replace(/(?<![\p{L}\d])(?:\p{L}\. ?)+\p{L}(?![\p{L}\d])/gu, (initials) =>
+    initials.replace(/[. ]/g, ""),
+  );
 }
 
 function tellingWords(text: string): string[] {

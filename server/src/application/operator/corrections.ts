@@ -2,7 +2,13 @@
 import { madridDay } from "@destinos/core";
 import { eq, sql } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
-import { closingCorrections, gazetteItems, linkCorrections, postingCorrections, postings } from "../../db/schema.ts";
+import {
+  closingCorrections,
+  gazetteItems,
+  linkCorrections,
+  postingCorrections,
+  postings,
+} from "../../db/schema.ts";
 import type { PostingData } from "../../domain/catalogue/postings.ts";
 import { InputError } from "../../domain/errors.ts";
 import { tidyPostCode, type PostingCorrection } from "../../domain/facts.ts";
@@ -66,10 +72,15 @@ export async function correctMatch(
 }
 
 /** Sets the day on which a call closes, over whatever it and its corrections say. Null withdraws that. */
-export async function correctClosingDay(context: Context, gazetteRef: string, closesOn: string | null): Promise<void> {
+export async function correctClosingDay(
+  context: Context,
+  gazetteRef: string,
+  closesOn: string | null,
+): Promise<void> {
   await changeCatalogue(context, async (tx) => {
     const { nature, publishedOn } = await findItem(tx, gazetteRef);
-    if (nature !== "call") throw new InputError(`${gazetteRef} is no call. Give the reference of the call itself.`);
+    if (nature !== "call")
+      throw new InputError(`${gazetteRef} is no call. Give the reference of the call itself.`);
     if (closesOn && closesOn < publishedOn)
       throw new InputError(`The call would close (${closesOn}) before it was published (${publishedOn}).`);
     await tx.delete(closingCorrections).where(eq(closingCorrections.gazetteRef, gazetteRef));

@@ -42,7 +42,8 @@ export function addHolder(
     if (!name) throw new InputError(`"${holder.name}" is not a name.`);
     checkTerm(holder);
     if (fromDate === toDate) throw new InputError("The term would end on the day it starts.");
-    if (fromDate > madridDay(context.clock.now())) throw new InputError(`The date ${fromDate} is in the future.`);
+    if (fromDate > madridDay(context.clock.now()))
+      throw new InputError(`The date ${fromDate} is in the future.`);
     if (await tx.$count(erasedPeople, eq(erasedPeople.personKey, personKey(name))))
       throw new InputError("That person was erased, and cannot be added again.");
     const { id: postingId } = await findPosting(tx, idOrCode);
@@ -96,7 +97,8 @@ export function eraseHolder(context: Context, idOrName: string): Promise<number>
     const added = (await tx.select().from(addedHolders)).filter(
       (holder) => isErased(holder.name) || terms.some(({ id }) => id === holder.id),
     );
-    if (terms.length + erased.length + added.length === 0) throw new InputError("No holder has that id or name.");
+    if (terms.length + erased.length + added.length === 0)
+      throw new InputError("No holder has that id or name.");
 
     await upsertAll(
       tx,
@@ -110,7 +112,12 @@ export function eraseHolder(context: Context, idOrName: string): Promise<number>
       [holderMentions.gazetteRef, holderMentions.position],
       erased.map((mention) => ({ ...mention, name: null, replaces: null })),
     );
-    await upsertAll(tx, addedHolders, addedHolders.id, added.map((holder) => ({ ...holder, name: null })));
+    await upsertAll(
+      tx,
+      addedHolders,
+      addedHolders.id,
+      added.map((holder) => ({ ...holder, name: null })),
+    );
     await tx.delete(holderCorrections).where(
       inArray(
         holderCorrections.holderId,

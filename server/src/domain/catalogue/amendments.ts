@@ -1,5 +1,5 @@
 // Applies corrections and annulments to the items that they cite. One that could mean several things changes nothing.
-import { distinct, groupBy, onlyOne, phraseOf, wordsOf } from "@destinos/core";
+import { distinct, fold, groupBy, onlyOne, phraseOf } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
 import { lastDayOf } from "../deadlines.ts";
 import type { AnnexRow, FigureChange, HolderMention, RowReference } from "../gazetteFacts.ts";
@@ -37,12 +37,25 @@ function holdsOldValue({ field, was }: FigureChange, row: AnnexRow): boolean {
   return ` ${phraseOf(value)} `.includes(` ${phraseOf(was)} `);
 }
 
-function moveRow(row: AnnexRow, unit: string): void {
-  // The old unit's city would contradict the new unit.
-  const oldWords = wordsOf(row.unit ?? "");
-  if (wordsOf(row.locality ?? "").some((word) => oldWords.includes(word))) row.locality = null;
-  row.headings = [...row.headings.slice(0, Math.max(0, row.headings.indexOf(row.unit ?? ""))), unit];
-  row.unit = unit;
+/** Puts the new words in place of the old ones, or gives undefined where the text lacks them. */
+function reworded(text: string | null, was: string, now: string): string | undefined {
+  const at = was ? fold(text ?? "").indexOf(fold(was)) : -1;
+  return text && at >= 0 ? text.slice(0, at) + now + text.slice(at + was.length) : undefined;
+}
+
+/** A row names its place twice, in its unit and its locality. A correction of one must not contradict the other. */
+function moveRow(row: AnnexRow, field: "unit" | "locality", was: string, now: string): void {
+  const { unit, locality, headings } = row;
+  if (field === "locality") {
+    row.locality = now;
+    row.unit = reworded(unit, locality ?? "", now) ?? unit;
+  } else {
+    row.unit = reworded(unit, was, now) ?? now;
+    if (locality && fold(unit ?? "").includes(fold(locality)) && !fold(row.unit).includes(fold(locality)))
+      row.locality = null;
+  }
+  const outer = headings.slice(0, Math.max(0, headings.indexOf(unit ?? "")));
+  if (row.unit && row.unit !== unit) row.headings = [...outer, row.unit];
 }
 
 function changeField(change: FigureChange, cited: readonly Item[]): Outcome {
@@ -58,8 +71,9 @@ function changeField(change: FigureChange, cited: readonly Item[]): Outcome {
   if (targets.length !== 1 && !isOneHeading) return null;
 
   for (const { row } of targets) {
-    if (change.field === "unit" && typeof change.now === "string") moveRow(row, change.now);
-    else Object.assign(row, { [change.field]: change.now });
+    const { field, was, now } = change;
+    if (field === "unit" || field === "locality") moveRow(row, field, `${was ?? ""}`, `${now ?? ""}`);
+    else Object.assign(row, { [field]: now });
   }
   return targets.map(({ row }) => row);
 }

@@ -42,7 +42,8 @@ export function holdersOf(postingId: string, movements: readonly Movement[]): Ho
       if (open) open.toDate = on;
       terms.push({ ...term, fromDate: on, toDate: null });
     } else if (stays) open.toDate = on;
-    else {
+    else if (sourceResolutionId) {
+      // A decree dismisses someone who is not the known holder. The operator's word ends only its own term.
       const succeeded = open?.fromDate && open.fromDate >= shiftDay(on, -HANDOVER_DAYS);
       if (open && !succeeded) open.toDate = on;
       if (!terms.some((other) => isSamePerson(other.name, name)))
