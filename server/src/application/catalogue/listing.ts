@@ -13,7 +13,7 @@ export type ListingCandidate = TitleFacts & Pick<ItemFacts, "department" | "docu
 /** Whether an amendment can reach every post of the item that it cites, as an annulment or a new term does. */
 function amendsTheWhole({ nature, document }: ListingCandidate): boolean {
   if (!document) return nature === "annulment";
-  const movesTerm = document.closingDates.length > 0 || document.extension !== null;
+  const movesTerm = document.closingDates.length > 0 || document.extension !== null || document.restartsTerm;
   return movesTerm || codesOf({ rows: document.rows, document }).length === 0;
 }
 

@@ -5,7 +5,11 @@ const LIMA = rowAt("Embajada en Perú - Lima", "1", { order: 1, duties: "Caja.",
 const TANGIER = rowAt("Consulado General en Tánger", "2", { order: 2, locality: "Tánger" });
 const OSLO = rowAt("Embajada en Noruega - Oslo", "3");
 const MADRID = rowAt("Subdirección General de México", "4", { locality: "Madrid" });
-const call = itemOn("2026-03-02", 1, CALLS, { rows: [LIMA, TANGIER], closes: ["2026-03-23"] });
+const call = itemOn("2026-03-02", 1, CALLS, {
+  rows: [LIMA, TANGIER],
+  closes: ["2026-03-23"],
+  deadlineText: "En el plazo de quince días hábiles.",
+});
 const award = itemOn("2026-05-04", 2, resolves(call), {
   rows: [LIMA, TANGIER],
   holders: ["Ana Uno", "Berta Dos"],
@@ -96,6 +100,7 @@ describe("closing days", () => {
   test.each([
     [{ closes: ["2026-03-30"] }, "2026-03-30"],
     [{ extension: { count: 10, unit: "workingDays" } }, "2026-04-07"],
+    [{ restartsTerm: true }, "2026-03-30"],
     [{ rows: [OSLO] }, "2026-03-23"],
   ])("follow a correction: %j", (extras, day) => {
     const { item, posting } = catalogue([call, correction(extras)]);

@@ -1,8 +1,8 @@
 // Applies corrections and annulments to the items that they cite. One that could mean several things changes nothing.
 import { distinct, fold, groupBy, onlyOne, phraseOf } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
-import { lastDayOf } from "../deadlines.ts";
-import type { AnnexRow, FigureChange, HolderMention, RowReference } from "../gazetteFacts.ts";
+import { lastDayOf, termIn } from "../deadlines.ts";
+import type { AnnexRow, ClosingDate, FigureChange, HolderMention, RowReference } from "../gazetteFacts.ts";
 import { isSamePerson } from "../names.ts";
 import { fitting, isAmendment, type Item } from "./threads.ts";
 
@@ -97,12 +97,23 @@ function annul({ document, rows, title }: Item, cited: readonly Item[]): Outcome
   return whole?.rows ?? null;
 }
 
+function movesTerm({ closingDates, document }: Item): boolean {
+  return closingDates.length > 0 || Boolean(document?.extension ?? document?.restartsTerm);
+}
+
+/** An amendment gives new dates, adds to the call's, or starts the call's own term again. */
+function newDatesOf({ closingDates, document, publishedOn }: Item, call: Item): ClosingDate[] {
+  if (closingDates.length > 0) return closingDates;
+  const extension = document?.extension;
+  if (extension) return call.closingDates.map((date) => ({ ...date, day: lastDayOf(extension, date.day) }));
+  const term = termIn(call.document?.deadlineText ?? "");
+  return term ? [{ day: lastDayOf(term, publishedOn), label: null }] : [];
+}
+
 function moveTerm(amendment: Item, call: Item | undefined): Outcome {
-  if (!call) return null;
-  const extension = amendment.document?.extension;
-  if (amendment.closingDates.length > 0) call.closingDates = amendment.closingDates;
-  else if (extension)
-    call.closingDates = call.closingDates.map((date) => ({ ...date, day: lastDayOf(extension, date.day) }));
+  const dates = call ? newDatesOf(amendment, call) : [];
+  if (!call || dates.length === 0) return null;
+  call.closingDates = dates;
   call.deadlineText = amendment.deadlineText ?? call.deadlineText;
   // The call carries the dates, so that one call is not open twice.
   amendment.closingDates = [];
@@ -147,12 +158,11 @@ function completeRows(amendment: Item, cited: readonly Item[]): void {
 function apply(amendment: Item, cited: readonly Item[]): Outcome[] {
   const { document, mentions } = amendment;
   const withdrawn = document?.withdrawn ?? [];
-  const movesTerm = amendment.closingDates.length > 0 || document?.extension;
   const outcomes = [
     ...withdrawn.map((reference) => withdraw(reference, cited)),
     ...(amendment.nature === "annulment" && withdrawn.length === 0 ? [annul(amendment, cited)] : []),
     ...(document?.changes ?? []).map((change) => changeField(change, cited)),
-    ...(movesTerm ? [moveTerm(amendment, amendment.call)] : []),
+    ...(movesTerm(amendment) ? [moveTerm(amendment, amendment.call)] : []),
   ];
   amendment.mentions = [];
   if (amendment.nature === "correction" || amendment.rows.length > 0)
