@@ -10,8 +10,10 @@ const PROGRAMS = {
   embeddedThread: "server/src/infrastructure/database/embeddedThread.ts",
 };
 const TOOLS = { sandbox: "server/testing/sandbox.ts", bench: "bench/main.ts" };
+// The three libraries have thousands of files, which are slow to install and to load.
+const BUNDLED = ["@destinos/core", "chrono-node", "date-fns", "drizzle-orm"];
 
-/** Bundles the server with `core`, and one development tool if asked. Their other packages stay outside. */
+/** Bundles the server, and one development tool if asked. Packages that are not in BUNDLED stay outside. */
 export default async function buildServer(tool) {
   const { build, stop } = await import("esbuild");
   const packages = ["package.json", "server/package.json"]
@@ -25,7 +27,7 @@ export default async function buildServer(tool) {
     format: "esm",
     platform: "node",
     target: "node20.19",
-    external: packages.filter((name) => name !== "@destinos/core"),
+    external: packages.filter((name) => !BUNDLED.includes(name)),
     write: false,
   });
   await stop();
