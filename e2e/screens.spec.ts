@@ -113,6 +113,8 @@ for (const { width, height, locale, colorScheme, text } of SETTINGS) {
       await app.openFeatured();
       await checkFoot("posting-go", app.text(/Quality of life|Calidad de vida/));
       await visit("/favourites", "favourites", app.button(/Alerts on|Avisos activados/));
+      await visit("/alerts", "alerts", app.text(/No alerts yet|no tienes avisos/));
+      await visit("/searches", "searches", app.text(/No saved searches|no tienes búsquedas/));
       await visit("/support", "support", app.field(/Subject|Asunto/));
       await app.openLocalControls();
       await check("local", app.button(/^(Refund|Reembolsar)$/));

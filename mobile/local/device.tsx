@@ -20,7 +20,7 @@ export const openDevice: OpenDevice = async (api, deviceId) => {
     phone,
     getLocales()[0]?.languageCode === "es" ? "es" : "en",
   );
-  const push = new LocalPush(api, `local-${deviceId}`, phone);
+  const push = new LocalPush(`local-${deviceId}`, phone);
 
   function Overlay(): ReactElement {
     return (

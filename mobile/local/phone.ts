@@ -1,3 +1,4 @@
+import { alertSchema } from "@destinos/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -6,7 +7,8 @@ import { localStoreSchema } from "./billing";
 
 const stateSchema = localStoreSchema.extend({
   notificationsAllowed: z.boolean(),
-  lastPushId: z.string().nullable(),
+  /** The notifications that the user has not closed, oldest first. */
+  tray: z.array(alertSchema).default([]),
 });
 
 /** What a real phone keeps outside the app. */
@@ -16,7 +18,7 @@ export interface LocalPhone {
 }
 
 export async function openLocalPhone(): Promise<LocalPhone> {
-  const initial = { pendingPlan: null, unfinished: [], notificationsAllowed: true, lastPushId: null };
+  const initial = { pendingPlan: null, unfinished: [], notificationsAllowed: true, tray: [] };
   return {
     state: await openKeptStore(AsyncStorage, "local.1", stateSchema, initial),
     controlsShown: createStore<boolean>(() => false),

@@ -1,18 +1,14 @@
-import type { Api } from "@/application/ports";
 import type { Push, PushPermission } from "@/application/push";
-import type { OutboxItem } from "@destinos/core";
-import { createStore } from "zustand/vanilla";
+import type { Alert } from "@destinos/core";
 import type { LocalPhone } from "./phone";
 
+/** Shows pushes in a banner inside the app. They come through the real mailbox. */
 export class LocalPush implements Push {
-  /** The push on screen. */
-  readonly shown = createStore<OutboxItem | null>(() => null);
   private readonly handlers = new Set<(gazetteItemId: string) => void>();
 
   constructor(
-    private readonly api: Api,
-    private readonly token: string,
-    private readonly phone: LocalPhone,
+    readonly token: string,
+    readonly phone: LocalPhone,
   ) {}
 
   async requestPermission(): Promise<PushPermission> {
@@ -32,19 +28,23 @@ export class LocalPush implements Push {
     this.phone.controlsShown.setState(true);
   }
 
-  /** Shows the next push that the server has recorded for this device. */
-  async poll(): Promise<void> {
-    const { items } = await this.api("localOutbox", { query: { to: this.token } });
-    if (!this.shown.getState())
-      this.shown.setState(
-        items[items.findIndex(({ id }) => id === this.phone.state.getState().lastPushId) + 1] ?? null,
-      );
+  async show(alert: Alert): Promise<void> {
+    await this.phone.state.setState(({ tray }) => ({ tray: [...tray, alert] }));
   }
 
-  close(open: boolean): void {
-    const push = this.shown.getState();
-    this.phone.state.setState({ lastPushId: push?.id ?? null });
-    this.shown.setState(null);
-    if (open && push?.gazetteItemId) for (const handler of this.handlers) handler(push.gazetteItemId);
+  /** Local mode's clock can be set, so reminders are left to the server. */
+  async schedule(): Promise<boolean> {
+    return false;
+  }
+
+  async unschedule(): Promise<void> {}
+
+  async collectInBackground(sessionToken: string | null): Promise<void> {
+    if (!sessionToken) await this.phone.state.setState({ tray: [] });
+  }
+
+  close(alert: Alert, open: boolean): void {
+    this.phone.state.setState(({ tray }) => ({ tray: tray.filter(({ id }) => id !== alert.id) }));
+    if (open) for (const handler of this.handlers) handler(alert.gazetteItemId);
   }
 }

@@ -9,6 +9,7 @@ import { recordingSender } from "./outbox.ts";
 import { localStore } from "./store.ts";
 
 export { localHandlers } from "./handlers.ts";
+export { addPushSignal } from "./pushSignal.ts";
 
 function identify(token: string): Identity {
   const email = localEmailSchema.safeParse(token).data;

@@ -1,4 +1,10 @@
-import { DEFAULT_PAGE_SIZE, type Catalogue, type GazetteFilter, type Page } from "@destinos/core";
+import {
+  DEFAULT_PAGE_SIZE,
+  MAX_SAVED_SEARCHES,
+  type Catalogue,
+  type GazetteFilter,
+  type Page,
+} from "@destinos/core";
 import { infiniteQueryOptions, queryOptions, type QueryClient } from "@tanstack/react-query";
 import type { Api } from "./ports";
 
@@ -71,6 +77,17 @@ export function createQueries(api: Api, client: QueryClient) {
         queryFn: ({ signal, pageParam }) =>
           api("jobs", { query: { includeExpired: `${includeExpired}`, offset: pageParam } }, { signal }),
       }),
+    searches: queryOptions({
+      queryKey: [PERSONAL, "searches"],
+      queryFn: async ({ signal }) =>
+        (await api("searches", { query: { limit: MAX_SAVED_SEARCHES } }, { signal })).items,
+      staleTime: SHARED_STALE_MS,
+    }),
+    pastAlerts: infiniteQueryOptions({
+      ...paged,
+      queryKey: [PERSONAL, "pastAlerts"],
+      queryFn: ({ signal, pageParam }) => api("pastAlerts", { query: { offset: pageParam } }, { signal }),
+    }),
     usage: queryOptions({
       queryKey: [PERSONAL, "usage"],
       queryFn: ({ signal }) => api("usage", {}, { signal }),

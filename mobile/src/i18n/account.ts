@@ -3,11 +3,6 @@ export const accountEn = {
     guest: "Guest",
     signedIn: "Signed in",
     tools: "Your postings",
-    alerts: "Alerts",
-    pushAlerts: "Push alerts",
-    emailAlerts: "E-mail alerts",
-    noEmail: "Your sign-in provider gave no verified address.",
-    noPush: "Push is not available in this build.",
     language: "Language",
     languages: {
       system: "System",
@@ -77,11 +72,6 @@ export const accountEs: typeof accountEn = {
     guest: "Sin sesión iniciada",
     signedIn: "Sesión iniciada",
     tools: "Tus puestos",
-    alerts: "Avisos",
-    pushAlerts: "Avisos push",
-    emailAlerts: "Avisos por correo",
-    noEmail: "Tu proveedor de acceso no ha facilitado una dirección verificada.",
-    noPush: "Los avisos push no están disponibles en esta versión.",
     language: "Idioma",
     languages: {
       system: "Sistema",

@@ -8,6 +8,7 @@ import { AccountLifecycle } from "@/application/accountLifecycle";
 import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favourites";
 import { startHeartbeat } from "@/application/heartbeat";
 import { openKeptStore } from "@/application/keptStore";
+import { Mailbox } from "@/application/mailbox";
 import { OfflineCache } from "@/application/offlineCache";
 import { firstOwnPay, ownPaySchema } from "@/application/ownPay";
 import type { Api } from "@/application/ports";
@@ -96,7 +97,8 @@ export async function createServices(openDevice: OpenDevice) {
   const cache = new OfflineCache(AsyncStorage, client);
   const favourites = new Favourites(api, session, stored.favourites);
   const purchases = new Purchases(api, session, device.billing, stored.receipts);
-  const pushRegistration = new PushRegistration(api, session, device.push);
+  const mailbox = new Mailbox(api, device.push, AsyncStorage);
+  const pushRegistration = new PushRegistration(api, session, device.push, mailbox);
   const lifecycle = new AccountLifecycle({
     api,
     session,

@@ -88,8 +88,9 @@ async function addApi(api: FastifyInstance, parts: AppParts): Promise<void> {
     ...favouritesHandlers(parts),
     ...assistantHandlers(parts),
   };
-  const local = context.mode === "local" ? (await loadLocalMode()).localHandlers(context, ingest) : {};
-  for (const [name, handler] of Object.entries({ ...always, ...local }))
+  const local = context.mode === "local" ? await loadLocalMode() : null;
+  local?.addPushSignal(api, context.db);
+  for (const [name, handler] of Object.entries({ ...always, ...local?.localHandlers(context, ingest) }))
     addEndpoint(api, context, name as EndpointName, handler as AnyHandler);
   await addProviderRoutes(api, context);
   await addUnsubscribeRoutes(api, context);

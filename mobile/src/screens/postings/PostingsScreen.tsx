@@ -2,6 +2,7 @@ import type { PostingFilter } from "@destinos/core";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { AlertMeButton } from "@/components/AlertMeButton";
 import { IconButton } from "@/components/base/Button";
 import { Heading } from "@/components/base/Card";
 import { SearchBox } from "@/components/form/SearchBox";
@@ -71,6 +72,7 @@ export function PostingsScreen(): ReactElement {
           {search && (
             <View style={layout.spread}>
               <Heading>{t("postings.count", { count: items.length, total: number(items.length) })}</Heading>
+              <AlertMeButton filter={{ ...filter, q }} />
               <SortButton filter={filter} onChange={setChosen} />
             </View>
           )}

@@ -17,6 +17,7 @@ import { useGate } from "@/hooks/useGate";
 import { useOnFocus } from "@/hooks/useOnFocus";
 import { useMe, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { SavedSearchesRow } from "../alerts/SavedSearchesRow";
 import { FavouriteSlot } from "./FavouriteSlot";
 
 export function OverflowNotice(): ReactElement | null {
@@ -87,6 +88,7 @@ function FavouritesList(): ReactElement {
         )}
         controls={
           <>
+            {signedIn && <SavedSearchesRow />}
             <OverflowNotice />
             {!signedIn && ids.length > 0 && <Notice text={t("favourites.guest")} />}
             <Heading>

@@ -18,6 +18,7 @@ import { useOnFocus } from "@/hooks/useOnFocus";
 import { usePurchasing } from "@/hooks/usePurchasing";
 import { useMe, useOffline, useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { SavedSearchesRow } from "../alerts/SavedSearchesRow";
 import { PlanCard } from "../plan/PlanCard";
 import { AccountActions } from "./AccountActions";
 import { AlertSettings } from "./AlertSettings";
@@ -92,6 +93,7 @@ export function ProfileScreen(): ReactElement {
           label={`${t("favourites.title")} (${favourites})`}
           onPress={() => router.push("/favourites")}
         />
+        <SavedSearchesRow />
         <Row
           role="link"
           icon="calculator-outline"

@@ -1,0 +1,1 @@
+export { PastAlertsScreen as default } from "@/screens/alerts/PastAlertsScreen";

@@ -1,0 +1,2 @@
+// A browser wakes the app for nothing.
+export {};
