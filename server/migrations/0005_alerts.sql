@@ -107,12 +107,12 @@ ALTER TABLE "mailboxes" ADD CONSTRAINT "mailboxes_message_id_outbox_id_fk" FOREI
 --> statement-breakpoint
 CREATE INDEX "mailboxes_message_id_index" ON "mailboxes" USING btree ("message_id");
 --> statement-breakpoint
--- A push token stays with the session that set it. One whose session was revoked is dropped.
+-- A push token stays with the session that set it, or else with its user's newest. A user with none is signed out.
 INSERT INTO "phones" ("token", "user_id", "session")
 SELECT "push_token", "users"."id", "token_digest"
-FROM "users" JOIN "sessions" ON "user_id" = "users"."id" AND "token_digest" = coalesce("push_session", "token_digest")
+FROM "users" JOIN "sessions" ON "user_id" = "users"."id"
 WHERE "push_token" IS NOT NULL
-ORDER BY "sessions"."created_at" DESC
+ORDER BY "token_digest" IS NOT DISTINCT FROM "push_session" DESC, "sessions"."created_at" DESC
 ON CONFLICT DO NOTHING;
 --> statement-breakpoint
 ALTER TABLE "users" DROP COLUMN "push_token", DROP COLUMN "push_session";

@@ -1,5 +1,5 @@
 import { cleanUp, later, TestServer } from "../../testing/harness.ts";
-import { call } from "../../testing/inventedPages.ts";
+import { amendment, call } from "../../testing/inventedPages.ts";
 import { startMailServer } from "../../testing/mailServer.ts";
 import { RABAT } from "../../testing/somePosts.ts";
 import { addSubscribers } from "../../testing/subscribers.ts";
@@ -97,6 +97,19 @@ test("with no sender mail waits, and it is given up when its call closes", async
   await server.guest.setClock("2027-02-20T12:00:00Z");
   expect(mail.received).toEqual([]);
   expect((await outboxStatus(server.context)).totals).toEqual({ "alerts failed": 1, "alerts sent": 1 });
+});
+
+test("a call that is annulled while mail is down is not announced", async () => {
+  const { mail, server } = await serverWithMail(1);
+  mail.refusal = () => "421 Closing down";
+  await server.ingest(callNumber(1));
+  mail.refusal = () => undefined;
+  await server.ingest(
+    amendment("BOE-A-2027-2", "2027-01-06", "anula la Resolución", callNumber(1), "Se anula."),
+  );
+  expect(mail.received.map(({ raw }) => /BOE-A-2027-\d/.exec(raw.replaceAll("=\r\n", ""))[0])).toEqual([
+    "BOE-A-2027-2",
+  ]);
 });
 
 test("other mail goes once for its key, when it is due, with its text kept out of the headers", async () => {

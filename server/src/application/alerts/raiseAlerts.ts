@@ -1,5 +1,5 @@
 import { madridDay, remembered, shiftDay, startOfMadridDay } from "@destinos/core";
-import { and, eq, isNotNull, not, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lte } from "drizzle-orm";
 import { insertNew, isAnyOf } from "../../db/bulk.ts";
 import { alerts, outbox, users } from "../../db/schema.ts";
 import { unsubscribeUrl } from "../outbox/recipients.ts";
@@ -93,20 +93,28 @@ async function raise(context: Context, due: Due, now: Date): Promise<void> {
   });
 }
 
-/** Ends the waiting alerts that no longer hold, as when a call is annulled while mail is down. */
-async function expireOthers({ db }: Context, holding: Due[], now: Date): Promise<void> {
-  const ids = holding.map(({ kind, item }) => alertId(kind.name, item.gazetteRef));
-  const holds = isAnyOf(sql`${outbox.kind} || ':' || ${outbox.key}`, ids);
+/** The kinds and items of the alerts that are due but not sent yet. */
+function waitingAlerts({ db }: Context, now: Date): Promise<{ kind: string; key: string }[]> {
+  return db
+    .selectDistinct({ kind: outbox.kind, key: outbox.key })
+    .from(outbox)
+    .where(and(eq(outbox.status, "queued"), isNotNull(outbox.gazetteItemId), lte(outbox.dueAt, now)));
+}
+
+/** Ends a waiting alert that no longer holds, as when its call is annulled while mail is down. */
+async function withdraw({ db }: Context, kind: string, key: string, now: Date): Promise<void> {
   await db
     .update(outbox)
     .set({ expiresAt: now })
-    .where(and(eq(outbox.status, "queued"), isNotNull(outbox.gazetteItemId), not(sql`(${holds})`)));
+    .where(and(eq(outbox.status, "queued"), eq(outbox.kind, kind), eq(outbox.key, key)));
 }
 
 /** Queues every alert that is owed now. Running it again adds nothing. */
 export async function raiseAlerts(context: Context): Promise<void> {
   const now = context.clock.now();
   const today = madridDay(now);
+  // Read before the catalogue, or an alert that another server queues from a newer one would seem not to hold.
+  const waiting = await waitingAlerts(context, now);
   const threads = await recentThreads(context.db, today);
   const due = KINDS.flatMap((kind) =>
     threads.flatMap((thread) =>
@@ -116,5 +124,7 @@ export async function raiseAlerts(context: Context): Promise<void> {
   const calls = due.filter(({ kind }) => kind === callAlert).map(({ item }) => item);
   await recordFollows(context, calls, today);
   for (const each of due) if (each.item.matchedPostingIds.length > 0) await raise(context, each, now);
-  await expireOthers(context, due, now);
+  for (const { kind, key } of waiting)
+    if (!due.some((each) => each.kind.name === kind && each.item.gazetteRef === key))
+      await withdraw(context, kind, key, now);
 }
