@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { madridDay } from "@destinos/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
-import { upsertAll, type Db } from "../../db/queries.ts";
+import type { Db } from "../../db/queries.ts";
 import { installation, servers } from "../../db/schema.ts";
 import type { Context } from "../ports.ts";
 import { loadSnapshot } from "./loadSnapshot.ts";
@@ -55,9 +55,11 @@ export class LiveCatalogue {
     const version = row?.catalogueVersion ?? 0;
     if (version !== this.version) this.loaded = await loadSnapshot(this.db, this.today(), this.loaded);
     else if (performance.now() - this.reportedAt < HEARTBEAT_MS) return;
-    await upsertAll(this.db, servers, servers.id, [
-      { id: this.serverId, catalogueVersion: version, seenAt: sql`now()` as unknown as Date },
-    ]);
+    const heartbeat = { catalogueVersion: version, seenAt: sql`now()` };
+    await this.db
+      .insert(servers)
+      .values({ id: this.serverId, ...heartbeat })
+      .onConflictDoUpdate({ target: servers.id, set: heartbeat });
     [this.version, this.reportedAt] = [version, performance.now()];
   }
 
