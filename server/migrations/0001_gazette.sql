@@ -82,3 +82,15 @@ CREATE TABLE "gazette_days" (
 	"settled" boolean NOT NULL,
 	"fault" text
 );
+--> statement-breakpoint
+-- Format 1 could settle a day that the gazette had only lost for a while, so every day is listed again.
+DROP TABLE "settled_days";
+--> statement-breakpoint
+CREATE TABLE "staffing_downloads" (
+	"url" text PRIMARY KEY NOT NULL,
+	"etag" text,
+	"last_modified" text,
+	"digest" text NOT NULL,
+	"size" integer NOT NULL,
+	"fetched_on" date NOT NULL
+);

@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from "node:ht
 import type { AddressInfo } from "node:net";
 import { basename, join } from "node:path";
 import { text } from "node:stream/consumers";
-import { STAFFING_LANDING_PATH } from "../src/sources/staffing/landingPage.ts";
+import { STAFFING_START_PATHS } from "../src/sources/staffing/landingPage.ts";
 
 export interface Received {
   method: string;
@@ -72,7 +72,7 @@ export function sourcesResponder(folder: string): Responder {
     if (pathname === "/diario_boe/txt.php")
       return file("boe/documents", `${basename(searchParams.get("id") ?? "")}.html`);
     if (pathname.endsWith(".pdf")) return file("boe/documents", basename(pathname));
-    if (pathname === STAFFING_LANDING_PATH) return [200, LANDING];
+    if (pathname === STAFFING_START_PATHS[0]) return [200, LANDING];
     return pathname === "/rpt/staffing.xlsx" ? file("staffing.xlsx") : [404, ""];
   };
 }

@@ -2,7 +2,7 @@ import { Option, type Command } from "commander";
 import { eq } from "drizzle-orm";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
 import { importCities } from "../application/ingestion/cityImports.ts";
-import { INGESTION_LOCK, ingestStaffing } from "../application/ingestion/daily.ts";
+import { INGESTION_LOCK } from "../application/ingestion/daily.ts";
 import { ingestGazette, type GazetteRange } from "../application/ingestion/gazette.ts";
 import { importMissions, type Importer } from "../application/ingestion/imports.ts";
 import { importJobs } from "../application/ingestion/jobImports.ts";
@@ -11,7 +11,9 @@ import { importModules, importPay } from "../application/ingestion/payImports.ts
 import type { Sources } from "../application/ingestion/ports.ts";
 import { recordRun } from "../application/ingestion/sourceRuns.ts";
 import { importStaffing, type StaffingOptions } from "../application/ingestion/staffing.ts";
+import { ingestStaffing } from "../application/ingestion/staffingPortal.ts";
 import { inTurn } from "../application/locking.ts";
+import { notifyOperator } from "../application/operator/faults.ts";
 import type { Context } from "../application/ports.ts";
 import { jobPages } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
@@ -27,16 +29,15 @@ function withSources(
   work: (context: Context, sources: Sources) => Promise<void>,
 ): Promise<void> {
   const saved = from ? savedSources(from) : null;
-  return withContext((context, settings) =>
-    saved
-      ? work(context, saved)
-      : inTurn(
-          context.locks,
-          INGESTION_LOCK,
-          () => work(context, liveSources(settings)),
-          () => print("Waiting for the ingestion that is running."),
-        ),
-  );
+  return withContext(async (context, settings) => {
+    const run = (): Promise<void> =>
+      work(context, saved ?? liveSources(settings)).finally(() => notifyOperator(context));
+    if (saved) await run();
+    else
+      await inTurn(context.locks, INGESTION_LOCK, run, () =>
+        print("Waiting for the ingestion that is running."),
+      );
+  });
 }
 
 function addIngestCommands(ingest: Command): void {
@@ -46,7 +47,7 @@ function addIngestCommands(ingest: Command): void {
     .addOption(fromOption())
     .option("--since <date>", "the first day, which is read even if it was read before", dayArgument)
     .option("--until <date>", "the last day", dayArgument)
-    .option("--reread", "read pages again, even those that were read before")
+    .option("--reread", "fetch and read pages again, even those that were read before")
     .action(({ from, ...range }: GazetteRange & { from?: string }) => {
       if (range.since && range.until && range.since > range.until)
         throw new InputError("--since is after --until.");
@@ -58,7 +59,7 @@ function addIngestCommands(ingest: Command): void {
     });
   ingest
     .command("staffing")
-    .description("find and read the published staffing list")
+    .description("find and read the published staffing lists")
     .addOption(fromOption())
     .action(({ from }: { from?: string }) => withSources(from, ingestStaffing));
   ingest
@@ -85,7 +86,11 @@ function addImportCommands(imports: Command): void {
     .command("staffing")
     .description("the staffing list (RPT)")
     .argument("<file>", ".xlsx or .csv")
-    .option("--as-of <date>", "the date of the list (default: today)", dayArgument)
+    .option(
+      "--as-of <date>",
+      "the date of the list (default: the date in its name or title, or else today)",
+      dayArgument,
+    )
     .option("--confirm", "accept a list that deactivates over a fifth of the posts")
     .action(async (path: string, options: StaffingOptions) => {
       const file = await readSourceFile(path);

@@ -5,7 +5,7 @@ import { withContext } from "./commandContext.ts";
 
 const SHOWN = 20;
 
-function describeStatus({ totals, runs, silent, unreadPages, unmatchedRows }: Status, all: boolean): string {
+function describeStatus(status: Status, all: boolean): string {
   const section = (title: string, lines: string[]): string[] => {
     const shown = all ? lines : lines.slice(0, SHOWN);
     return [
@@ -17,28 +17,36 @@ function describeStatus({ totals, runs, silent, unreadPages, unmatchedRows }: St
   };
   const problem = ({ gazetteRef, text }: Problem): string => `${gazetteRef}: ${text}`;
   return [
-    Object.entries(totals)
+    Object.entries(status.totals)
       .map(([name, total]) => `${total} ${name}`)
       .join(", "),
+    ...section("Needs attention", status.faults),
     ...section(
       "Last runs",
-      runs.map(
+      status.runs.map(
         ({ name, state, startedAt, detail }) =>
           `${name}: ${state}, started ${startedAt.toISOString()}. ${detail}`,
       ),
     ),
-    ...section("Silent sources", silent),
-    ...section("Unread pages", unreadPages.map(problem)),
-    ...section("Unmatched rows", unmatchedRows.map(problem)),
+    ...section("Notes", status.notes),
+    ...section("Unread pages", status.unreadPages.map(problem)),
+    ...section("Partly read", status.partlyRead.map(problem)),
+    ...section("Unmatched rows", status.unmatchedRows.map(problem)),
+    ...section("Other departments' items that may hide a post abroad", status.unsearched.map(problem)),
   ].join("\n");
 }
 
 export function addStatusCommand(program: Command): void {
   program
     .command("status")
-    .description("each source's last run, silent sources, unread pages and unmatched rows")
+    .description("what needs attention, each source's last run, items not read whole, and unmatched rows")
     .option("--all", `list more than ${SHOWN} of each`)
-    .action(({ all = false }: { all?: boolean }) =>
-      withContext(async (context) => describeStatus(await statusOf(context), all)),
+    .option("--check", "exit with 1 if anything needs attention")
+    .action(({ all = false, check = false }: { all?: boolean; check?: boolean }) =>
+      withContext(async (context) => {
+        const status = await statusOf(context);
+        if (check && status.faults.length > 0) process.exitCode = 1;
+        return describeStatus(status, all);
+      }),
     );
 }

@@ -39,7 +39,7 @@ const entryColumns = () => ({
   readerVersion: integer().notNull().default(0),
   /** Why no post has been read; null once one has, or where the title says everything. */
   unreadReason: text(),
-  /** The runs in a row in which the source answered with a fault. Entries with fewer are tried first. */
+  /** The runs in a row in which the live gazette did not give a readable document. Entries with fewer are tried first. */
   failures: integer().notNull().default(0),
 });
 
@@ -90,4 +90,12 @@ export const gazetteDays = pgTable("gazette_days", {
   fault: text(),
 });
 
-export const settledDays = pgTable("settled_days", { day: date().primaryKey() });
+/** The staffing workbooks that have been read from the portal, so that an unchanged one is not fetched again. */
+export const staffingDownloads = pgTable("staffing_downloads", {
+  url: text().primaryKey(),
+  etag: text(),
+  lastModified: text(),
+  digest: text().notNull(),
+  size: integer().notNull(),
+  fetchedOn: date().notNull(),
+});

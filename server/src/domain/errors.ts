@@ -9,3 +9,6 @@ export function reasonOf(error: unknown): string {
 
 /** A source that did not answer, or answered with a fault, after every retry. */
 export class SourceDown extends Error {}
+
+/** A page that its site's robots.txt bars. It was not asked for. */
+export class SourceBlocked extends Error {}

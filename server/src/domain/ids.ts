@@ -8,8 +8,8 @@ export function stableId(...parts: (string | number)[]): string {
   return v5(parts.join("\n"), NAMESPACE);
 }
 
-export function digestOf(text: string): string {
-  return createHash("sha256").update(text).digest("base64url");
+export function digestOf(content: string | Buffer): string {
+  return createHash("sha256").update(content).digest("base64url");
 }
 
 export function randomToken(): string {

@@ -3,10 +3,12 @@ import { Cron } from "croner";
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
+import { finishDeletions } from "../application/accounts/deletion.ts";
 import { forgetOldUsage } from "../application/assistant/allowance.ts";
 import { reconcile } from "../application/billing/ledger.ts";
 import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import { unlessBusy } from "../application/locking.ts";
+import { notifyOperator } from "../application/operator/faults.ts";
 import type { Context } from "../application/ports.ts";
 import type { Mode } from "../db/schema.ts";
 import { reasonOf } from "../domain/errors.ts";
@@ -53,7 +55,7 @@ export class Schedule {
         "message",
         this.context.log,
       );
-      await once(this.thread, "exit");
+      await once(this.thread, "exit").finally(() => (this.thread = undefined));
     });
     this.ingesting = run.catch(this.report);
     return run;
@@ -64,7 +66,10 @@ export class Schedule {
     await unlessBusy(context.locks, "upkeep", async () => {
       await sendAlerts(context);
       await reconcile(context);
+      await finishDeletions(context);
       await forgetOldUsage(context);
+      // A run in progress may be about to mend the faults, and tells the operator itself when it ends.
+      if (!this.thread) await notifyOperator(context);
     }).catch(this.report);
   }
 

@@ -1,121 +1,110 @@
+// One run over the gazette. The stages are in gazette/: list days, fetch, read, store facts, derive, queue alerts.
 import { madridDay, shiftDay } from "@destinos/core";
-import { and, between, desc, eq, inArray, isNotNull, isNull, or } from "drizzle-orm";
-import { gazetteItems, settledDays } from "../../db/schema.ts";
-import { InputError, reasonOf, SourceDown } from "../../domain/errors.ts";
-import { parseDailySummary, type SummaryItem } from "../../sources/gazette/dailySummary.ts";
-import { sendAlerts } from "../alerts/sendAlerts.ts";
-import { changeCatalogue } from "../catalogue/rebuild.ts";
+import { InputError } from "../../domain/errors.ts";
 import type { Context } from "../ports.ts";
-import { newestItemDay, readItemPage, storeNewItems, type StoredItem } from "./gazetteItems.ts";
+import type { Scope } from "./gazette/entries.ts";
+import { RECENT_DAYS } from "./gazette/listDays.ts";
+import { Pass, type Batch } from "./gazette/pass.ts";
+import { publish } from "./gazette/publish.ts";
+import { Tally } from "./gazette/tally.ts";
 import type { GazetteSource } from "./ports.ts";
 import { recordRun } from "./sourceRuns.ts";
 
 export interface GazetteRange {
   since?: string;
   until?: string;
-  /** Read pages again even if they were read before. */
+  /** Fetch and read pages again even if they were read before. */
   reread?: boolean;
 }
 
 const FIRST_DAY = "2012-01-01";
-/** An extraordinary issue can be added to a day already read, so recent days are read again. */
-const RECENT_DAYS = 7;
-const FAILURES_IN_A_ROW = 3;
-const FIRST_PUBLICATION_MS = 5000;
+const OTHER_DEPARTMENTS_DAYS = 3 * 365 + 1;
+const ALL_TIME = { since: "0001-01-01", until: "9999-12-31" };
+const LOOK_AT_TODAY_EVERY_MS = 15 * 60_000;
+/** A long run shows its results as it goes, at intervals that double. */
+const PROGRESS_MS = { first: 5000, longest: 120_000 };
 
-/** Newest first. Without `since`, the live gazette's settled days are skipped, so a backfill resumes where it stopped. */
-async function daysToRead(
-  { db }: Context,
-  source: GazetteSource,
-  { since, until }: GazetteRange,
-  today: string,
-): Promise<string[]> {
-  if (source.savedDays)
-    return (await source.savedDays())
-      .filter((day) => day >= (since ?? day) && day <= (until ?? day))
-      .sort()
-      .reverse();
-  const settled = new Set(since ? [] : (await db.select().from(settledDays)).map(({ day }) => day));
-  const days: string[] = [];
-  for (let day = until && until < today ? until : today; day >= (since ?? FIRST_DAY); day = shiftDay(day, -1))
-    if (!settled.has(day)) days.push(day);
-  return days;
-}
+class GazetteRun {
+  readonly tally = new Tally();
+  private hasUnpublishedFacts = false;
+  private lookedAtTodayAt: number;
+  private progressIntervalMs = PROGRESS_MS.first;
+  private progressDueAt = performance.now() + PROGRESS_MS.first;
 
-/** A gazette that has moved answers as a day with no issue does. Its days since the newest known item stay to be read. */
-async function doubtEmptyDays({ db }: Context, days: string[]): Promise<void> {
-  const newest = (await newestItemDay(db)) ?? "";
-  const doubtful = days.filter((day) => day > newest);
-  await db.delete(settledDays).where(inArray(settledDays.day, doubtful));
-}
-
-async function publish(context: Context): Promise<void> {
-  await changeCatalogue(context);
-  await sendAlerts(context);
-}
-
-async function readDays(context: Context, source: GazetteSource, range: GazetteRange): Promise<string> {
-  const { db, log } = context;
-  const today = madridDay(context.clock.now());
-  const days = await daysToRead(context, source, range, today);
-  const inRange = between(gazetteItems.publishedOn, range.since ?? "0001-01-01", range.until ?? "9999-12-31");
-  const hasPage = or(isNull(gazetteItems.office), eq(gazetteItems.nature, "correction"));
-  const toRetry = await db
-    .select()
-    .from(gazetteItems)
-    .where(range.reread ? and(inRange, hasPage) : isNotNull(gazetteItems.unreadReason))
-    .orderBy(desc(gazetteItems.publishedOn));
-
-  const faults: string[] = [];
-  const counts = { issues: 0, items: 0, read: 0, unread: 0, failed: 0 };
-  let failuresInARow = 0;
-  const readPages = async (items: StoredItem[]): Promise<void> => {
-    for (const item of items) {
-      // Once the pages are down, the rest wait for the next run.
-      const outcome =
-        failuresInARow >= FAILURES_IN_A_ROW ? "failed" : await readItemPage(context, source, item);
-      failuresInARow = outcome === "failed" ? failuresInARow + 1 : 0;
-      counts[outcome]++;
-    }
-  };
-
-  const started = performance.now();
-  let publishAfter = FIRST_PUBLICATION_MS;
-  let daysDown = 0;
-  for (const [index, day] of days.entries()) {
-    let listed: SummaryItem[];
-    try {
-      const json = await source.summary(day);
-      listed = json === null ? [] : parseDailySummary(json);
-      counts.issues += Number(json !== null);
-      daysDown = 0;
-    } catch (error) {
-      faults.push(`${day}: ${reasonOf(error)}`);
-      if (error instanceof SourceDown && ++daysDown >= FAILURES_IN_A_ROW) break;
-      continue;
-    }
-    const fresh = await storeNewItems(context, day, listed);
-    counts.items += fresh.length;
-    await readPages(fresh.filter((item) => item.unreadReason));
-    if (!source.savedDays && day < shiftDay(today, -RECENT_DAYS))
-      await db.insert(settledDays).values({ day }).onConflictDoNothing();
-
-    // A long backfill shows its results as it goes, at growing intervals.
-    if (performance.now() - started > publishAfter) {
-      log(`gazette: ${index + 1} of ${days.length} days read, back to ${day}; ${counts.items} new items`);
-      if (!source.savedDays) await publish(context);
-      publishAfter += source.savedDays ? FIRST_PUBLICATION_MS : Math.min(publishAfter, 120_000);
-    }
+  constructor(
+    private readonly context: Context,
+    private readonly source: GazetteSource,
+    private readonly range: GazetteRange,
+  ) {
+    this.lookedAtTodayAt = context.clock.now().getTime();
   }
-  if (counts.issues === 0) await doubtEmptyDays(context, days);
-  if (daysDown < FAILURES_IN_A_ROW) await readPages(toRetry);
-  await publish(context);
 
-  if (faults.length > 0)
-    throw new InputError(
-      `${faults.length} of the gazette's days could not be read, and will be tried again. ${faults.slice(0, 3).join("; ")}`,
-    );
-  return `${days.length} days, ${counts.items} new items, ${counts.read} pages read, ${counts.unread + counts.failed} still unread`;
+  private get today(): string {
+    return madridDay(this.context.clock.now());
+  }
+
+  /** A folder or a first day is the operator's own choice, so every department's entries in it are read. */
+  private scope(since: string, until: string): Scope {
+    const { today, range } = this;
+    const isChosen = Boolean(this.source.savedDays ?? range.since);
+    return {
+      today,
+      since,
+      until,
+      othersSince: isChosen ? since : shiftDay(today, -OTHER_DEPARTMENTS_DAYS),
+      reread: range.reread,
+      retryAll: isChosen || range.reread,
+    };
+  }
+
+  private async publishNewFacts(): Promise<void> {
+    // A folder takes seconds, so it is published once, at the end.
+    if (!this.hasUnpublishedFacts || this.source.savedDays) return;
+    this.hasUnpublishedFacts = false;
+    await publish(this.context);
+  }
+
+  private async noteProgress(batch: Batch): Promise<void> {
+    this.tally.add(batch);
+    this.hasUnpublishedFacts ||= batch.hasNewFacts;
+    if (performance.now() < this.progressDueAt) return;
+    this.context.log(`gazette: ${this.tally.progress()}`);
+    await this.publishNewFacts();
+    this.progressIntervalMs = Math.min(2 * this.progressIntervalMs, PROGRESS_MS.longest);
+    this.progressDueAt = performance.now() + this.progressIntervalMs;
+  }
+
+  /** The foreign ministry's items are published before any other department's annex is fetched. */
+  private async read(since: string, until: string, betweenBatches?: () => Promise<void>): Promise<void> {
+    const pass = new Pass(this.context, this.source, this.scope(since, until), async (batch) => {
+      await this.noteProgress(batch);
+      await betweenBatches?.();
+    });
+    await pass.readDueItems();
+    await pass.readDays(!this.range.since);
+    await this.publishNewFacts();
+    await pass.readCandidates();
+    await this.publishNewFacts();
+  }
+
+  /** A backfill takes hours and keeps other runs out, so it looks for today's issue itself. */
+  private async lookAtToday(): Promise<void> {
+    const now = this.context.clock.now().getTime();
+    if (now - this.lookedAtTodayAt < LOOK_AT_TODAY_EVERY_MS) return;
+    this.lookedAtTodayAt = now;
+    await this.read(this.today, this.today);
+  }
+
+  async readAll(): Promise<void> {
+    const { range, today } = this;
+    if (this.source.savedDays) return this.read(range.since ?? ALL_TIME.since, range.until ?? ALL_TIME.until);
+    if (range.since ?? range.until ?? range.reread)
+      return this.read(range.since ?? FIRST_DAY, range.until ?? today);
+    const recent = shiftDay(today, -RECENT_DAYS);
+    await this.read(today, today);
+    await this.read(recent, shiftDay(today, -1));
+    await this.read(FIRST_DAY, shiftDay(recent, -1), () => this.lookAtToday());
+  }
 }
 
 /** Reads the gazette, updates the catalogue and attempts the alerts. */
@@ -124,5 +113,16 @@ export async function ingestGazette(
   source: GazetteSource,
   range: GazetteRange = {},
 ): Promise<void> {
-  await recordRun(context, "gazette", () => readDays(context, source, range));
+  await recordRun(context, "gazette", async () => {
+    const run = new GazetteRun(context, source, range);
+    await run.readAll();
+    // Even with nothing new: a killed run may have left facts unpublished, and postings age.
+    await publish(context);
+    const faults = run.tally.faults();
+    if (faults.length > 0)
+      throw new InputError(
+        `${faults.length} of the gazette's days could not be read, and will be tried again. ${faults.slice(0, 3).join("; ")}`,
+      );
+    return run.tally.report(context);
+  });
 }

@@ -1,59 +1,66 @@
-import { madridDay, shiftDay, yearOf } from "@destinos/core";
-import { count, desc, isNotNull, max } from "drizzle-orm";
-import { gazetteItems, holders, postings, salaryTables, sourceRuns, staffingLists } from "../../db/schema.ts";
+import { madridDay, yearOf } from "@destinos/core";
+import { count, desc, eq, max, ne } from "drizzle-orm";
+import type { Db } from "../../db/queries.ts";
+import {
+  gazetteCandidates,
+  gazetteItems,
+  holders,
+  postings,
+  salaryTables,
+  sourceRuns,
+} from "../../db/schema.ts";
 import type { Problem } from "../../domain/catalogue/amendments.ts";
-import { assembleCatalogue } from "../../domain/catalogue/assemble.ts";
 import { outboxStatus } from "../alerts/outboxStatus.ts";
-import { loadFacts } from "../catalogue/rebuild.ts";
-import { newestItemDay } from "../ingestion/gazetteItems.ts";
+import { catalogueProblems } from "../catalogue/rebuild.ts";
 import type { Context } from "../ports.ts";
-
-const SILENT_DAYS = { run: 3, gazette: 21, staffing: 200 };
+import { faultsOf, itemsNotWhole } from "./faults.ts";
 
 export interface Status {
   totals: Record<string, number>;
   runs: (typeof sourceRuns.$inferSelect)[];
-  silent: string[];
+  faults: string[];
+  /** Worth knowing, but no fault. */
+  notes: string[];
   unreadPages: Problem[];
+  partlyRead: Problem[];
   unmatchedRows: Problem[];
+  /** Other departments' entries that are not listed, but could still hide a post abroad. */
+  unsearched: Problem[];
+}
+
+async function unsearchedCandidates(db: Db): Promise<Problem[]> {
+  const { gazetteRef, unreadReason, reading, publishedOn } = gazetteCandidates;
+  const candidates = await db
+    .select({ gazetteRef, unreadReason })
+    .from(gazetteCandidates)
+    .where(ne(reading, "whole"))
+    .orderBy(desc(publishedOn), gazetteRef);
+  return candidates.map((row) => ({ gazetteRef: row.gazetteRef, text: row.unreadReason ?? "partly read" }));
 }
 
 export async function statusOf(context: Context): Promise<Status> {
   const { db, clock } = context;
-  const today = madridDay(clock.now());
-  const runs = await db.select().from(sourceRuns).orderBy(sourceRuns.name);
-  const [newestList] = await db.select({ day: max(staffingLists.asOf) }).from(staffingLists);
+  const year = yearOf(madridDay(clock.now()));
   const [pay] = await db.select({ year: max(salaryTables.year) }).from(salaryTables);
-  const silentSince = (what: string, day: string | null | undefined, days: number): string[] =>
-    day && day >= shiftDay(today, -days) ? [] : [`${what} ${day ? `since ${day}` : "yet"}`];
-
   const kinds = await db
     .select({ kind: gazetteItems.kind, total: count() })
     .from(gazetteItems)
     .groupBy(gazetteItems.kind)
     .orderBy(gazetteItems.kind);
-  const unread = await db
-    .select({ gazetteRef: gazetteItems.gazetteRef, text: gazetteItems.unreadReason })
-    .from(gazetteItems)
-    .where(isNotNull(gazetteItems.unreadReason))
-    .orderBy(desc(gazetteItems.publishedOn));
+  const outbox = await outboxStatus(context);
   return {
     totals: {
       postings: await db.$count(postings),
       ...Object.fromEntries(kinds.map(({ kind, total }) => [`${kind}s`, total])),
       holders: await db.$count(holders),
-      ...(await outboxStatus(context)).totals,
+      ...outbox.totals,
     },
-    runs,
-    silent: [
-      ...runs.flatMap(({ name, lastSuccessAt }) =>
-        silentSince(`${name}: no successful run`, lastSuccessAt && madridDay(lastSuccessAt), SILENT_DAYS.run),
-      ),
-      ...silentSince("gazette: no item", await newestItemDay(db), SILENT_DAYS.gazette),
-      ...silentSince("staffing: no new list", newestList?.day, SILENT_DAYS.staffing),
-      ...((pay?.year ?? 0) < yearOf(today) ? [`pay: no table for ${yearOf(today)} yet`] : []),
-    ],
-    unreadPages: unread.map(({ gazetteRef, text }) => ({ gazetteRef, text: text ?? "" })),
-    unmatchedRows: assembleCatalogue(await loadFacts(db, clock.now())).problems.reverse(),
+    runs: await db.select().from(sourceRuns).orderBy(sourceRuns.name),
+    faults: await faultsOf(context),
+    notes: [...((pay?.year ?? 0) < year ? [`pay: no table for ${year} yet`] : []), ...outbox.notes],
+    unreadPages: await itemsNotWhole(db, ne(gazetteItems.reading, "partial")),
+    partlyRead: await itemsNotWhole(db, eq(gazetteItems.reading, "partial")),
+    unmatchedRows: (await catalogueProblems(db, clock.now())).reverse(),
+    unsearched: await unsearchedCandidates(db),
   };
 }

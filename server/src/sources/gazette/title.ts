@@ -25,6 +25,17 @@ const NOT_TAKEN = anyOf(
   "carrera (judicial|fiscal)|ministerio fiscal|notarias|registros de la propiedad",
   "cuerpos? .{0,160}administracion de justicia|habilitacion de caracter nacional",
 );
+/** They publish in section II too, but none of their posts is in the State's staffing lists. */
+const OTHER_EMPLOYERS =
+  /^(administracion local|universidades|comuni(dad|tat)|ciudad|consejo general del poder judicial|ministerio fiscal)\b/;
+const ABROAD = anyOf(
+  "en el (exterior|extranjero)",
+  "oficinas? (economicas? y )?comercial(es)?|oficinas? espanolas? de turismo",
+  "en las? (consejerias?|agregadurias?|embajadas?)",
+  "mision(es)? diplomaticas?|representacion(es)? permanentes?",
+);
+/** "Ciudadanía Española en el Exterior" and the like are the names of offices in Madrid. */
+const OFFICE_IN_SPAIN = /\b(ciudadania( espanola)?|espanoles|accion( educativa)?) en el exterior\b/g;
 const PROVISION = /\b(libre designacion|concurso|provision de puestos? de trabajo)\b/;
 const HEAD_OF_MISSION =
   /^(embajadora?|encargad[oa] de negocios|representante permanente|delegad[oa] permanente)\b/;
@@ -97,4 +108,13 @@ export function readTitle(title: string, publishedOn: string): ReadTitle | null 
     office: decree?.office ?? null,
     person: decree?.person ?? null,
   };
+}
+
+export function hasStatePosts(department: string): boolean {
+  return !OTHER_EMPLOYERS.test(phraseOf(department));
+}
+
+/** Few titles say so. Most posts abroad show only in the annex. */
+export function titleShowsPostAbroad(title: string): boolean {
+  return ABROAD.test(phraseOf(title).replace(OFFICE_IN_SPAIN, ""));
 }

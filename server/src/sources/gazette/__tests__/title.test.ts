@@ -1,7 +1,12 @@
+import { daysFromTo } from "@destinos/core";
 import fc from "fast-check";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import { spelled } from "../../../../testing/inventedPages.ts";
+import { ministryOf } from "../../../domain/ministries.ts";
+import { packageFile } from "../../../infrastructure/packageFiles.ts";
 import { parseDailySummary } from "../dailySummary.ts";
-import { readTitle } from "../title.ts";
+import { hasStatePosts, readTitle, titleShowsPostAbroad } from "../title.ts";
 
 const by = (rest) => `Resolución de 5 de marzo de 2024, de la Subsecretaría, por la que ${rest}.`;
 const decree = (rest) => `Real Decreto 1/2024, de 5 de marzo, por el que se ${rest}.`;
@@ -52,6 +57,17 @@ test.each([
   decree("nombra Directora General para África a doña Persona Ejemplo"),
 ])("not taken: %s", (title) => expect(read(title)).toBeNull());
 
+test.each([
+  ["en las Oficinas Económicas y Comerciales en el exterior", true],
+  ["en las Consejerías de Turismo en las Misiones Diplomáticas de España", true],
+  ["en las Consejerías de Trabajo, Migraciones y Seguridad Social", true],
+  ["en la Unidad de Tramitación de Expedientes de Extranjería", false],
+  ["en la Dirección General de la Ciudadanía Española en el Exterior", false],
+  ["en la Dirección General de Comercio Exterior", false],
+])("a call %s shows a post abroad: %s", (ending, expected) =>
+  expect(titleShowsPostAbroad(by(`se convoca concurso específico ${ending}`))).toBe(expected),
+);
+
 test("a correction cites its item by the date that it was signed", () => {
   const day = fc
     .date({ min: new Date("2012-01-01"), max: new Date("2024-03-05"), noInvalidDate: true })
@@ -99,7 +115,11 @@ describe("the daily summary", () => {
   const ministry = { codigo: "9562", nombre: "MINISTERIO" };
   const parse = (...sections) =>
     parseDailySummary(
-      JSON.stringify({ data: { sumario: { diario: sections.map((seccion) => ({ seccion })) } } }),
+      JSON.stringify({
+        data: {
+          sumario: { diario: sections.map((seccion, index) => ({ numero: `${43 - index}`, seccion })) },
+        },
+      }),
     );
   const contents = [{ epigrafe: [{ item }] }, { epigrafe: [{ item: [item] }] }, { item }, { item: [item] }];
   const shapes = [
@@ -109,21 +129,55 @@ describe("the daily summary", () => {
   ];
 
   test.each(shapes.map((shape) => [shape]))("shape %#", (shape) =>
-    expect(parse(shape)).toEqual([{ gazetteRef: "BOE-A-2024-1", title: "Título", pdfPath: "/a.pdf" }]),
+    expect(parse(shape)).toMatchObject({
+      issueNumbers: [43],
+      items: [{ gazetteRef: "BOE-A-2024-1", title: "Título", pdfPath: "/a.pdf" }],
+    }),
   );
 
-  test("reads an extraordinary issue too, knows the ministry by name, and skips other sections and departments", () => {
+  test("reads an extraordinary issue too, knows the foreign ministry by its code, and skips other sections", () => {
     const section = (codigo, department) => [{ codigo, departamento: [{ ...department, item }] }];
     expect(
-      parse(
-        shapes[0],
-        section("2B", { codigo: "1", nombre: "Ministerio de Asuntos Exteriores" }),
-        section("3", ministry),
-        section("2A", { codigo: "2", nombre: "DEFENSA" }),
-      ),
-    ).toHaveLength(2);
+      parse(shapes[0], section("3", ministry), section("2A", { codigo: "2", nombre: "DEFENSA" })),
+    ).toMatchObject({
+      issueNumbers: [41, 42, 43],
+      items: [{ department: expect.stringContaining("ASUNTOS EXTERIORES") }, { department: "DEFENSA" }],
+    });
   });
 
   test("refuses a reply in another format", () =>
     expect(() => parseDailySummary('{"data":{"sumario":{}}}')).toThrow("not a daily summary"));
 });
+
+const realSummaries = packageFile("../../shared/real/boe/sumario");
+(existsSync(realSummaries) ? test : test.skip)(
+  "every real title gives its procedure and its call's date",
+  () => {
+    const taken = readdirSync(realSummaries).flatMap((name) => {
+      const publishedOn = name.replace(/(....)(..)(..)\.json/, "$1-$2-$3");
+      return parseDailySummary(readFileSync(join(realSummaries, name), "utf8"))
+        .items.filter(({ department }) => hasStatePosts(department))
+        .map((item) => ({ ...item, publishedOn, ...readTitle(item.title, publishedOn) }))
+        .filter(({ nature }) => nature);
+    });
+    const foreign = taken.filter(({ department }) => ministryOf(department) === "exteriores");
+    const countOf = (wanted) => foreign.filter(({ kind }) => kind === wanted).length;
+    expect([countOf("call"), countOf("resolution")]).toEqual([119, 391]);
+    expect(taken.filter(({ procedure }) => !procedure)).toEqual([]);
+
+    const followUps = taken.filter(({ nature, procedure }) => nature !== "call" && procedure !== "decree");
+    const citesItsCall = ({ callSignedOn, publishedOn }) =>
+      callSignedOn && callSignedOn < publishedOn && daysFromTo(callSignedOn, publishedOn) < 15 * 365;
+    expect(followUps.length).toBeGreaterThan(800);
+    expect(followUps.filter((item) => !citesItsCall(item))).toEqual([]);
+    expect(
+      taken.filter(
+        ({ title }) => /docente|militar|selectiv/i.test(title.split(" a do")[0]) && !/Malta/.test(title),
+      ),
+    ).toEqual([]);
+    expect(taken.find(({ gazetteRef }) => gazetteRef === "BOE-A-2024-7911")).toMatchObject({
+      nature: "award",
+      callSignedOn: taken.find(({ gazetteRef }) => gazetteRef === "BOE-A-2024-2877").signedOn,
+    });
+  },
+);
