@@ -8,13 +8,14 @@ import {
 } from "@destinos/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useCatalogue } from "./useCatalogue";
-import { useMe, useServices } from "./useServices";
+import { useServices } from "./useServices";
 import { useWords } from "./useWords";
 
 /** A guest has none, and the server is not asked. */
 export function useSavedSearches(): UseQueryResult<SavedSearch[]> {
-  const { queries } = useServices();
-  return useQuery({ ...queries.searches, enabled: Boolean(useMe()) });
+  const { queries, session } = useServices();
+  // A function, because signing out resets the query before any screen has rendered again.
+  return useQuery({ ...queries.searches, enabled: () => Boolean(session.me) });
 }
 
 /** Gives a function that says a filter in words, such as "canciller · Europe · Embassy". */

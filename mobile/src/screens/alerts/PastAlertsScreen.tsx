@@ -51,7 +51,8 @@ function AlertList(props: Pick<ComponentProps<typeof CardList<Alert>>, "query" |
 }
 
 function AccountAlerts(): ReactElement {
-  const list = usePages(useInfiniteQuery(useServices().queries.pastAlerts));
+  const { queries, session } = useServices();
+  const list = usePages(useInfiniteQuery({ ...queries.pastAlerts, enabled: () => Boolean(session.me) }));
   return <AlertList query={list} items={list.items} />;
 }
 
