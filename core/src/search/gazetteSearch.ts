@@ -210,6 +210,7 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
     const { q, limit, offset } = filter;
     const read = q?.trim() ? this.read(q, { today }) : undefined;
     const query = read && !go ? withoutGo(read) : read;
-    return { ...this.find(criteriaOf(filter, query), { today, limit, offset }), query };
+    const { items, total } = this.find(criteriaOf(filter, query), { today, limit, offset });
+    return { items, total, query };
   }
 }

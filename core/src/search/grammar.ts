@@ -81,12 +81,25 @@ function withoutIdleToday(conditions: Condition[]): Condition[] {
   return conditions.filter(({ type, text }) => type !== "published" || !/\b(hoy|today)$/i.test(text));
 }
 
+function conditionOf(
+  criterion: Criterion,
+  text: string,
+  start: number,
+  end: number,
+  negated = false,
+): Condition {
+  // Spreading objects of so many shapes was the slowest step of a search.
+  const condition: Condition = Object.assign({}, criterion, { text: text.slice(start, end), start, end });
+  if (negated) condition.negated = true;
+  return condition;
+}
+
 export function joinPieces(
   text: string,
   pieces: Piece[],
   index: WordIndex,
   whole: boolean,
-): Omit<Query, "corrections"> {
+): Pick<Query, "conditions" | "unknown"> {
   const conditions: Condition[] = [];
   const unknown: string[] = [];
   let negation: Span | undefined;
@@ -102,22 +115,14 @@ export function joinPieces(
     const mayJoin = previous && (!negation || previous.negated);
     const both = mayJoin ? joined(previous, meaning, link, index) : undefined;
     if (previous && both) {
-      const span = { start: previous.start, end, text: text.slice(previous.start, end) };
-      conditions[conditions.length - 1] = { ...both, ...span, ...(previous.negated && { negated: true }) };
+      conditions[conditions.length - 1] = conditionOf(both, text, previous.start, end, previous.negated);
     } else {
       // No condition can say "embassies or consuls", and a question must not be answered as if it said "and".
       if (whole && previous && link === "or" && !negation) unknown.push(text.slice(previous.start, end));
-      const from = negation?.start ?? start;
-      conditions.push({
-        ...meaning,
-        start: from,
-        end,
-        text: text.slice(from, end),
-        ...(negation && { negated: true }),
-      });
+      conditions.push(conditionOf(meaning, text, negation?.start ?? start, end, Boolean(negation)));
     }
     negation = undefined;
   }
   if (whole && negation) unknown.push(text.slice(negation.start, negation.end));
-  return { conditions: withoutIdleToday(conditions), locked: [], unknown };
+  return { conditions: withoutIdleToday(conditions), unknown };
 }

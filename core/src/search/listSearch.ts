@@ -20,6 +20,7 @@ export interface Results<Row> extends Page<Row> {
 export function withoutGo(query: Query): Query {
   const needsGo = ({ type }: Criterion): boolean => type === "group" || type === "level";
   const locked = query.conditions.filter(needsGo);
+  if (locked.length === 0) return query;
   return { ...query, conditions: query.conditions.filter((condition) => !needsGo(condition)), locked };
 }
 

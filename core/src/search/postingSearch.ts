@@ -193,7 +193,13 @@ export class PostingSearch extends ListSearch<Posting> {
   search(filter: PostingFilter & Paging, options: SearchOptions = { today: "" }): Results<Posting> {
     const { sort, limit, offset } = filter;
     const query = this.queryOf(filter, options);
-    return { ...this.find(criteriaOf(filter, query), { today: options.today, sort, limit, offset }), query };
+    const { items, total } = this.find(criteriaOf(filter, query), {
+      today: options.today,
+      sort,
+      limit,
+      offset,
+    });
+    return { items, total, query };
   }
 
   /** A test of whether `search` would list a posting for this filter. */

@@ -67,7 +67,8 @@ export class Reader {
     const pieces: Piece[] = figures.map(({ start, end, criterion }) => ({ start, end, meaning: criterion }));
     pieces.push(...this.piecesOf(text, tokens, options, figures.length > 0));
     pieces.sort((a, b) => a.start - b.start);
-    return { ...joinPieces(text, pieces, this.subject.words, options.whole ?? false), corrections };
+    const { conditions, unknown } = joinPieces(text, pieces, this.subject.words, options.whole ?? false);
+    return { conditions, locked: [], corrections, unknown };
   }
 
   /** Reads every word as a word of some row, as when a title is pasted. */

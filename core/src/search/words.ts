@@ -36,7 +36,8 @@ export function tokensOf(text: string): Token[] {
 
 /** A word without its ending of gender or number: "embajadoras" and "embajador" have one stem. */
 export function stemOf(word: string): string {
-  return word.replace(/^([a-z]{3,}?)(?:[aeo]s?|s)$/, "$1");
+  const singular = word.length > 3 && word.endsWith("s") ? word.slice(0, -1) : word;
+  return singular.length > 3 && "aeo".includes(singular.slice(-1)) ? singular.slice(0, -1) : singular;
 }
 
 /** A text's words less its linking words, unless it has no others. */

@@ -5,7 +5,7 @@ import { digestOf } from "../domain/ids.ts";
 
 interface Encodings {
   day: string;
-  rows: WeakMap<object, Buffer>;
+  rows: Map<object, Buffer>;
   catalogue?: EncodedCatalogue;
 }
 
@@ -14,7 +14,7 @@ const encodings = new WeakMap<CatalogueSnapshot, Encodings>();
 /** A snapshot's rows change only at midnight, when what is open turns over. */
 function encodingsOf(snapshot: CatalogueSnapshot): Encodings {
   if (encodings.get(snapshot)?.day !== snapshot.today) encodings.delete(snapshot);
-  return remembered(encodings, snapshot, () => ({ day: snapshot.today, rows: new WeakMap() }));
+  return remembered(encodings, snapshot, () => ({ day: snapshot.today, rows: new Map() }));
 }
 
 const OPENING = Buffer.from('{"items":[');
