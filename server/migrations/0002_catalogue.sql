@@ -8,6 +8,8 @@ UPDATE "staffing_lists" SET "rows" = (
 	FROM jsonb_array_elements("rows") WITH ORDINALITY AS "listed" ("row", "position")
 );
 --> statement-breakpoint
+ALTER TABLE "staffing_lists" ALTER COLUMN "rows" SET DATA TYPE json;
+--> statement-breakpoint
 -- An empty digest has the row derived again before it is served.
 ALTER TABLE "postings" ADD COLUMN "last_call" jsonb, ADD COLUMN "digest" text DEFAULT '' NOT NULL;
 --> statement-breakpoint

@@ -1,6 +1,6 @@
 // What the sources and the operator have said.
 import type { MissionType } from "@destinos/core";
-import { boolean, date, jsonb, pgTable, primaryKey, serial, text } from "drizzle-orm/pg-core";
+import { boolean, date, json, jsonb, pgTable, primaryKey, serial, text } from "drizzle-orm/pg-core";
 import type { HolderCorrection, PostingCorrection, StaffingRow } from "../domain/facts.ts";
 
 export const units = pgTable("units", {
@@ -16,7 +16,8 @@ export const staffingLists = pgTable("staffing_lists", {
   asOf: date().notNull(),
   digest: text().notNull(),
   ministries: jsonb().$type<string[]>().notNull(),
-  rows: jsonb().$type<StaffingRow[]>().notNull(),
+  /** Plain json: parsing a list into jsonb takes the database many times the list's size in memory. */
+  rows: json().$type<StaffingRow[]>().notNull(),
 });
 
 export const postingCorrections = pgTable("posting_corrections", {

@@ -1,13 +1,14 @@
 // Reads everything that the catalogue is derived from.
-import { groupBy, inBatches, madridDay } from "@destinos/core";
-import { between, sql } from "drizzle-orm";
-import { BATCH_ROWS, type Db } from "../../db/queries.ts";
+import { groupBy, madridDay } from "@destinos/core";
+import { between, eq, sql } from "drizzle-orm";
+import type { Db } from "../../db/queries.ts";
 import * as tables from "../../db/schema.ts";
 import type { CatalogueFacts } from "../../domain/catalogue/assemble.ts";
 import { directoryOf } from "../../domain/catalogue/sightings.ts";
 import type { StoredItem } from "../../domain/catalogue/threads.ts";
 import type { StaffingList } from "../../domain/facts.ts";
 import type { MissionDirectory, Unit } from "../../domain/missions.ts";
+import { pagesOf } from "./pages.ts";
 
 const { gazetteItems, holderMentions, postings, staffingLists, units } = tables;
 
@@ -15,32 +16,30 @@ export function loadUnits(db: Db): Promise<Unit[]> {
   return db.select().from(units).orderBy(units.unitCode);
 }
 
-/** Oldest first. */
-export function loadLists(db: Db): Promise<(StaffingList & { digest: string })[]> {
-  return db.select().from(staffingLists).orderBy(staffingLists.asOf, staffingLists.id);
+/** Oldest first. Each is large, so each has a reply of its own. */
+export async function loadLists(db: Db): Promise<StaffingList[]> {
+  const { id, asOf } = staffingLists;
+  const lists: StaffingList[] = [];
+  for (const list of await db.select({ id }).from(staffingLists).orderBy(asOf, id))
+    lists.push(...(await db.select().from(staffingLists).where(eq(id, list.id))));
+  return lists;
 }
 
 export async function loadDirectory(db: Db): Promise<MissionDirectory> {
   return directoryOf(await loadUnits(db), await loadLists(db));
 }
 
-/** In batches, because the embedded database keeps for good the memory of its largest reply. */
 async function loadItems(db: Db): Promise<StoredItem[]> {
-  const { gazetteRef } = gazetteItems;
-  const references = await db.select({ gazetteRef }).from(gazetteItems).orderBy(gazetteRef);
   const items: StoredItem[] = [];
-  for (const batch of inBatches(references, BATCH_ROWS)) {
-    const range = [batch[0]?.gazetteRef ?? "", batch.at(-1)?.gazetteRef ?? ""] as const;
+  const query = () => db.select().from(gazetteItems).$dynamic();
+  for await (const page of pagesOf(query, gazetteItems.gazetteRef, (item) => item.gazetteRef)) {
     const named = await db
       .select()
       .from(holderMentions)
-      .where(between(holderMentions.gazetteRef, ...range))
-      .orderBy(holderMentions.position);
+      .where(between(holderMentions.gazetteRef, page[0]?.gazetteRef ?? "", page.at(-1)?.gazetteRef ?? ""))
+      .orderBy(holderMentions.gazetteRef, holderMentions.position);
     const mentions = groupBy(named, (mention) => mention.gazetteRef);
-    for (const item of await db
-      .select()
-      .from(gazetteItems)
-      .where(between(gazetteRef, ...range)))
+    for (const item of page)
       items.push(Object.assign(item, { mentions: mentions.get(item.gazetteRef) ?? [] }));
   }
   return items;

@@ -14,6 +14,7 @@ import { digestOf } from "../../domain/ids.ts";
 import { annexWords, summaryOf } from "../../sources/gazette/summary.ts";
 import type { Context } from "../ports.ts";
 import { loadFacts } from "./facts.ts";
+import { pagesOf } from "./pages.ts";
 
 export { loadDirectory, loadFacts } from "./facts.ts";
 
@@ -98,7 +99,13 @@ async function storeItems(tx: Db, fresh: readonly AssembledItem[]): Promise<void
 }
 
 async function storeHolders(tx: Db, fresh: readonly Holder[]): Promise<void> {
-  const stored = new Map((await tx.select().from(holders)).map((holder) => [holder.id, holder]));
+  const stored = new Map<string, Holder>();
+  for await (const page of pagesOf(
+    () => tx.select().from(holders).$dynamic(),
+    holders.id,
+    ({ id }) => id,
+  ))
+    for (const holder of page) stored.set(holder.id, holder);
   const changed = fresh.filter((holder) => !isDeepStrictEqual(holder, stored.get(holder.id)));
   await upsertAll(tx, holders, holders.id, changed);
   for (const { id } of fresh) stored.delete(id);
