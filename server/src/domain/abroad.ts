@@ -52,7 +52,7 @@ export function officeHeadings({ headings, unit }: RowPlace): string[] {
   return start >= 0 ? chain.slice(start) : unit ? [unit] : [];
 }
 
-function namesForeignPlace(text: string, directory: MissionDirectory): boolean {
+export function namesForeignPlace(text: string, directory: MissionDirectory): boolean {
   return directory.placesIn(fold(text).replace(NAMESAKES, "")).found.length > 0;
 }
 
@@ -78,7 +78,9 @@ export function whereaboutsOf(row: RowPlace, directory: MissionDirectory): Where
   const unit = headings.join(" - ");
   if (headings.some(startsWithMission)) return "abroad";
   const isOffice = namesAnOffice(unit);
-  return isOffice && (missionTypeIn(unit) || namesForeignPlace(unit, directory)) ? "abroad" : "unknown";
+  return isOffice && (missionTypeIn(unit) || namesForeignPlace(`${unit} ${locality}`, directory))
+    ? "abroad"
+    : "unknown";
 }
 
 /** "Embajada en Perú" does, but "División de Consulados" is an office in Madrid. */

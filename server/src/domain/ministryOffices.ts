@@ -1,6 +1,7 @@
 // Other ministries' offices abroad. No directory lists them, so each is read from its published name,
 // which is often abbreviated or misspelt and may give only a country or only a city.
-import { fold, LINKING_WORDS, onlyOne, phraseOf, type MissionType } from "@destinos/core";
+import { fold, LINKING_WORDS, onlyOne, phraseOf, wordsOf, type MissionType } from "@destinos/core";
+import { namesForeignPlace } from "./abroad.ts";
 import {
   cityIn,
   missionTypeIn,
@@ -10,7 +11,7 @@ import {
   type Place,
 } from "./missions.ts";
 import { titleCase } from "./names.ts";
-import { cityKey, countryName, joinInitials } from "./places.ts";
+import { cityKey, countryName, joinInitials, wordsOutsideCountries } from "./places.ts";
 
 export interface PublishedOffice {
   ministry: string;
@@ -85,37 +86,63 @@ function organisationOf(where: string): string | undefined {
   return AGENCIES.find(([, pattern]) => pattern.test(phraseOf(text)))?.[0] ?? organisationIn(text);
 }
 
-/** A city that the directory lacks: the locality, or the part of the name beside the country. */
-function newCityIn({ name, locality }: PublishedOffice): string | null {
-  const city = cityIn(` en ${locality ?? ""}`) ?? cityIn(name.replace(/\.EN /i, ". EN "));
-  const isNoCity = /\b(varias|extranjero|espana|rep|mis|mision|embajada|perm\w*|delegacion|centros?)\b/;
-  return city && !isNoCity.test(phraseOf(city)) && !organisationOf(city) ? city : null;
+const NO_CITY =
+  /\b(varias|extranjero|espana|rep(ublica)?|reino|mis|mision|embajada|perm\w*|delegacion|centros?)\b/;
+
+function asCity(text: string | null | undefined): string | null {
+  return text && !NO_CITY.test(phraseOf(text)) && !organisationOf(text) ? titleCase(text) : null;
 }
 
+/** The city in "ALMATY", "Almaty (Kazajistán)" or "KAZAJISTAN ALMATY", if it is none of the directory's. */
+function newCityIn(
+  locality: string,
+  countryId: string | undefined,
+  directory: MissionDirectory,
+): string | null {
+  const spare = wordsOutsideCountries(locality);
+  const withoutCountry = (part: string): string => {
+    const words = part
+      .split(" ")
+      .filter((word) => wordsOf(word).every((own) => spare.includes(own) || LINKING_WORDS.has(own)));
+    return words
+      .join(" ")
+      .trim()
+      .replace(/ del?$/i, "");
+  };
+  const parts = locality.split(/ - |[–—(),]/).map(withoutCountry);
+  const city = parts.map((part) => asCity(/\p{L}{3}/u.test(part) ? part : null)).find(Boolean);
+  return city && !directory.cityNamed(city, countryId) && !namesForeignPlace(city, directory) ? city : null;
+}
+
+/** Cities that the sources file under either of two countries. */
+const TERRITORIES: Record<string, string[]> = {
+  "Hong Kong": ["HK", "CN"],
+  "San Juan de Puerto Rico": ["US", "PR"],
+};
+
+/** `seat` is the representation that the office's name points to, if any. */
 function placeOf(
-  office: PublishedOffice,
+  { name, countryId: coded, ...office }: PublishedOffice,
   seat: Mission | undefined,
   directory: MissionDirectory,
 ): { countryId: string; city: string } | undefined {
-  const phrases = [office.locality ?? "", office.name].flatMap((text) => directory.placesIn(text).found);
-  const isCountry = (places: Place[]): boolean => places.some((place) => !place.city);
-  const named = phrases.flat().find((place) => !place.city)?.countryId;
-  const stated = office.countryId ?? named;
+  const locality = office.locality ?? "";
+  const phrases = [locality, name].flatMap((text) => directory.placesIn(text).found);
+  const stated = coded ?? phrases.flat().find((place) => !place.city)?.countryId;
   // "Guatemala" and "Panamá" name the capital only where no other city is named.
-  const cities = phrases.flatMap((places) => (isCountry(places) ? [] : places));
-  const locality = newCityIn({ ...office, name: "" });
-  const isLocalityNew = locality !== null && directory.placesIn(locality).found.length === 0;
+  const cities = phrases.filter((places) => places.every((place) => place.city)).flat();
+  const territory = phrases.flat().find(({ city }) => city && TERRITORIES[city]?.includes(stated ?? ""));
+  const known: Place | undefined =
+    territory ??
+    cities.find((place) => (stated ? place.countryId === stated : place.countryId !== "VA")) ??
+    (!stated || stated === seat?.countryId ? seat : undefined);
 
-  // Hong Kong and San Juan are filed under one country by the directory and under another by some sources.
-  const territory = phrases.flat().find((place) => place.city && /^(Hong Kong|San Juan)/.test(place.city));
-  const known =
-    territory ?? cities.find((place) => (stated ? place.countryId === stated : place.countryId !== "VA"));
-  if (known?.city && !isLocalityNew) return { countryId: known.countryId, city: known.city };
-  if (seat && !isLocalityNew && (!stated || stated === seat.countryId)) return seat;
-
+  // The locality is the post's own, so it counts before the city in its unit's name.
+  const newLocality = newCityIn(locality, known?.countryId ?? stated, directory);
+  if (known?.city && !newLocality) return { countryId: known.countryId, city: known.city };
   const countryId = stated ?? known?.countryId;
   if (!countryId) return undefined;
-  const fresh = newCityIn(office);
+  const fresh = newLocality ?? asCity(cityIn(name.replace(/\.EN /i, ". EN ")));
   const city = fresh && (directory.cityLike(fresh, countryId) ?? fresh);
   return { countryId, city: city ?? directory.embassyIn(countryId)?.city ?? countryName(countryId) };
 }

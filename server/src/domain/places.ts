@@ -69,14 +69,33 @@ export function everydayNamesOf(id: string): string[] {
   return [countryName(id), countryName(id, "en"), ...countrySpellings(id)];
 }
 
-/** Names that only documents use. A search for "Estados Unidos" must not find Mexico by them. */
-const NAMES_IN_DOCUMENTS: Record<string, string[]> = {
-  GB: ["R. Unido"],
-  MX: ["Estados Unidos Mexicanos", "Estados Unidos de México", "Estados Unidos de Méjico"],
+/** Names that only documents use. A search for "Estados Unidos" must not find Mexico by them. Model-labelled. */
+const NAMES_IN_DOCUMENTS: Record<string, string> = {
+  AZ: "Azerbayán",
+  BH: "Bahréin",
+  BT: "Bhután",
+  BY: "Belarús",
+  GB: "R. Unido",
+  KM: "Comores",
+  KN: "Saint Kitts y Nevis|San Cristóbal y Nevis",
+  LA: "República Democrática Popular Lao",
+  MD: "Moldova",
+  MX: "Estados Unidos Mexicanos|Estados Unidos de México|Estados Unidos de Méjico",
+  SZ: "Suazilandia|Swazilandia",
+  TL: "Timor Oriental",
+  VN: "Viet Nam",
 };
 
+/** Every name that a document may give a country. "Myanmar (Birmania)" is two. */
 export function namesOfCountry(id: string): string[] {
-  return [...everydayNamesOf(id), ...(NAMES_IN_DOCUMENTS[id] ?? [])];
+  const [, first, second] = /^(\S+) \((\S+)\)$/.exec(countryName(id)) ?? [];
+  const others = [
+    first,
+    second,
+    isoCountries.getName(id, "es"),
+    ...(NAMES_IN_DOCUMENTS[id]?.split("|") ?? []),
+  ];
+  return [...everydayNamesOf(id), ...others.flatMap((name) => name ?? [])];
 }
 
 const countries = new Phrasebook<string>();

@@ -77,6 +77,26 @@ test.each([
 });
 
 test.each([
+  ["MARRUECOS - RABAT", "MA Rabat"],
+  ["EXTRANJERO - LIMA", "PE Lima"],
+  ["KAZAJISTAN ALMATY", "KZ Almaty"],
+  ["Vila do Porto (Isla de Santa María. Portugal)", "PT Vila do Porto"],
+  ["Santiago de los Caballeros (República Dominicana)", "DO Santiago de los Caballeros"],
+  ["Washington D.C. (EE. UU.)", "US Washington"],
+  ["México D.F.", "MX Ciudad de México"],
+  ["Sta. Fe de Bogotá", "CO Bogotá"],
+  ["Guadalajara (México)", "MX Guadalajara"],
+  ["San Juan (Argentina)", "AR San Juan"],
+  ["Hong Kong (China)", "HK Hong Kong"],
+  ["Puerto España", "TT Puerto España"],
+  ["Dili (Timor Oriental)", "TL Dili"],
+  ["Birmania - Yangón", "MM Yangón"],
+])("the locality %s is %s", (locality, place) => {
+  const { countryId, city } = office("Oficina Comercial", { locality });
+  expect([isAbroad("Oficina Comercial", locality), `${countryId} ${city}`]).toEqual([true, place]);
+});
+
+test.each([
   ["Subdirección General de Iberoamérica, México y Cuba", null],
   ["Subdirección General de Oficinas Económicas y Comerciales en el Exterior", null],
   ["Unidad de Apoyo a Embajadas y Consulados", null],
