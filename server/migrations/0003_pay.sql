@@ -38,7 +38,7 @@ UPDATE "salary_tables" SET "shipped" = true WHERE "data" = '
   "socialCeilingEur":5101.2}
 '::jsonb;
 --> statement-breakpoint
-UPDATE "salary_tables" SET "data" = "data" || '{"provisional": false, "quotas": [], "raises": []}';
+UPDATE "salary_tables" SET "data" = "data" || '{"provisional": false, "quotas": []}';
 --> statement-breakpoint
 UPDATE "salary_tables"
 SET "data" = jsonb_set("data", '{irpfScale,childMinimumsEur}', '[2400, 2700, 4000, 4500]')

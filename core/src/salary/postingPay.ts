@@ -76,8 +76,7 @@ export function typedIndemnityOf(postingId: string, labelled: LabelledEstimate):
   };
 }
 
-function operatorsIndemnity(posting: Posting & { abroadMultiplier?: number | null }): Indemnity {
-  const { abroadModuleEur, abroadMultiplier = null } = posting;
+function operatorsIndemnity({ abroadModuleEur, abroadMultiplier }: Posting): Indemnity {
   return { module: abroadModuleEur === null ? null : toCents(abroadModuleEur), multiplier: abroadMultiplier };
 }
 

@@ -2,7 +2,7 @@ import { roundCents, toCents, toEuros, type SalaryTable } from "@destinos/core";
 import { cityKey } from "./places.ts";
 
 export interface StoredPayTable {
-  data: SalaryTable;
+  data: Omit<SalaryTable, "raises">;
   shipped: boolean;
 }
 

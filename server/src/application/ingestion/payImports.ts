@@ -4,24 +4,25 @@ import { BATCH_ROWS, upsertAll, type Db } from "../../db/queries.ts";
 import { modules, multipliers, payRaises, salaryTables } from "../../db/schema.ts";
 import { parseModulesFile } from "../../sources/modules/modulesFile.ts";
 import { parsePayFile } from "../../sources/pay/payFile.ts";
-import { changeCatalogue } from "../catalogue/rebuild.ts";
+import { announceChange } from "../catalogue/rebuild.ts";
 import { loadSalaryTable } from "../pay.ts";
 import type { Importer } from "./imports.ts";
 import { loadKnownPlaces } from "./knownPlaces.ts";
 
-async function storePayTable(tx: Db, data: SalaryTable): Promise<void> {
+async function storePayTable(tx: Db, { raises, ...data }: SalaryTable): Promise<void> {
+  await announceChange(tx);
   await upsertAll(tx, salaryTables, salaryTables.year, [{ year: data.year, data, shipped: false }]);
   await upsertAll(
     tx,
     payRaises,
     payRaises.year,
-    data.raises.map((raise) => ({ ...raise, shipped: false })),
+    raises.map((raise) => ({ ...raise, shipped: false })),
   );
 }
 
 export const importPay: Importer = async (context, file) => {
   const table = await parsePayFile(file);
-  await changeCatalogue(context, (tx) => storePayTable(tx, table));
+  await context.db.transaction((tx) => storePayTable(tx, table));
   const inForce = (await loadSalaryTable(context.db)) ?? table;
   return [
     `the ${table.year} table, with ${table.groups.length} groups and ${table.levelComplement.length} levels`,
@@ -40,7 +41,8 @@ export const importModules: Importer = async (context, file) => {
   );
   const targets = read.amounts.map(({ target }) => target);
   const countryIds = read.multipliers.map(({ countryId }) => countryId);
-  await changeCatalogue(context, async (tx) => {
+  await context.db.transaction(async (tx) => {
+    await announceChange(tx);
     for (const batch of inBatches(targets, BATCH_ROWS))
       await tx.delete(modules).where(inArray(modules.target, batch));
     await tx.delete(multipliers).where(inArray(multipliers.countryId, countryIds));

@@ -22,11 +22,11 @@ async function replacePayTables(tx: Db, files: SourceFile[]): Promise<void> {
   await tx.delete(payRaises).where(eq(payRaises.shipped, true));
   const tables = await Promise.all(files.map(parsePayFile));
   // The newest table has the last word on each year's raise.
-  for (const data of tables.sort((a, b) => b.year - a.year)) {
+  for (const { raises, ...data } of tables.sort((a, b) => b.year - a.year)) {
     await tx.insert(salaryTables).values({ year: data.year, data, shipped: true }).onConflictDoNothing();
     await tx
       .insert(payRaises)
-      .values(data.raises.map((raise) => ({ ...raise, shipped: true })))
+      .values(raises.map((raise) => ({ ...raise, shipped: true })))
       .onConflictDoNothing();
   }
 }

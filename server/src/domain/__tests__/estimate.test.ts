@@ -1,5 +1,13 @@
 // The estimate on the pay tables that ship with the project. The postings are invented.
-import { estimateAt, estimatePosting, estimateSalary, GROUPS, groupMayApply } from "@destinos/core";
+import {
+  estimateAt,
+  estimatePosting,
+  estimateSalary,
+  GROUPS,
+  groupMayApply,
+  labelledEstimate,
+  placeOfHighest,
+} from "@destinos/core";
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { packageFile } from "../../infrastructure/packageFiles.ts";
@@ -135,4 +143,11 @@ describe("a posting's estimate", () => {
     expect(estimatePosting(table, posting, { ...situation, group: "A1" }).input.group).toBe("C1");
     expect(estimatePosting(table, { ...posting, level: null }, situation)).toBeNull();
   });
+});
+
+test("posts are ranked only when all of each one's pay is known", () => {
+  const at = (changes) => labelledEstimate(table, { ...clerk, multiplier: 2, ...changes });
+  expect(placeOfHighest([at(), at({ multiplier: 3 }), at({ level: 20 })])).toBe(1);
+  for (const rival of [at({ multiplier: null }), at({ allowance: null }), at(), null])
+    expect(placeOfHighest([at(), rival])).toBeNull();
 });
