@@ -67,7 +67,7 @@ test("offline, a new guest enters their situation, compares three posts and shar
   await expect(cells(page, "Lima").first()).toHaveText("Indemnity not known");
   await expect(cells(page, "Lima").filter({ hasText: limaInMadrid })).toHaveCount(1);
   await expect(cells(page, "Tokio").filter({ hasText: /^Open$/ })).toHaveCount(1);
-  await expect(app.text("Your group, C1, may not apply")).toBeVisible();
+  await expect(app.text("Your group, C1, cannot apply")).toBeVisible();
   await expect(app.text("Highest")).toHaveCount(0);
 
   await app.button(/^Estimate salary: .*Lima/).click();

@@ -85,9 +85,17 @@ for (const { width, height, locale, colorScheme, text } of SETTINGS) {
       await check("posting", app.heading(FEATURED.name));
       await app.button(/^Add to fav|^Añadir a fav/).click();
       await checkFoot("posting-locked", app.button(/^(City|Ciudad)/));
+      await app.button(/Add to comparison|Añadir a la comp/).click();
       await app.button(/Estimate salary|Estimar sueldo/).click();
       await check("calculator", app.text(/Gross monthly|Bruto mensual/));
       await checkFoot("calculator-result", app.text(/an estimate|una estimación/));
+      await visit("/situation", "situation", app.field(/Children|Hijos/));
+      await visit("/preference", "preference", app.text(FEATURED.code));
+      await page.goto(`/postings/${(await app.posting("7000011")).id}`);
+      await app.button(/Add to comparison|Añadir a la comp/).click();
+      await check("posting-range", app.text("×3"));
+      await app.button(/See comparison|Ver comparación/).click();
+      await check("compare", app.text(FEATURED.code));
       await visit("/gazette", "gazette", app.link(/BOE-A/));
       await app.button(/^(Dates|Fechas)$/).click();
       await check("dates", app.button(/^(Done|Listo)$/));

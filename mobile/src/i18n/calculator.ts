@@ -12,9 +12,10 @@ export const calculatorEn = {
     groupNote: "This post is open to {{groups}}.",
     keepSituation: "Save as my situation",
     allowanceInput: "Specific allowance (€/month)",
-    multiplierInput: "Multiplier (M1 × M2)",
+    multiplierInput: "Multiplier",
     moduleInput: "Or amount (€/month)",
-    indemnityNote: "It is most of the pay abroad, and free of income tax. Type either figure.",
+    indemnityNote:
+      "It is most of the pay abroad, and free of income tax. Type the country's multiplier (M1 × M2) or the amount.",
     equivalence: "For this post, {{multiplier}} is {{amount}} a month.",
     remembered: "This device remembers what you type for {{country}}.",
     optional: "Optional",
@@ -42,7 +43,7 @@ export const calculatorEn = {
     yearNote: "{{amount}} gross: twelve months and the two extra payments.",
     moving: "Moving abroad",
     madrid: "The same post in Madrid, net monthly",
-    difference: "Difference a month",
+    difference: "Monthly difference from Madrid",
     differenceUnknown: "Needs the multiplier",
     grant: "Installation grant, at most",
     grantNote:
@@ -81,10 +82,10 @@ export const calculatorEs: typeof calculatorEn = {
     groupNote: "Este puesto está adscrito a {{groups}}.",
     keepSituation: "Guardar como mi situación",
     allowanceInput: "Complemento específico (€/mes)",
-    multiplierInput: "Multiplicador (M1 × M2)",
+    multiplierInput: "Multiplicador",
     moduleInput: "O importe (€/mes)",
     indemnityNote:
-      "Es la mayor parte del sueldo en el exterior, y está exenta de IRPF. Escribe uno de los dos datos.",
+      "Es la mayor parte del sueldo en el exterior, y está exenta de IRPF. Escribe el multiplicador del país (M1 × M2) o el importe.",
     equivalence: "En este puesto, {{multiplier}} son {{amount}} al mes.",
     remembered: "Este dispositivo recuerda lo que escribas para {{country}}.",
     optional: "Opcional",
@@ -112,7 +113,7 @@ export const calculatorEs: typeof calculatorEn = {
     yearNote: "{{amount}} brutos: doce meses y las dos pagas extra.",
     moving: "El traslado",
     madrid: "El mismo puesto en Madrid, neto mensual",
-    difference: "Diferencia al mes",
+    difference: "Diferencia mensual con Madrid",
     differenceUnknown: "Falta el multiplicador",
     grant: "Gastos de instalación, como máximo",
     grantNote:

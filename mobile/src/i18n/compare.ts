@@ -17,8 +17,7 @@ export const compareEn = {
     pay: "Pay",
     highest: "Highest",
     madrid: "The same post in Madrid: net monthly, before the abroad indemnity",
-    range: "Net monthly if the multiplier were {{from}} to {{to}}",
-    between: "{{from}} to {{to}}",
+    range: "Net monthly if the multiplier were {{multipliers}}",
     noIndemnity: "Indemnity not known",
     noEstimate: "No estimate",
     unranked:
@@ -66,8 +65,7 @@ export const compareEs: typeof compareEn = {
     pay: "Sueldo",
     highest: "El más alto",
     madrid: "El mismo puesto en Madrid: neto mensual, sin la indemnización por destino en el extranjero",
-    range: "Neto mensual si el multiplicador fuera de {{from}} a {{to}}",
-    between: "{{from}} a {{to}}",
+    range: "Neto mensual si el multiplicador fuera de {{multipliers}}",
     noIndemnity: "Falta la indemnización",
     noEstimate: "Sin estimación",
     unranked:

@@ -68,6 +68,8 @@ test("the Official Journal's table gives a cost outside Europe, against the Madr
   const journal =
     "Place of employment;Economic parity July 2026;Exchange rate July 2026 (*1);Weighting July 2026 (*2)\nPeru;3,5;4,1;85,5";
   await server.importText(importCities, journal);
+  const { cities } = await server.guest.get("/cities/coverage");
+  expect(cities[(await server.posting(LIMA.code)).cityId][0].topic).toBe("cost");
   expect((await cityOf(LIMA)).figures[0]).toMatchObject({
     value: 92.4,
     reach: "city",

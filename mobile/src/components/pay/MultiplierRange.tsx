@@ -1,4 +1,4 @@
-import { toEuros, type SalaryInput, type SalaryTable } from "@destinos/core";
+import { type SalaryInput, type SalaryTable } from "@destinos/core";
 import { Suspense, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWords } from "@/hooks/useWords";
@@ -6,7 +6,7 @@ import { layout } from "@/theme";
 import { Block } from "../base/Card";
 import { Txt } from "../base/Txt";
 import { LazyBars } from "./lazyCharts";
-import { multiplierText, sampleNets } from "./payWords";
+import { multiplierText, roundedAmountText, sampleNets } from "./payWords";
 
 const BARS_HEIGHT = 72;
 
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 /** What a few multipliers would pay, for a post whose own is not known. */
 export function MultiplierRange({ table, input }: { table: SalaryTable; input: SalaryInput }): ReactElement {
   const words = useWords();
-  const { t, number } = words;
+  const { t } = words;
   const [width, setWidth] = useState(0);
   const samples = sampleNets(table, input);
   return (
@@ -43,7 +43,7 @@ export function MultiplierRange({ table, input }: { table: SalaryTable; input: S
                 {multiplierText(words, multiplier)}
               </Txt>
               <Txt kind="label" style={layout.centred}>
-                {t("pay.wholeEuros", { amount: number(toEuros(net)) })}
+                {roundedAmountText(words, net)}
               </Txt>
             </View>
           ))}

@@ -1,4 +1,4 @@
-import type { Posting } from "@destinos/core";
+import { groupPaidAt, type Posting } from "@destinos/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useCatalogue } from "@/hooks/useCatalogue";
@@ -31,14 +31,11 @@ export function PostingNet({ posting }: { posting: Posting }): ReactElement {
   const table = catalogue?.salaryTable;
   const situation = useSituation();
   const labelled = useEstimator()(posting);
-  if (!labelled || !table)
-    return (
-      <HeroCard
-        quiet
-        label={netLabel(words, null)}
-        value={catalogue ? t("pay.noEstimate") : t("common.loading")}
-      />
-    );
+  if (!labelled || !table) {
+    const lacksOnlyGroup = posting.level !== null && !groupPaidAt(posting, situation.group);
+    const reason = lacksOnlyGroup ? "pay.noGroup" : "pay.noEstimate";
+    return <HeroCard quiet label={netLabel(words, null)} value={t(catalogue ? reason : "common.loading")} />;
+  }
 
   const { estimate, madrid, input } = labelled;
   return (

@@ -54,6 +54,29 @@ export function sampleNets(table: SalaryTable, input: SalaryInput): { multiplier
   });
 }
 
+export function roundedAmountText({ t, number }: Words, cents: number): string {
+  return t("pay.wholeEuros", { amount: number(toEuros(cents)) });
+}
+
+function fromFirstToLast({ t }: Words, texts: string[]): string {
+  return t("pay.between", { from: texts[0], to: texts.at(-1) });
+}
+
+/** "×1.5 to ×3". */
+export function sampleMultipliersText(words: Words): string {
+  return fromFirstToLast(
+    words,
+    SAMPLE_MULTIPLIERS.map((multiplier) => multiplierText(words, multiplier)),
+  );
+}
+
+export function sampleNetsText(words: Words, table: SalaryTable, input: SalaryInput): string {
+  return fromFirstToLast(
+    words,
+    sampleNets(table, input).map(({ net }) => roundedAmountText(words, net)),
+  );
+}
+
 export function situationText({ t }: Words, { group, triennia, scheme, children }: Situation): string {
   const earned = GROUPS.flatMap((name) => {
     const count = triennia[name];

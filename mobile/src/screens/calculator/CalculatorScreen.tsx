@@ -7,7 +7,14 @@ import { Txt } from "@/components/base/Txt";
 import { Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Waiting, type QueryState } from "@/components/layout/QueryStates";
 import { MultiplierRange } from "@/components/pay/MultiplierRange";
-import { allowanceNote, amountText, netLabel, tableNote } from "@/components/pay/payWords";
+import {
+  allowanceNote,
+  amountText,
+  netLabel,
+  sampleMultipliersText,
+  sampleNetsText,
+  tableNote,
+} from "@/components/pay/payWords";
 import { useCatalogue, type IndexedCatalogue } from "@/hooks/useCatalogue";
 import { useWords } from "@/hooks/useWords";
 import { size } from "@/theme";
@@ -75,7 +82,16 @@ function CalculatorForm({
         <HeroCard
           {...net}
           quiet={!labelled}
-          notes={[table && tableNote(words, table), labelled && allowanceNote(words, labelled)]}
+          notes={[
+            table &&
+              labelled?.beforeIndemnity &&
+              t("pay.couldBe", {
+                multipliers: sampleMultipliersText(words),
+                nets: sampleNetsText(words, table, labelled.input),
+              }),
+            table && tableNote(words, table),
+            labelled && allowanceNote(words, labelled),
+          ]}
         />
         <BelowTheNet form={form} calculation={unhurried} onPosting={choosePosting} />
       </Scroller>

@@ -1,5 +1,6 @@
 import {
   currentAllowance,
+  groupMayApply,
   GROUPS,
   isSameSituation,
   LEVEL_INTERVALS,
@@ -8,14 +9,16 @@ import {
   toEuros,
   type Posting,
 } from "@destinos/core";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/base/Button";
-import { Block, Card } from "@/components/base/Card";
+import { Heading } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { amountText, multiplierText } from "@/components/pay/payWords";
 import { useSituation } from "@/hooks/useOwnPay";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { space } from "@/theme";
 import {
   GroupInput,
   NumberField,
@@ -30,6 +33,17 @@ interface Props {
   calculation: Calculation;
 }
 
+const styles = StyleSheet.create({ group: { gap: space.gap, marginTop: space.small } });
+
+function FieldGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <Heading>{title}</Heading>
+      {children}
+    </View>
+  );
+}
+
 export function PostInputs({
   calculation: { fields, problems, posting, table },
   onPosting,
@@ -42,29 +56,34 @@ export function PostInputs({
   const closed = group && posting && posting.groups.length > 0 && !posting.groups.includes(group);
   const published = posting && table && currentAllowance(table, posting);
   return (
-    <Card>
+    <>
       <PostingPicker
         posting={posting}
         error={fields.postingId && !posting ? t("calculator.unknownPosting") : undefined}
         onChange={onPosting}
       />
       <GroupInput note={closed && t("calculator.groupNote", { groups: posting.groups.join("/") })} />
-      <NumberField
-        whole
-        name="level"
+      <TrienniaInputs
+        counts={fields.triennia}
         problems={problems}
-        label={t("postings.level")}
-        placeholder={`${MIN_LEVEL}–${MAX_LEVEL}`}
-        note={unusual && t("calculator.levelNote", { group, ...interval })}
+        before={
+          <NumberField
+            whole
+            name="level"
+            problems={problems}
+            label={t("postings.level")}
+            placeholder={`${MIN_LEVEL}–${MAX_LEVEL}`}
+            note={unusual && t("calculator.levelNote", { group, ...interval })}
+          />
+        }
       />
-      <TrienniaInputs counts={fields.triennia} problems={problems} />
       <NumberField
         name="allowance"
         problems={problems}
         label={t("calculator.allowanceInput")}
         placeholder={published ? number(toEuros(published.cents), 2) : t("calculator.optional")}
       />
-    </Card>
+    </>
   );
 }
 
@@ -75,7 +94,7 @@ export function IndemnityInputs({ calculation: { problems, posting, result } }: 
   const { module = null, multiplier = null } = typeof result === "string" ? {} : result.estimate;
   const known = module !== null && multiplier !== null;
   return (
-    <Block title={t("calculator.parts.module")}>
+    <FieldGroup title={t("calculator.parts.module")}>
       <SideBySide>
         <NumberField
           name="multiplier"
@@ -102,19 +121,29 @@ export function IndemnityInputs({ calculation: { problems, posting, result } }: 
         {t("calculator.indemnityNote")}
         {posting && ` ${t("calculator.remembered", { country: country(posting) })}`}
       </Txt>
-    </Block>
+    </FieldGroup>
   );
 }
 
-export function PersonInputs({ calculation: { fields, problems, situation } }: Props): ReactElement {
+export function PersonInputs({ calculation }: Props): ReactElement {
+  const { fields, problems, posting } = calculation;
   const { t } = useWords();
   const { ownPay } = useServices();
   const saved = useSituation();
+  // A group that the post imposes is not the user's.
+  const imposed =
+    posting &&
+    groupMayApply(posting, saved.group) === false &&
+    posting.groups.some((name) => name === fields.group);
+  const situation = calculation.situation && {
+    ...calculation.situation,
+    ...(imposed && { group: saved.group }),
+  };
   const [askedForRates, setAskedForRates] = useState(false);
   if (!askedForRates && (fields.irpfRate || fields.socialRate)) setAskedForRates(true);
   const rate = { problems, placeholder: t("calculator.optional") };
   return (
-    <Block title={t("calculator.you")}>
+    <FieldGroup title={t("calculator.you")}>
       <SchemeAndFamilyInputs problems={problems} />
       {askedForRates ? (
         <>
@@ -137,6 +166,6 @@ export function PersonInputs({ calculation: { fields, problems, situation } }: P
           onPress={() => void ownPay.setState({ situation })}
         />
       )}
-    </Block>
+    </FieldGroup>
   );
 }

@@ -8,9 +8,10 @@ import { layout, round, space, themed } from "@/theme";
 import type { Cell, Section } from "./comparison";
 
 /** Fits "10.736,44 €". Where the columns cannot be this wide, the table scrolls sideways. */
-const COLUMN_WIDTH = 100;
+const COLUMN_WIDTH = 90;
 
 const useStyles = themed((palette) => ({
+  bleed: { marginHorizontal: -space.small },
   track: { flexGrow: 1 },
   table: { flexGrow: 1, gap: space.small },
   head: { backgroundColor: palette.tint, borderRadius: round.inset, paddingVertical: space.small },
@@ -52,7 +53,7 @@ export function ComparisonBlock({ section, columns }: { section: Section; column
   return (
     <Block title={section.title}>
       {section.rows.length > 0 && (
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.track}>
+        <ScrollView horizontal tabIndex={0} style={styles.bleed} contentContainerStyle={styles.track}>
           <View style={[styles.table, { width }]}>
             <View style={[styles.cells, styles.head]}>
               {columns.map((column) => (

@@ -6,8 +6,6 @@ import {
   netAtMadridPrices,
   openUntil,
   placeOfHighest,
-  SAMPLE_MULTIPLIERS,
-  toEuros,
   type City,
   type Group,
   type LabelledEstimate,
@@ -21,7 +19,8 @@ import {
   eligibility,
   multiplierText,
   netLabel,
-  sampleNets,
+  sampleMultipliersText,
+  sampleNetsText,
   tableNote,
 } from "@/components/pay/payWords";
 import type { Words } from "@/hooks/useWords";
@@ -69,22 +68,16 @@ function whenAbroadIsKnown(
 }
 
 export function paySection(words: Words, table: SalaryTable | null, entries: Compared[]): Section {
-  const { t, number } = words;
+  const { t } = words;
   const amount = (cents: number | null | undefined): Cell =>
     typeof cents === "number" ? { text: amountText(words, cents) } : missing(t("common.notPublished"));
   const abroad = (cell: (labelled: LabelledEstimate) => Cell): Cell[] =>
     entries.map((entry) => whenAbroadIsKnown(words, entry, cell));
   const each = (cell: (labelled: LabelledEstimate) => Cell): Cell[] =>
     entries.map(({ labelled }) => (labelled ? cell(labelled) : missing(t("compare.noEstimate"))));
-  const range = ({ beforeIndemnity, input }: LabelledEstimate): Cell => {
-    if (!beforeIndemnity || !table) return missing("—");
-    const nets = sampleNets(table, input).map(({ net }) =>
-      t("pay.wholeEuros", { amount: number(toEuros(net)) }),
-    );
-    return { text: t("compare.between", { from: nets[0], to: nets.at(-1) }) };
-  };
+  const range = ({ beforeIndemnity, input }: LabelledEstimate): Cell =>
+    beforeIndemnity && table ? { text: sampleNetsText(words, table, input) } : missing("—");
 
-  const multipliers = SAMPLE_MULTIPLIERS.map((multiplier) => multiplierText(words, multiplier));
   const estimates = entries.map(({ labelled }) => labelled);
   const highest = placeOfHighest(estimates);
   const nets = abroad((labelled) => ({
@@ -101,7 +94,7 @@ export function paySection(words: Words, table: SalaryTable | null, entries: Com
         main: true,
         cells: nets.map((cell, at) => ({ ...cell, highest: at === highest })),
       },
-      { label: t("compare.range", { from: multipliers[0], to: multipliers.at(-1) }), cells: each(range) },
+      { label: t("compare.range", { multipliers: sampleMultipliersText(words) }), cells: each(range) },
       { label: t("compare.madrid"), cells: each(({ madrid }) => amount(madrid.net)) },
       {
         label: t("calculator.difference"),

@@ -1,13 +1,13 @@
 // The fields that "my situation" and the calculator share. They read their form from `FormProvider`.
 import { GROUPS, PENSION_SCHEMES, type Group, type SalaryFields } from "@destinos/core";
-import { useState, type ReactElement } from "react";
+import { Children, useState, type ReactElement, type ReactNode } from "react";
 import { useController, useFormContext, type Path } from "react-hook-form";
-import { View, type TextInputProps } from "react-native";
+import { StyleSheet, View, type TextInputProps } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Field, Labelled } from "@/components/form/Field";
 import { Segments } from "@/components/form/Segments";
 import { useWords } from "@/hooks/useWords";
-import { layout } from "@/theme";
+import { space } from "@/theme";
 import type { Problems } from "./useLiveForm";
 
 interface NumberProps extends TextInputProps {
@@ -32,11 +32,16 @@ export function NumberField({ problems, whole, ...rest }: NumberProps): ReactEle
   );
 }
 
-export function SideBySide({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.gap },
+  half: { flexBasis: "40%", flexGrow: 1 },
+});
+
+/** Short fields, two to a row. */
+export function SideBySide({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={layout.columns}>
-      <View style={layout.fill}>{children[0]}</View>
-      <View style={layout.fill}>{children[1]}</View>
+    <View style={styles.grid}>
+      {Children.map(children, (field) => field && <View style={styles.half}>{field}</View>)}
     </View>
   );
 }
@@ -59,8 +64,11 @@ export function GroupInput({ error, note }: { error?: string; note?: string | fa
 export function TrienniaInputs({
   counts,
   problems,
+  before,
 }: {
   counts: SalaryFields["triennia"];
+  /** A field that shares the first row. */
+  before?: ReactElement;
   problems: Problems;
 }): ReactElement {
   const { t } = useWords();
@@ -72,16 +80,19 @@ export function TrienniaInputs({
   const shown = [...GROUPS.filter((name) => name === group), ...wanted.filter((name) => name !== group)];
   return (
     <>
-      {shown.map((name) => (
-        <NumberField
-          key={name}
-          whole
-          name={`triennia.${name}`}
-          problems={problems}
-          label={t("situation.triennia", { group: name })}
-          placeholder="0"
-        />
-      ))}
+      <SideBySide>
+        {before}
+        {shown.map((name) => (
+          <NumberField
+            key={name}
+            whole
+            name={`triennia.${name}`}
+            problems={problems}
+            label={t("situation.triennia", { group: name })}
+            placeholder="0"
+          />
+        ))}
+      </SideBySide>
       {shown.length > 0 && shown.length < GROUPS.length && (
         <Button
           kind="plain"

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import type { OwnPay } from "@/application/ownPay";
 import { Button } from "@/components/base/Button";
-import { Card } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
 import { goBack, Scroller, StackPage } from "@/components/layout/Page";
 import { useDialog } from "@/hooks/useDialog";
@@ -59,13 +58,10 @@ export function SituationScreen(): ReactElement {
       <Scroller>
         <Notice icon="lock-closed-outline" text={t("situation.privacy")} />
         <FormProvider {...form}>
-          <Card>
-            <GroupInput error={refused && problems.group ? t("calculator.errors.group") : undefined} />
-            <TrienniaInputs counts={fields.triennia} problems={problems} />
-          </Card>
-          <Card>
-            <SchemeAndFamilyInputs problems={problems} />
-          </Card>
+          <GroupInput error={refused && problems.group ? t("calculator.errors.group") : undefined} />
+          <TrienniaInputs counts={fields.triennia} problems={problems} />
+
+          <SchemeAndFamilyInputs problems={problems} />
         </FormProvider>
         {saved.group && (
           <Button

@@ -14,6 +14,7 @@ import {
 } from "../../domain/cities.ts";
 import { parseCitiesFile } from "../../sources/cities/citiesFile.ts";
 import { eurostatAllowsReuse } from "../../sources/cities/stations.ts";
+import { announceChange } from "../catalogue/rebuild.ts";
 import type { Importer } from "./imports.ts";
 import { loadKnownPlaces } from "./knownPlaces.ts";
 
@@ -62,7 +63,10 @@ function remarksOn(values: CityValue[], known: KnownCities, bases: CityValue[], 
 export const importCities: Importer = async ({ db, clock }, file) => {
   const { cities } = await loadKnownPlaces(db);
   const { values, skipped } = await parseCitiesFile(file, cities);
-  await db.transaction((tx) => storeCityValues(tx, values, false));
+  await db.transaction(async (tx) => {
+    await announceChange(tx);
+    await storeCityValues(tx, values, false);
+  });
   const inSpain = await db
     .select()
     .from(cityValues)
