@@ -61,9 +61,9 @@ test(
     await clean.guest.setClock("2012-06-01T12:00:00Z");
     await clean.shown(ingestEverything(clean.context, savedSources(folder)));
     const stateOf = async (target) => {
-      const { gazette_matches, holders, holder_mentions } = await target.dump();
+      const { holders, holder_mentions } = await target.dump();
       return [
-        gazette_matches,
+        (await target.guest.get("/gazette?limit=200")).items.map(({ ingestedAt: _, ...item }) => item),
         holders,
         holder_mentions,
         (await target.guest.get("/catalogue")).postings.map(({ updatedAt: _, ...posting }) => posting),
