@@ -28,8 +28,9 @@ function goodFriday(year: number): string {
 }
 
 function isWorkingDay(day: string): boolean {
-  const weekend = [0, 6].includes(new Date(day).getUTCDay());
-  return !weekend && !HOLIDAYS_OF_ALL_SPAIN.includes(day.slice(5)) && day !== goodFriday(yearOf(day));
+  const weekday = new Date(day).getUTCDay();
+  if (weekday === 0 || weekday === 6 || HOLIDAYS_OF_ALL_SPAIN.includes(day.slice(5))) return false;
+  return weekday !== 5 || day !== goodFriday(yearOf(day));
 }
 
 function workingDayFrom(day: string): string {

@@ -65,7 +65,7 @@ export function readOrders(blocks: readonly Block[]): Orders {
 
   for (const block of blocks) {
     if (listing && isGrid(block)) {
-      const { rows } = readAnnex([block], false);
+      const { rows } = readAnnex([block], "excerpt");
       withdraw(rows.filter((row) => row.postCode ?? row.order));
       if (rows.length === 0 || rows.some((row) => !row.postCode && !row.order))
         orders.problems.push("a withdrawn post could not be identified");

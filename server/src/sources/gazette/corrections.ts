@@ -16,6 +16,7 @@ import { postCodesIn, referencesIn } from "./references.ts";
 export interface Corrections {
   /** The document without the text that it quotes, and with the tables that it gives as right. */
   blocks: Block[];
+  hasPairs: boolean;
   changes: FigureChange[];
   renames: HolderMention[];
   extension: Term | null;
@@ -36,6 +37,7 @@ const CLOSING_WORDS =
 /** What the app does not show, so that a correction of it changes nothing. */
 const NOT_KEPT =
   /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones|bases?|cuerpo|escala|nrp|n r p|dni|registro de personal|procedencia|cese|situacion|puntuacion|puntos|administracion|adm|firma|parrafo|sumario|titulo|comision|ex ?\d\d)\b/;
+const FREE_TEXT = /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones)\b/;
 const ABOUT_PERSON = /\b(procedencia|cese|datos personales|nrp|n r p|dni|registro de personal)\b/;
 
 /** A quotation ends at its closing mark, or else with its sentence. */
@@ -130,7 +132,7 @@ function renameIn(was: string, now: string, context: string): HolderMention | nu
 
 /** A table given as right is read as rows. Only a row's new code needs the table given as wrong. */
 function recodedRows({ was, now }: Pair): FigureChange[] {
-  const [before = [], after = []] = [was, now].map((blocks) => readAnnex(blocks, false).rows);
+  const [before = [], after = []] = [was, now].map((blocks) => readAnnex(blocks, "excerpt").rows);
   return before.flatMap(({ postCode, order }, at) => {
     const recoded = before.length === after.length ? after[at]?.postCode : null;
     return postCode && recoded && recoded !== postCode
@@ -141,7 +143,14 @@ function recodedRows({ was, now }: Pair): FigureChange[] {
 
 export function readCorrections(blocks: readonly Block[], namesPeople: boolean): Corrections {
   const { pairs, others } = pairsIn(blocks);
-  const read: Corrections = { blocks: others, changes: [], renames: [], extension: null, problems: [] };
+  const read: Corrections = {
+    blocks: others,
+    hasPairs: pairs.length > 0,
+    changes: [],
+    renames: [],
+    extension: null,
+    problems: [],
+  };
   let rows: RowReference[] = [];
 
   pairs.forEach((pair, at) => {
@@ -155,15 +164,19 @@ export function readCorrections(blocks: readonly Block[], namesPeople: boolean):
     ];
     // The title of the corrected document, in the opening paragraph, says nothing of what is corrected.
     const lead = pair.context.replace(/^.*\b(rectificaci|correcci|subsan)[^.:]{0,80}[.:] /, "");
-    const context = phraseOf(lead);
+    const context = phraseOf(lead).replace(/concurso (especifico|(\w+ )?de meritos)/g, "concurso");
     const named = [referencesIn(lead).slice(-10), referencesIn(was)].find((found) => found.length > 0);
     // "…y donde dice…" goes on about the same row.
     rows = named ?? (/\b(puesto|pagina|anexo)\b/.test(context) ? [] : rows);
     const [before, after] = [figuresIn(was, context), figuresIn(now, context)];
     const targets = rows.length > 0 ? rows : [{ postCode: null, order: null }];
-    const changes = ABOUT_PERSON.test(context)
-      ? []
-      : targets.flatMap((row) => changesBetween(before, after, row));
+    const isAboutText =
+      FREE_TEXT.test(context) &&
+      !/\b(nivel|especifico|(sub)?grupo|localidad|denominacion)\b(?!.*\b(meritos?|funciones))/.test(context);
+    const changes =
+      ABOUT_PERSON.test(context) || isAboutText
+        ? []
+        : targets.flatMap((row) => changesBetween(before, after, row));
     const rename = namesPeople && changes.length === 0 ? renameIn(was, now, context) : null;
     const [oldTerm, newTerm] = [termIn(was), termIn(now)];
 

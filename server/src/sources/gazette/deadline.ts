@@ -27,7 +27,7 @@ const DATE = new RegExp(String.raw`\b(\d{1,2})(?: de (${MONTH})(?: del? (\d{4}))
 const ENDS_ON =
   /(?:\b(?:hasta|al|y el|antes del?|no m[aá]s tarde del|l[ií]mite(?: es| será)?|(?:finaliz|termin|conclu|expir|venc)\p{L}*|será el)|[:,] el|:)(?: (?:el|del|d[ií]a|próximo|las|horas|de|a|\d\d?[:.]\d\d|\d\d|h\.?|\p{L}+es,?|sábado,?))* $/iu;
 const STARTS_ON = /\b(?:desde|a partir de|comenzará|empezará)l?(?: (?:el|d[ií]a|próximo))* $/i;
-const MIGHT_SET_TERM = /d[ií]as|\bmes\b|plazo|hasta el|antes del|fecha l[ií]mite/i;
+const MIGHT_SET_TERM = /d[ií]as|\bmes\b|plazo|hasta (el|las)|antes de|fecha l[ií]mite/i;
 
 const APPLICATIONS = "solicitud(es)?|instancias?|peticion(es)?|candidaturas?|solicitar(l[oa]s?)?";
 const APPLYING = new RegExp(`\\b(${APPLICATIONS}|plazo de presentacion)\\b`);
@@ -37,6 +37,9 @@ const SENDING =
   /\b(presenta(r|ran?|rse|rl[ao]s?|das?)|dirigi\w+|remiti\w+|cursa\w+|envia\w+|formula\w+|tener entrada|recibi\w+)\b/;
 const OTHER_TERM =
   /\b(recursos? (\w+ )?(de reposicion|contencioso|de alzada)|interpon\w+|posesion|cese|subsan\w+|alegaciones|reclamaciones|sindical(es)?|renunci\w+|desist\w+|resolvera|resolverse|retirar\w*|permanencia|prorroga)\b/;
+/** A mention of the term's end, which many other rules count from. */
+const END_OF_TERM =
+  /\b(fin|finali\w+|termin\w+|conclu\w+|expira\w+|transcurrido|cierre) (del|el) plazo (de|para) (la )?presenta\w+( de)?( las?)?( solicitud(es)?| instancias)?\b/g;
 const OTHER_PAPER = /\b(certifica\w+|informes?|documentacion|memoria|adaptacion(es)?)\b/;
 const AFTER_SOMETHING_ELSE =
   /^(\w+ ){0,16}?(finaliza\w+|terminacion|conclusion|fin del|expiracion|antelacion|anteriores|antes de|notificacion|requerimiento)\b/;
@@ -55,7 +58,7 @@ function dayIn(
 }
 
 const RANK =
-  /\b(?:embajador|ministr[oa]|consejer[oa]|secretari[oa])[^:;]{0,160}?(?=,? (?:hasta|antes|el|podrán|deberán|y el)\b|[:;]|\.?$)/i;
+  /\b(?:embajador|ministr[oa]s?(?: y ministras)? (?:pleni|de (?:prim|seg|terc))|(?:consejer|secretari)[oa](?:s| de (?:embajada|prim|seg|terc)))[^:;]{0,160}?(?=,? (?:hasta|antes|el|podrán|deberán|y el)\b|[:;]|\.?$)/i;
 
 /** The last days that a text gives. In a list each item has one, whatever its words. */
 function lastDaysIn(text: string, publishedOn: string | null, isItem = false): ClosingDate[] {
@@ -70,7 +73,8 @@ function lastDaysIn(text: string, publishedOn: string | null, isItem = false): C
     const words = rankComesFirst
       ? text.slice(previous ? previous.index + previous[0].length : 0, match.index)
       : text.slice(end, dates[at + 1]?.index);
-    const label = isItem || dates.length > 1 ? (RANK.exec(words.trim())?.[0] ?? null) : null;
+    const label =
+      isItem || dates.length > 1 || rankComesFirst ? (RANK.exec(words.trim())?.[0] ?? null) : null;
     const isDayAfter = /antes del (día )?$/i.test(text.slice(0, match.index));
     return { day: isDayAfter ? shiftDay(day, -1) : day, label: label?.replace(/[,.]$/, "") ?? null };
   });
@@ -84,20 +88,24 @@ function itemsAfter(blocks: readonly Block[]): string[] {
   return blocks.slice(0, end < 0 ? undefined : end).filter(isText);
 }
 
+/** Whether the words before a term are about something else: "La solicitud del certificado se presentará en…". */
+function isAboutAnother(lead: string): boolean {
+  const topic = lead.search(APPLYING);
+  const comesFirst = (at: number): boolean =>
+    at >= 0 && (topic < 0 || at < topic || /^\w+ del? (\w+ )?$/.test(lead.slice(topic, at)));
+  const other = lead.search(OTHER_TERM);
+  return (
+    comesFirst(lead.search(OTHER_PAPER)) ||
+    comesFirst(other) ||
+    (other >= 0 && !SENDING.test(lead.slice(other)))
+  );
+}
+
 /** How surely a sentence sets the term for applying. Zero if it sets another. */
 function scoreOf(sentence: string, before: string): number {
-  const phrase = phraseOf(sentence);
+  const phrase = phraseOf(sentence).replace(END_OF_TERM, "finalizacion");
   const [lead = "", tail = ""] = phrase.split(/ (?:dias?|mes(?:es)?) (.*)/);
-  const topic = lead.search(APPLYING);
-  const paper = lead.search(OTHER_PAPER);
-  const isAboutPaper =
-    paper >= 0 && (topic < 0 || paper < topic || /^\w+ del? (\w+ )?$/.test(lead.slice(topic, paper)));
-  if (
-    OTHER_TERM.test(lead) ||
-    isAboutPaper ||
-    /^(una vez )?(finalizado|transcurrido|terminado|concluido|expirado)/.test(lead)
-  )
-    return 0;
+  if (isAboutAnother(lead) || /^(una vez )?finalizacion/.test(lead)) return 0;
   const fromPublication = /\bpublica(cion|da|do)\b|\bpublique/.exec(tail);
   if (AFTER_SOMETHING_ELSE.test(tail.slice(0, fromPublication?.index))) return 0;
   // "Se presentarán en el plazo de…" may leave its subject in the sentence before.
@@ -126,8 +134,10 @@ function candidatesIn(blocks: readonly Block[], publishedOn: string | null): Can
   });
 }
 
+const inOrder = (dates: ClosingDate[]): ClosingDate[] => dates.toSorted((a, b) => a.day.localeCompare(b.day));
+
 function closingDatesOf({ text, term, dates }: Candidate, publishedOn: string | null): ClosingDate[] {
-  if (dates.length > 0 || !term) return dates.toSorted((a, b) => a.day.localeCompare(b.day));
+  if (dates.length > 0 || !term) return inOrder(dates);
   const start = [...text.matchAll(DATE)].find((match) => STARTS_ON.test(text.slice(0, match.index)));
   const firstDay = start && dayIn(start, publishedOn);
   const dayBefore = firstDay ? shiftDay(firstDay, -1) : publishedOn;
@@ -141,6 +151,10 @@ export function readDeadline(blocks: readonly Block[], publishedOn: string | nul
   const best = candidates
     .filter(({ score }) => score === top)
     .map((candidate) => ({ text: candidate.text, dates: closingDatesOf(candidate, publishedOn) }));
+  const dates = best.flatMap((candidate) => candidate.dates);
+  // Each rank of diplomats may have a sentence of its own.
+  if (best.length > 1 && dates.length > 0 && dates.every(({ label }) => label))
+    best.splice(0, Infinity, { text: best.map(({ text }) => text).join(" "), dates: inOrder(dates) });
   const lastDay = ({ dates }: (typeof best)[number]): string => dates.at(-1)?.day ?? "";
   const [chosen] = best.toSorted((a, b) => lastDay(a).localeCompare(lastDay(b)));
   return {

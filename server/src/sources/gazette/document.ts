@@ -1,4 +1,5 @@
 import { distinct, phraseOf, type GazetteNature } from "@destinos/core";
+import { reasonOf } from "../../domain/errors.ts";
 import type { DocumentFacts, HolderMention } from "../../domain/gazetteFacts.ts";
 import { readNewTerm, readOrders } from "./amendments.ts";
 import { readAnnex } from "./annex/annex.ts";
@@ -8,7 +9,7 @@ import { readDeadline } from "./deadline.ts";
 import { htmlLayout } from "./htmlPage.ts";
 import { isGrid, isText, PICTURE, type Block } from "./layout.ts";
 import { pdfLayout } from "./pdf/pdfLayout.ts";
-import { postCodesIn } from "./references.ts";
+import { postCodesIn, referencesIn } from "./references.ts";
 
 export interface Reading {
   facts: DocumentFacts;
@@ -53,7 +54,7 @@ function readingOf(rows: NamedRow[], found: Partial<DocumentFacts>, renames: Hol
 }
 
 function readCall(annexBlocks: Block[], bases: Block[], publishedOn: string | null): Reading {
-  const { rows, problems } = readAnnex(annexBlocks, true);
+  const { rows, problems } = readAnnex(annexBlocks, "call");
   const deadline = readDeadline(bases, publishedOn);
   if (rows.length === 0) problems.push(NO_POSTS);
   if (!deadline.deadlineText) problems.push("no term for applying was found");
@@ -62,7 +63,7 @@ function readCall(annexBlocks: Block[], bases: Block[], publishedOn: string | nu
 }
 
 function readAward(blocks: Block[]): Reading {
-  const annex = readAnnex(blocks, false);
+  const annex = readAnnex(blocks, "award");
   const { reassigned, withdrawn, problems } =
     annex.rows.length > 0 ? { ...annex, reassigned: [], withdrawn: [] } : readOrders(blocks);
   const rows = [...annex.rows, ...reassigned];
@@ -79,14 +80,14 @@ function readAmendment(blocks: Block[], nature: GazetteNature, publishedOn: stri
     /resuelve|resolvi|adjudic|designa |cese/i.test(text) || !/convoca/i.test(text),
   );
   const orders = readOrders(corrections.blocks);
-  const annex = readAnnex(orders.blocks, false);
+  const annex = readAnnex(orders.blocks, "excerpt");
   const term = nature === "correction" ? readNewTerm(corrections.blocks, publishedOn) : undefined;
   const isReassigned = (row: NamedRow): boolean =>
     orders.reassigned.some(({ postCode }) => postCode && postCode === row.postCode);
-  // These documents name a post by its code and name, and need not give its level.
-  const problems = [annex, corrections, orders, term]
-    .flatMap((part) => part?.problems ?? [])
-    .filter((problem) => !problem.startsWith("no level"));
+  const problems = [annex, corrections, orders, term].flatMap((part) => part?.problems ?? []);
+  const isUnread = !corrections.hasPairs && annex.rows.length + orders.withdrawn.length === 0;
+  if (nature === "correction" && isUnread && referencesIn(text).length > 0)
+    problems.push("it corrects a post in a way that was not understood");
   return readingOf(
     [...annex.rows.filter((row) => !isReassigned(row)), ...orders.reassigned],
     {
@@ -131,10 +132,18 @@ export async function readDocument(
     blocks.indexOf(PICTURE) < blocks.findLastIndex(isGrid);
   if (pictures === 0 || !(lacksPosts || mayLackSome)) return { ...fromPage, unreadReason: null };
 
+  const withoutPdf = (why: string): ReadDocument => ({
+    ...fromPage,
+    unreadReason: lacksPosts ? `the annex is an image, and the PDF ${why}` : null,
+  });
   const pdf = await getPdf();
-  if (!pdf)
-    return { ...fromPage, unreadReason: lacksPosts ? "the annex is an image, and the PDF is missing" : null };
-  const printed = (await pdfLayout(pdf)).blocks;
+  if (!pdf) return withoutPdf("is missing");
+  let printed: Block[];
+  try {
+    printed = (await pdfLayout(pdf)).blocks;
+  } catch (error) {
+    return withoutPdf(`cannot be read: ${reasonOf(error)}`);
+  }
   const bases = fromPage.facts.deadlineText ? blocks : printed;
   const fromPdf = readBlocks(printed, nature, publishedOn, bases);
   const isBetter =

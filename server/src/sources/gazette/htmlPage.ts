@@ -6,6 +6,8 @@ import { PICTURE, type Block, type Cell, type Grid, type Layout } from "./layout
 const BODY = /<div\b[^<>]{0,200}\bid=["']?textoxslt\b[^<>]{0,200}>/;
 const BREAKS = new Set("p br div li dd h1 h2 h3 h4 h5 h6 table caption tr td th blockquote".split(" "));
 const PICTURE_NOTICE = /^.{0,20}(aparecen? (varias|una) im[aá]gen|texto no disponible|im[aá]genes omitidas)/i;
+/** Spaces other than single plain ones, and soft hyphens. */
+const UNTIDY = /[^\S ]| {2}|\u00ad/;
 const MAX_SPAN = 100;
 
 const spanOf = (value = ""): number => Math.min(Math.max(Number.parseInt(value, 10) || 1, 1), MAX_SPAN);
@@ -46,7 +48,8 @@ export function htmlLayout(html: string): Layout {
   let ended = false;
 
   const endParagraph = (): void => {
-    const paragraph = text && collapseSpace(text.replaceAll("\u00ad", ""));
+    if (!text) return;
+    const paragraph = UNTIDY.test(text) ? collapseSpace(text.replaceAll("\u00ad", "")) : text.trim();
     text = "";
     if (!paragraph) return;
     if (cell) cell.paragraphs.push(paragraph);

@@ -34,7 +34,11 @@ export const isGrid = (block: Block | undefined): block is Grid => Array.isArray
 export const isFilled = (cell: Cell): boolean => cell.paragraphs.length > 0;
 
 export function textOf(paragraphs: readonly string[] = []): string {
-  return paragraphs.join(" ").slice(0, MAX_CELL_LENGTH).replaceAll("\n", " ");
+  const text = (paragraphs.length === 1 ? (paragraphs[0] as string) : paragraphs.join(" ")).slice(
+    0,
+    MAX_CELL_LENGTH,
+  );
+  return text.includes("\n") ? text.replaceAll("\n", " ") : text;
 }
 
 export function isAnnexTitle(block: Block): boolean {

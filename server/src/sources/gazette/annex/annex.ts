@@ -6,20 +6,21 @@ import {
   isFilled,
   isGrid,
   isText,
+  PICTURE,
   textOf,
   type Block,
   type Grid,
   type Row,
 } from "../layout.ts";
-import { looksLikePost, problemsOf, withoutRepeats } from "./checks.ts";
-import { columnsUnder, type Column } from "./columns.ts";
+import { looksLikePost, problemsOf, withoutRepeats, type AnnexKind } from "./checks.ts";
+import { columnsUnder } from "./columns.ts";
 import { rowsOf, type Annex, type Draft } from "./draft.ts";
 import { Drafts } from "./drafts.ts";
 import { Headings } from "./headings.ts";
 import { isHeaderRow, isLabel, rolesOf } from "./labels.ts";
 import { namesUnit } from "./phrases.ts";
 import { ProseReader, sentencesOf } from "./prose.ts";
-import { readTable } from "./table.ts";
+import { readTable, type Table } from "./table.ts";
 import { codesIn, holdsFigure, readLevel } from "./values.ts";
 
 /** Rows that share a header. */
@@ -29,9 +30,11 @@ interface Part {
 }
 
 const MAX_HEADER_ROWS = 5;
+/** Lists of posts are lettered, as in "Anexo I-B" or "Anexo A", while forms are numbered. */
+const LIST_ANNEX = /^anexo ([I1][ .-]{0,3})?[AB]\b/i;
 const textsOf = (row: Row): string[] => row.filter(isFilled).map((cell) => textOf(cell.paragraphs));
 
-/** Labels with no post among them belong to a post's card, and head no new list. */
+/** A row that alternates labels and values is part of a post's card, and no header. */
 function opensList(row: Row): boolean {
   const texts = textsOf(row);
   const alternates = texts.length % 2 === 0 && texts.every((text, at) => isLabel(text) === (at % 2 === 0));
@@ -74,7 +77,7 @@ class AnnexReader {
   readonly firstOfAnnex = new Set<number>();
   private readonly prose: ProseReader = new ProseReader(this.drafts);
   private readonly titles = new Set<string>();
-  private columns: Column[] | null = null;
+  private table: Table | null = null;
   private annex = "";
   private postsBeforeAnnex = 0;
 
@@ -83,6 +86,12 @@ class AnnexReader {
     else if (isText(block)) this.readParagraph(block);
     else if (block === BLANK_PAGE && this.drafts.all.slice(this.postsBeforeAnnex).some(isPost))
       this.problems.push("a page of the annex is a picture with no text");
+    else if (
+      block === PICTURE &&
+      LIST_ANNEX.test(this.annex) &&
+      this.drafts.all.length === this.postsBeforeAnnex
+    )
+      this.problems.push("an annex of posts is a picture");
   }
 
   private readParagraph(text: string): void {
@@ -90,7 +99,7 @@ class AnnexReader {
       // A PDF may repeat an annex's title, and its ministry's name, on every page.
       const annex = text.replace(/ ?\(?continuaci.*/i, "");
       if (annex === this.annex) return;
-      [this.annex, this.columns, this.postsBeforeAnnex] = [annex, null, this.drafts.all.length];
+      [this.annex, this.table, this.postsBeforeAnnex] = [annex, null, this.drafts.all.length];
       this.firstOfAnnex.add(this.drafts.all.length);
       [this.drafts.above, this.drafts.current] = [[], undefined];
       this.titles.clear();
@@ -103,30 +112,28 @@ class AnnexReader {
 
   private readPart({ header, body }: Part): void {
     // A table with no header goes on from the page before.
-    const width = this.columns?.length ?? 0;
-    const goesOn = body.some((row) => row.length > 2 && Math.abs(row.length - width) <= 1);
-    const columns = header.length > 0 ? columnsUnder(header) : goesOn ? this.columns : null;
-    const doubtful = columns && readTable(columns, body, this.drafts);
-    if (doubtful) {
-      this.columns = columns;
-      this.prose.end();
-      this.problems.push(...doubtful.map((role) => `several columns could be the ${role}`));
-      return;
-    }
+    const last = this.table?.columns;
+    const fits = last && body.some((row) => row.length > 2 && Math.abs(row.length - last.length) <= 1);
+    const columns = header.length > 0 ? columnsUnder(header) : fits && last;
+    const table = columns && readTable(columns, body, this.drafts, this.table);
+    if (!table) return this.readAsProse([...header, ...body]);
+    this.table = table;
+    this.prose.end();
+    this.problems.push(...table.doubtful.map((role) => `several columns could be the ${role}`));
+  }
+
+  /** A table that is no list may be one post's card. */
+  private readAsProse(rows: Row[]): void {
     const before = this.drafts.all.length;
-    const rows = [...header, ...body];
     for (const sentence of sentencesOf(rows)) this.readParagraph(sentence);
-    const found = this.drafts.all.slice(Math.max(before - 1, 0)).filter(isPost).length;
-    if (
-      rows.filter((row) => looksLikePost(textsOf(row))).length >
-      (this.drafts.all.length > before || body.length < 3 ? found : 0)
-    )
+    // A short table may give the figures of the post named just above it.
+    const found = this.drafts.all.slice(rows.length < 4 ? Math.max(before - 1, 0) : before).filter(isPost);
+    if (rows.filter((row) => looksLikePost(textsOf(row))).length > found.length)
       this.problems.push("a table of posts could not be read");
   }
 }
 
-/** `isWhole` is true for a call, which lists all its posts and numbers them with no gap. */
-export function readAnnex(blocks: readonly Block[], isWhole: boolean): Annex {
+export function readAnnex(blocks: readonly Block[], kind: AnnexKind): Annex {
   const reader = new AnnexReader();
   for (const block of blocks) reader.read(block);
 
@@ -140,5 +147,5 @@ export function readAnnex(blocks: readonly Block[], isWhole: boolean): Annex {
     annex.problems.push(...problems);
   });
   const { rows, problems } = withoutRepeats(annex);
-  return { rows, problems: distinct([...problems, ...problemsOf(rows, reader.drafts.all, blocks, isWhole)]) };
+  return { rows, problems: distinct([...problems, ...problemsOf(rows, reader.drafts.all, blocks, kind)]) };
 }

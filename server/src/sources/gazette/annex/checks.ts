@@ -3,7 +3,10 @@ import { distinct } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
 import { isAnnexTitle, isGrid, isText, textOf, type Block } from "../layout.ts";
 import type { Annex, Draft, NamedRow } from "./draft.ts";
-import { amountsIn, codesIn, readLevel, readOrders } from "./values.ts";
+import { amountsIn, codesIn, MIN_YEARLY_ALLOWANCE_EUR, readLevel, readOrders } from "./values.ts";
+
+/** A call lists all its posts, and an award only some. An excerpt, in a correction, may give only their names. */
+export type AnnexKind = "call" | "award" | "excerpt";
 
 const FIGURES = ["level", "groups", "yearlyAllowanceCents"] as const;
 const isKnown = (value: unknown): boolean => (Array.isArray(value) ? value.length > 0 : value !== null);
@@ -13,7 +16,10 @@ export function looksLikePost(texts: string[]): boolean {
   const hasLevel = texts.some((text) => text.length < 10 && (readLevel(text) ?? 0) >= 10);
   return (
     hasLevel &&
-    texts.some((text) => codesIn(text).length > 0 || amountsIn(text).some((euros) => euros > 1000))
+    texts.some(
+      (text) =>
+        codesIn(text).length > 0 || amountsIn(text).some((euros) => euros >= MIN_YEARLY_ALLOWANCE_EUR),
+    )
   );
 }
 
@@ -64,21 +70,27 @@ function annexTexts(blocks: readonly Block[]): string[] {
     );
 }
 
-/** Post codes and allowances that the annexes print and no row has. Numbers among duties and merits are neither. */
+/** Figures that the annexes print and no row has. Those among duties and merits do not count. */
 function strayFigures(rows: NamedRow[], drafts: Draft[], blocks: readonly Block[]): string[] {
   const described = new Set(
     drafts.flatMap(({ fields }) =>
       [fields.duties, fields.merits, fields.other].flatMap((texts) => texts ?? []),
     ),
   );
-  const text = annexTexts(blocks)
-    .filter((paragraph) => /\d{3}/.test(paragraph) && !described.has(paragraph))
-    .join(" | ");
+  const texts = annexTexts(blocks).filter(
+    (paragraph) => !(described.has(paragraph) && /\p{L}{4}/u.test(paragraph)),
+  );
+  const text = texts.filter((paragraph) => /\d{3}/.test(paragraph)).join(" | ");
   const known = new Set(rows.map((row) => row.postCode));
   const codes = codesIn(text).filter((code) => code.length > 5 && !known.has(code));
   const read = new Set(drafts.flatMap(({ fields }) => amountsIn(textOf(fields.allowance))));
-  const amounts = distinct(amountsIn(text)).filter((euros) => euros > 3000 && !read.has(euros));
+  const amounts = distinct(amountsIn(text)).filter(
+    (euros) => euros >= MIN_YEARLY_ALLOWANCE_EUR && !read.has(euros),
+  );
+  const lacksGroups =
+    rows.every(({ groups }) => groups.length === 0) && texts.some((text) => /\b(A1|A2|C1|C2)/.test(text));
   return [
+    ...(lacksGroups ? ["the annex names groups that are in no row"] : []),
     ...(codes.length > 0 ? [`the annex has post codes that are in no row: ${listed(codes)}`] : []),
     ...(amounts.length > 0 ? [`the annex has amounts that are in no row: ${listed(amounts)}`] : []),
   ];
@@ -88,15 +100,15 @@ export function problemsOf(
   rows: NamedRow[],
   drafts: Draft[],
   blocks: readonly Block[],
-  isWhole: boolean,
+  kind: AnnexKind,
 ): string[] {
   const problems: string[] = [];
   const without = (has: (row: NamedRow) => unknown): (string | number)[] =>
     rows.flatMap((row, at) => (has(row) ? [] : (row.order ?? at + 1)));
   const noLevel = without((row) => row.level);
-  if (noLevel.length > 0) problems.push(`no level was read in row ${listed(noLevel)}`);
+  if (noLevel.length > 0 && kind !== "excerpt") problems.push(`no level was read in row ${listed(noLevel)}`);
   // An award also prints the figures of the post that the awardee leaves, and numbers that may be personal.
-  if (!isWhole) return problems;
+  if (kind !== "call") return problems;
 
   const gaps = missingOrders(drafts);
   if (gaps.length > 0) problems.push(`order number ${listed(gaps)} is missing`);

@@ -34,6 +34,7 @@ export interface Roles {
 const PREVIOUS = ["procedencia", "cese", "anterior", "origen"];
 const PERSONAL = ["personales", "adjudicatario", "adjudicataria", "apellidos", "nrp", "dni", "nif"];
 const AWARDED = ["adjudicado", "convocado"];
+const ONCE: Role[] = ["level", "post", "unit"];
 const isPerson = (role: Role): boolean => role === "person" || role === "givenName";
 const covers = (outer: Cell, inner: Cell): boolean =>
   outer.left <= inner.left + 0.5 && outer.right >= inner.right - 0.5;
@@ -57,10 +58,11 @@ export function columnsUnder(header: Row[]): Column[] {
     const words = above.flatMap((cell) => labelOf(textOf(cell.paragraphs)).words);
     const says = (telling: string[]): boolean => telling.some((word) => words.includes(word));
 
-    // Where no label groups the columns, the awardee's start at their name, a second level or a ministry.
+    // Where no label groups the columns, the awardee's start at their name, a ministry, or a label said twice.
     const leavesPost =
       proposed.some(isPerson) ||
-      (seen.has("level") && (proposed.includes("level") || words[0] === "ministerio"));
+      (seen.has("level") &&
+        (words[0] === "ministerio" || proposed.some((role) => ONCE.includes(role) && seen.has(role))));
     if (says(PREVIOUS) && (hasPerson || words.includes("puesto"))) aside = true;
     else if (says(AWARDED)) aside = false;
     else if (hasPerson && (says(PERSONAL) || leavesPost)) aside = true;
@@ -85,7 +87,6 @@ export function cellsByColumn(row: Row, columns: Column[]): Cell[][] {
 const share = (values: string[], fits: (text: string) => unknown): number =>
   values.filter(fits).length / (values.length || 1);
 
-/** Numbers that rise by one are order numbers, even when they could be levels. */
 const countsUp = (values: string[]): boolean =>
   values.every((text, at) => at === 0 || Number.parseInt(text) === Number.parseInt(values[at - 1] ?? "") + 1);
 
@@ -110,8 +111,7 @@ const FIGURES: Figure[] = [
   {
     role: "level",
     fits: readLevel,
-    tells: (values) =>
-      values.every((text) => (readLevel(text) ?? 0) >= 10) && (values.length < 3 || !countsUp(values)),
+    tells: (values) => values.every((text) => (readLevel(text) ?? 0) >= 10),
   },
   {
     role: "order",
@@ -126,10 +126,19 @@ interface Candidate {
   roles: Role[];
 }
 
+/** True where a label names a figure that the values under it are not. */
+function refutes(values: string[], role: Role): boolean {
+  return FIGURES.some((figure) => figure.role === role && share(values, figure.fits) < 0.5);
+}
+
 function columnFor({ role, fits, tells }: Figure, candidates: Candidate[]): Candidate[] {
-  const labelled = candidates.filter(({ column }) => column.proposed.includes(role));
+  // Diplomats' posts fall into groups of hardship, A, B and C, which are not the groups of the civil service.
+  const isHardship = (text: string): boolean => role === "groups" && /^[AC]\b(?![ -]?[12])/.test(text);
+  const labelled = candidates.filter(
+    ({ column, values }) => column.proposed.includes(role) && !values.some(isHardship),
+  );
   const confirmed = labelled.filter(({ values }) => share(values, fits) >= 0.5);
-  // Of "Complemento" and "Complemento específico", or of a monthly and a yearly amount, the last named is meant.
+  // Of "Complemento" and "Complemento específico", or of a monthly and a yearly amount, the second is meant.
   const named = confirmed.filter(
     ({ column }) => /espec|esp\b|anual/i.test(column.label) && !/mensual/i.test(column.label),
   );
@@ -137,7 +146,8 @@ function columnFor({ role, fits, tells }: Figure, candidates: Candidate[]): Cand
   const unknown = candidates.filter(
     ({ column, values, roles }) =>
       roles.length === 0 &&
-      (column.proposed.length === 0 || (role === "code" && column.proposed.includes("post"))) &&
+      (column.proposed.every((other) => refutes(values, other)) ||
+        (role === "code" && column.proposed.includes("post"))) &&
       share(values, fits) >= 0.8 &&
       tells?.(values),
   );
@@ -177,17 +187,14 @@ function valuesOf(columns: Column[], rows: Cell[][][]): string[][] {
   });
 }
 
-/** Enough rows to tell columns apart. */
-const SAMPLE_ROWS = 40;
-
 export function rolesIn(columns: Column[], rows: Cell[][][]): Roles {
-  const values = valuesOf(columns, rows.slice(0, SAMPLE_ROWS));
+  const values = valuesOf(columns, rows);
   const all = columns.map((column, at): Candidate => ({ column, values: values[at] ?? [], roles: [] }));
   const ofPost = all.filter(({ column }) => !column.aside);
   const doubtful: Role[] = [];
   for (const figure of FIGURES) {
     const fitting = columnFor(figure, ofPost);
-    const labelled = fitting.filter(({ column }) => column.proposed.length === 1);
+    const labelled = fitting.filter(({ column }) => onlyOne(column.proposed) === figure.role);
     const chosen =
       onlyOne(fitting) ?? onlyOne(labelled) ?? (figure.role === "order" ? fitting[0] : undefined);
     if (chosen) chosen.roles.push(figure.role);

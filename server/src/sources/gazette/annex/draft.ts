@@ -10,6 +10,7 @@ import { namesIn, readPostCell, type PostCell } from "./postCell.ts";
 import {
   amountsIn,
   codesIn,
+  groupsIn,
   isBlank,
   namesAdministration,
   readAllowance,
@@ -82,7 +83,8 @@ function postOf({ fields, above }: Draft): PostCell {
   return { ...own, headings: [...names, ...own.headings] };
 }
 
-function groupsOf({ groups = [], administration }: Draft["fields"]): Group[] | null {
+function groupsOf({ groups, administration, merits }: Draft["fields"]): Group[] | null {
+  if (!groups) return groupsIn(/\b(?:sub)?grupos?:? [^.;]{2,20}/i.exec(textOf(merits))?.[0] ?? "");
   const read = readGroups(textOf(groups));
   // In a cell that also gives the administration, "A2/C1 A1" may name two groups or three.
   const unclear =

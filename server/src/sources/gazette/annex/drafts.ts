@@ -3,14 +3,19 @@ import { newDraft, type Draft } from "./draft.ts";
 /** The posts found so far, and the headings that wait for the next one. */
 export class Drafts {
   readonly all: Draft[] = [];
-  /** The post that later text may still add to. */
+  /** The table's post that later rows may still add to. */
   current: Draft | undefined;
   above: string[] = [];
 
   start(): Draft {
-    this.current = newDraft(this.above);
-    this.all.push(this.current);
+    const draft = newDraft(this.above);
+    this.all.push(draft);
     this.above = [];
+    return draft;
+  }
+
+  startRow(): Draft {
+    this.current = Object.assign(this.start(), { inTable: true });
     return this.current;
   }
 

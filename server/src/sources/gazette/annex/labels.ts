@@ -1,6 +1,7 @@
 // Reads a column's or a field's label. Ministries abbreviate freely ("Compto. esp.", "NV CD", "SUBGP."), so each
 // word is first matched to the full word that it is short for, and roles are decided from full words alone.
-import { LINKING_WORDS, phraseOf, remembered } from "@destinos/core";
+import { LINKING_WORDS, phraseOf } from "@destinos/core";
+import { cached } from "./cached.ts";
 import { holdsFigure } from "./values.ts";
 
 export type Role =
@@ -127,13 +128,10 @@ function readLabel(text: string): Label {
 }
 
 const NO_LABEL: Label = { words: [], strangers: 1, roles: [] };
-/** The same few labels head thousands of tables. */
-const seen = new Map<string, Label>();
+const knownLabel = cached(readLabel);
 
 export function labelOf(text: string): Label {
-  if (text.length > MAX_LABEL_LENGTH || holdsFigure(text)) return NO_LABEL;
-  if (seen.size > 5000) seen.clear();
-  return remembered(seen, text, () => readLabel(text));
+  return text.length > MAX_LABEL_LENGTH || holdsFigure(text) ? NO_LABEL : knownLabel(text);
 }
 
 export const rolesOf = (text: string): Role[] => labelOf(text).roles;
@@ -149,6 +147,6 @@ export function isHeaderRow(texts: string[]): boolean {
   if (texts.length < 2 || texts.some(holdsFigure)) return false;
   const labels = texts.map(rolesOf).filter((roles) => roles.length > 0);
   const namesFigure = labels.flat().some((role) => FIGURES.includes(role) || role === "person");
-  const enough = labels.length >= 3 || labels.length === texts.length;
-  return enough && (namesFigure || texts.some((text) => labelOf(text).words.includes("adjudicado")));
+  const groupsAward = texts.some((text) => isLabel(text) && labelOf(text).words.includes("adjudicado"));
+  return groupsAward || (namesFigure && (labels.length >= 3 || labels.length === texts.length));
 }

@@ -2,6 +2,7 @@
 import { phraseOf } from "@destinos/core";
 import { missionTypeIn } from "../../../domain/missions.ts";
 import { countryIn } from "../../../domain/places.ts";
+import { cached } from "./cached.ts";
 
 const startingWith = (words: string): RegExp =>
   new RegExp(
@@ -32,26 +33,29 @@ const POST = startingWith(`
 /** A title in both genders, as posts are named: "Jefe/Jefa", "Consejero Técnico/Consejera Técnica", "Director/a". */
 export const BOTH_GENDERS =
   /(?<!\p{L})(?:(\p{L}{3,20}?)[oe]?(?:[- ]\p{L}{2,20}){0,2} ?\/ ?\1a|\p{L}{3,20}\/a)(?!\p{L})/iu;
+const STARTS_IN_BOTH_GENDERS = new RegExp(`^${BOTH_GENDERS.source}`, BOTH_GENDERS.flags);
 const LINK = "de|del|la|las|los|el|en|y|e|o|a|al|ante|para|por|con|sobre";
 const ENDS_OPEN = new RegExp(`(?:[,/(]|\\p{L}-|(?<![\\p{L}.])(?:${LINK}))$`, "iu");
 const STARTS_OPEN = /^(?:\p{Ll}|[/,)]|(?:DE|DEL|EN|Y|E|ANTE|PARA|CON) )/u;
 
-/** True for the name of a mission or of another unit, as opposed to that of a post. */
-export function namesUnit(text: string): boolean {
-  const phrase = phraseOf(text.slice(0, 120));
-  const isUnit =
-    UNIT.test(phrase) || SECRETARIAT.test(text) || (MISSION.test(phrase) && missionTypeIn(phrase) !== null);
-  return isUnit && !startsInBothGenders(text);
-}
+const kindOf = cached((text): "unit" | "post" | "neither" => {
+  if (text.includes("/") && STARTS_IN_BOTH_GENDERS.test(text)) return "post";
+  const phrase = phraseOf(text);
+  if (UNIT.test(phrase) || SECRETARIAT.test(text) || (MISSION.test(phrase) && missionTypeIn(phrase)))
+    return "unit";
+  return POST.test(phrase) ? "post" : "neither";
+});
+/** A name's first words say what it is. */
+const OPENING_LENGTH = 70;
 
-function startsInBothGenders(text: string): boolean {
-  return text.includes("/") && BOTH_GENDERS.exec(text.slice(0, 120))?.index === 0;
+/** True for the name of a mission or of another unit. */
+export function namesUnit(text: string): boolean {
+  return kindOf(text.slice(0, OPENING_LENGTH)) === "unit";
 }
 
 /** True for a text that starts as the name of a post does. */
 export function namesPost(text: string): boolean {
-  const phrase = phraseOf(text.slice(0, 40));
-  return (POST.test(phrase) && !UNIT.test(phrase) && !SECRETARIAT.test(text)) || startsInBothGenders(text);
+  return kindOf(text.slice(0, OPENING_LENGTH)) === "post";
 }
 
 /** True for a line that cannot be the end of a name, such as "Jefe de". */
@@ -74,7 +78,7 @@ function keepsHyphen(above: string, line: string): boolean {
 export function joinLines(lines: readonly string[]): string {
   const parts = lines.map((line, at) => {
     const next = lines[at + 1];
-    if (next === undefined) return line;
+    if (next === undefined || /\S\/$/.test(line.slice(-2))) return line;
     if (!/\p{L}[-\u00ad]$/u.test(line.slice(-2)) || !/^\p{L}/u.test(next)) return `${line} `;
     const soFar = lines.slice(Math.max(0, at - 2), at + 1).join(" ");
     return line.endsWith("-") && keepsHyphen(soFar, next.split(" ", 1)[0] as string)

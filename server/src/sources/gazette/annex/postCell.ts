@@ -27,6 +27,8 @@ const FULL_STOP = /(?<=\p{L}{5}\)?|\))\.$/u;
 const ADJECTIVE = /^((t[eé]cnica|administrativa|delegada|adjunta|oficial del)(?! ?\/)\b|t[eé]cnico\.?$)/i;
 /** Capitals drop the accent, so this may be a unit or a post. */
 const MAYBE_SECRETARIAT = /^secretaria (?!\/)/i;
+/** An office abroad, whose name ends with its place however many paragraphs it takes. */
+const OFFICE = /^(embajada|consulado|oficina|consejer[ií]a|agregadur[ií]a|representaci[oó]n|misi[oó]n)\b/i;
 const MISSION_AFTER_POST =
   /^(.{3,200}?)(?:[.,:] | [-–] | (?:en|de) (?:la|el) | del | en )((?:embajada (?:de españa|en|ante)|consulado|oficina (?:consular|económica y comercial|española de turismo|técnica de cooperación) (?:de españa )?en|misi[oó]n (?:permanente|diplomática en)|representaci[oó]n permanente|delegaci[oó]n permanente)\b.+)$/i;
 
@@ -46,7 +48,8 @@ function piecesOf(line: string): string[] {
   });
 }
 
-function markedNames(paragraphs: readonly string[]): string[] {
+/** `postIsKnown` is false where a line of unknown words may be the post's name, and so not part of a unit's. */
+function markedNames(paragraphs: readonly string[], postIsKnown: boolean): string[] {
   const names: string[] = [];
   for (const paragraph of paragraphs.slice(0, 40)) {
     const lines = paragraph.slice(0, MAX_CELL_LENGTH).split("\n");
@@ -56,7 +59,11 @@ function markedNames(paragraphs: readonly string[]): string[] {
       piecesOf(bare).forEach((piece, part) => {
         const last = names.at(-1);
         if (!/[\p{L}\d\0]/u.test(piece) || CODE_LABEL.test(piece)) return;
-        if (last !== undefined && part === 0 && joins(last, piece, at > 0))
+        if (
+          last !== undefined &&
+          part === 0 &&
+          joins(last, piece, at > 0 || (postIsKnown && OFFICE.test(last)))
+        )
           names[names.length - 1] = joinLines([last, piece]);
         else names.push(piece);
       });
@@ -79,13 +86,13 @@ const unmarked = (text: string): string => collapseSpace(text.replaceAll(CODE_MA
 
 /** The names in a cell, each whole, however the lines fell. */
 export function namesIn(paragraphs: readonly string[]): string[] {
-  return markedNames(paragraphs).map(unmarked).filter(Boolean);
+  return markedNames(paragraphs, true).map(unmarked).filter(Boolean);
 }
 
 /** Which of a cell's names is the post's. */
 function postAmong(names: string[]): number {
   const candidates = [
-    (text: string): boolean => namesPost(text) && BOTH_GENDERS.test(text),
+    (text: string): boolean => namesPost(text) && text.includes("/"),
     (text: string): boolean => namesPost(text) && !MAYBE_SECRETARIAT.test(text),
     namesPost,
     (text: string): boolean => text.includes(CODE_MARK) && !namesUnit(text) && /\p{L}{2}/u.test(text),
@@ -95,7 +102,7 @@ function postAmong(names: string[]): number {
 }
 
 export function readPostCell(paragraphs: readonly string[]): PostCell {
-  const marked = markedNames(paragraphs);
+  const marked = markedNames(paragraphs, paragraphs.some(namesPost));
   const at = postAmong(marked);
   const names = marked.map(unmarked);
   const post = names[at] ?? "";

@@ -135,6 +135,8 @@ export class ProseReader {
     const isHeading = text.length < 200 && namesUnit(text) && !(isList && text.endsWith("."));
     const numbered = /^(\d{1,3})[.)]-? (.+)/.exec(text);
     if (this.open && !(isList && isHeading)) this.readField({ label: this.open, value: text });
+    else if (isHeading && this.draft && !this.draft.fields.post && !this.aside)
+      addField(this.draft, "unit", [text]);
     else if (isHeading && this.aside !== "previous") {
       this.drafts.addHeading([text]);
       this.end();

@@ -1,175 +1,172 @@
 // Reads the rows under a header. A row is a post, more of the post above it, or a heading.
-import { distinct } from "@destinos/core";
+import { countryIn } from "../../../domain/places.ts";
 import { isFilled, textOf, type Cell, type Row } from "../layout.ts";
+import { Card } from "./card.ts";
 import { cellsByColumn, rolesIn, type Column, type Roles } from "./columns.ts";
 import { addField, type Draft } from "./draft.ts";
 import type { Drafts } from "./drafts.ts";
-import { isLabel, rolesOf, type Role } from "./labels.ts";
+import type { Role } from "./labels.ts";
 import { continues, namesPost, namesUnit } from "./phrases.ts";
-import { amountsIn, codesIn, readLevel, readOrders, readPerson } from "./values.ts";
+import { namesIn, readPostCell } from "./postCell.ts";
+import { amountsIn, codesIn, holdsFigure, readLevel, readOrders, readPerson } from "./values.ts";
 
-const FIGURES: Role[] = ["order", "code", "level", "allowance", "groups", "locality", "person"];
 const NOTE = /^(\(?\*|\(\d\)|notas?\b|claves?\b|leyenda)|: ./i;
 const MAX_HEADING_LENGTH = 400;
+const SAMPLE_ROWS = 60;
 
-const textIn = (cells: Cell[]): string => textOf(cells.flatMap((cell) => cell.paragraphs));
+const textIn = (cells: Cell[] = []): string => cells.map((cell) => textOf(cell.paragraphs)).join(" ");
 
 /** Whether a table lists posts, unlike a form or a scale of points, which may have some of the same labels. */
 function listsPosts({ ofColumn }: Roles, rows: Cell[][][]): boolean {
-  const post = ofColumn.findIndex((roles) => roles.includes("post"));
-  const figures = distinct(ofColumn.flat()).filter((role) => FIGURES.includes(role));
-  const names = rows.map((row) => textIn(row[post] ?? []));
-  const telling = figures.some((role) => role === "code" || role === "allowance" || role === "person");
-  if (post < 0) return false;
-  return (
-    (telling && figures.length > 1) ||
-    names.some((name) => codesIn(name).length > 0 || (figures.length > 0 && namesPost(name)))
-  );
+  const text = (row: Cell[][], role: Role): string =>
+    textIn(row[ofColumn.findIndex((roles) => roles.includes(role))] ?? []);
+  // The first page of a list may hold only its header and some headings.
+  const isOnlyHeader = !rows.some((row) => row.some((cells) => holdsFigure(textIn(cells))));
+  if (
+    isOnlyHeader &&
+    (["post", "level", "allowance"] as const).every((role) => ofColumn.flat().includes(role))
+  )
+    return true;
+  return rows.some((row) => {
+    const name = text(row, "post");
+    const hasFigure =
+      codesIn(`${name} ${text(row, "code")}`).length + amountsIn(text(row, "allowance")).length > 0;
+    const hasDetail =
+      readLevel(text(row, "level")) ?? readOrders(text(row, "order"))[0] ?? readPerson(text(row, "person"));
+    return name && (hasFigure || (hasDetail && namesIn([name]).some(namesPost)));
+  });
 }
+
+const linesIn = (paragraphs: string[] = []): number => paragraphs.join("\n").split("\n").length;
+
+/** Whether the text in a row with no figures is the rest of the post above it, and not a heading. */
+function endsPost({ fields, above }: Draft, text: string, opensPage: boolean, othersGoOn: boolean): boolean {
+  // Most rows end here: a whole post, and then the next unit's heading.
+  if (!opensPage && namesUnit(text)) return false;
+  const before = textOf(fields.post);
+  const { name, codes } = readPostCell(fields.post ?? []);
+  if (!name) return !above.some(namesPost);
+  if (codes.length === 0 && !fields.code && codesIn(text).length > 0 && !namesPost(text)) return true;
+  if (!opensPage) return false;
+  // A page cuts a cell only if no other cell of the row is taller.
+  const reachedFoot = Object.values(fields).every((other) => linesIn(other) <= linesIn(fields.post));
+  const mayBeCut = reachedFoot && codes.length === 0 && !before.endsWith(".") && !countryIn(text);
+  return continues(before, text) || ((othersGoOn || mayBeCut) && !namesUnit(text));
+}
+
+/** A row's filled cells by role. */
+type RoleCells = Partial<Record<Role, Cell[]>>;
 
 class TableReader {
   private readonly used = new Set<Cell>();
-  /** A row of labels inside the table, which gives the cells below it their roles until the next post. */
-  private labels: Cell[] = [];
+  private readonly postColumn: number;
+  private card: Card | undefined;
 
   constructor(
     private readonly columns: Column[],
     private readonly roles: Role[][],
     private readonly drafts: Drafts,
-  ) {}
+  ) {
+    this.postColumn = roles.findIndex((ofColumn) => ofColumn.includes("post"));
+    this.card = drafts.current && new Card(drafts.current);
+  }
 
-  /** The cells with a role. One that also covers the post's column is a heading, and has no other role. */
-  private cellsOf(role: Role, row: Cell[][]): Cell[] {
-    const at = (wanted: Role): Cell[] =>
-      distinct(row.filter((_, column) => this.roles[column]?.includes(wanted)).flat());
-    const cells = at(role).filter(isFilled);
-    const sharesColumn = this.roles.some((roles) => roles.includes(role) && roles.includes("post"));
-    return sharesColumn ? cells : cells.filter((cell) => !at("post").includes(cell));
+  /** A cell that reaches over the post's column is a heading, and has no other column's role. */
+  private byRole(row: Cell[][], cells: Cell[]): RoleCells {
+    const found: RoleCells = {};
+    row.forEach((under, at) => {
+      for (const cell of under) {
+        if (!cells.includes(cell) || (at !== this.postColumn && row[this.postColumn]?.includes(cell)))
+          continue;
+        for (const role of this.roles[at] ?? [])
+          if (!found[role]?.includes(cell)) (found[role] ??= []).push(cell);
+      }
+    });
+    return found;
   }
 
   read(cells: Row, row: Cell[][], opensTable: boolean): void {
-    const fresh = cells.filter((cell) => isFilled(cell) && !this.used.has(cell));
+    const filled = cells.filter(isFilled);
+    const fresh = filled.filter((cell) => !this.used.has(cell));
     if (fresh.length === 0) return;
-    const freshText = (role: Role): string =>
-      textIn(this.cellsOf(role, row).filter((cell) => fresh.includes(cell)));
-    const hasOrder = readOrders(freshText("order")).length > 0;
-    const hasCode = codesIn(freshText("code")).length > 0;
-    const hasFigures =
-      readLevel(freshText("level")) !== null ||
-      amountsIn(freshText("allowance")).length > 0 ||
-      readPerson(freshText("person")) !== null;
-    const { current } = this.drafts;
-
-    if (current && this.readLabelled(current, fresh, hasOrder)) {
-      // The row was about the post above it.
-    } else if (hasOrder || hasCode || hasFigures) {
-      const spansOrder = this.cellsOf("order", row).some((cell) => this.used.has(cell));
-      const lacksFigures = current?.fields.order && !current.fields.level && !current.fields.allowance;
-      const goesOn = !hasOrder && (spansOrder ? !hasCode || !current?.fields.code : lacksFigures);
-      this.labels = [];
-      if (current && goesOn) this.fill(current, row, fresh);
-      else this.fill(this.drafts.start(), row, cells);
-    } else this.readWithoutFigures(row, fresh, opensTable);
     for (const cell of fresh) this.used.add(cell);
+    const own = this.byRole(row, fresh);
+    const all = fresh.length === filled.length ? own : this.byRole(row, filled);
+    const spans = (role: Role): boolean => !own[role] && all[role] !== undefined;
+
+    const hasOrder = readOrders(textIn(own.order)).length > 0;
+    const hasCode = codesIn(textIn(own.code)).length > 0;
+    const hasLevel = readLevel(textIn(own.level)) !== null;
+    const hasAmount = amountsIn(textIn(own.allowance)).length > 0;
+    const isSurelyPost = hasCode || (hasLevel && (hasOrder || hasAmount));
+    if (this.card && (!isSurelyPost || this.card.awaitsFigures()) && this.card.takes(fresh)) return;
+
+    if (!(hasOrder || hasCode || hasLevel || hasAmount || readPerson(textIn(own.person))))
+      return this.readWithoutFigures(row, fresh, spans("order") || spans("level"), opensTable);
+    // A post's figures may stand a row below its order number.
+    const { current } = this.drafts;
+    const lacksFigures = current?.fields.order && !current.fields.level && !current.fields.allowance;
+    if (current && !hasOrder && (spans("order") ? !hasCode || !current.fields.code : lacksFigures))
+      return this.fill(current, row, own);
+    this.card = new Card(this.drafts.startRow());
+    this.fill(this.card.draft, row, all);
   }
 
-  private fill(draft: Draft, row: Cell[][], cells: Cell[]): void {
-    draft.inTable = true;
-    for (const role of distinct(this.roles.flat()))
-      for (const cell of this.cellsOf(role, row))
-        if (cells.includes(cell)) addField(draft, role, cell.paragraphs);
+  private fill(draft: Draft, row: Cell[][], found: RoleCells): void {
+    for (const [role, cells] of Object.entries(found))
+      for (const cell of cells) addField(draft, role as Role, cell.paragraphs);
     this.columns.forEach(({ aside, label }, at) => {
       if (this.roles[at]?.includes("allowance")) draft.allowanceLabel = label;
-      if (!aside && this.roles[at]?.length === 0) draft.unclaimed.push(textIn(row[at] ?? []));
+      if (!aside && this.roles[at]?.length === 0) draft.unclaimed.push(textIn(row[at]));
     });
   }
 
-  /** Some annexes give each post a card, with its duties and merits under or beside labels of their own. */
-  private readLabelled(draft: Draft, fresh: Cell[], hasOrder: boolean): boolean {
-    const texts = fresh.map((cell) => textOf(cell.paragraphs));
-    const roleIn = (text = ""): Role | undefined => (isLabel(text) ? rolesOf(text)[0] : undefined);
-    const isTextRole = (role?: Role): role is Role =>
-      role === "duties" || role === "merits" || role === "other";
-    const [first = ""] = texts;
-
-    if (texts.every(roleIn) && (texts.length > 1 || isTextRole(roleIn(first)))) {
-      this.labels = fresh;
-      return true;
-    }
-    const inline = /^([^:]{3,60}): ./.exec(first)?.[1];
-    const role = roleIn(inline ?? first);
-    if (isTextRole(role) && (inline || texts.length > 1)) {
-      const [opening = "", ...more] = fresh[0]?.paragraphs ?? [];
-      addField(
-        draft,
-        role,
-        inline ? [opening.slice(opening.indexOf(":") + 1).trim(), ...more] : (fresh[1]?.paragraphs ?? []),
-      );
-      this.labels = inline ? fresh.map((cell) => ({ ...cell, paragraphs: [inline] })).slice(0, 1) : [];
-      return true;
-    }
-
-    const labelRoles = this.labels.map((label) => roleIn(textOf(label.paragraphs)));
-    const onlyText = labelRoles.every(isTextRole);
-    const startsAnother =
-      onlyText &&
-      ((hasOrder && fresh.length > 2) ||
-        texts.some((text) => codesIn(text).length > 0) ||
-        (texts.length === 1 && first.length < 100 && namesUnit(first) && !first.endsWith(".")));
-    if (this.labels.length === 0 || startsAnother) {
-      this.labels = [];
-      return false;
-    }
-    for (const cell of fresh) {
-      const middle = (cell.left + cell.right) / 2;
-      const under = labelRoles[this.labels.findIndex(({ left, right }) => left <= middle && middle <= right)];
-      if (under && !(isTextRole(under) && /^[\d,. ]+$/.test(textOf(cell.paragraphs))))
-        addField(draft, under, cell.paragraphs);
-    }
-    if (!onlyText) this.labels = [];
-    return true;
-  }
-
-  private readWithoutFigures(row: Cell[][], fresh: Cell[], opensTable: boolean): void {
+  private readWithoutFigures(row: Cell[][], fresh: Cell[], isSpanned: boolean, opensTable: boolean): void {
     const { current, above } = this.drafts;
-    const elsewhere = (["duties", "merits", "other", "person"] as const).flatMap((role) =>
-      this.cellsOf(role, row),
-    );
-    const named = [...this.cellsOf("unit", row), ...this.cellsOf("post", row)];
-    const lone =
-      fresh.length === 1 && !row.some((cells, at) => this.columns[at]?.aside && cells.some(isFilled));
-    const cells = fresh.filter(
-      (cell) =>
-        named.includes(cell) || (lone && !elsewhere.includes(cell) && namesUnit(textOf(cell.paragraphs))),
-    );
-    const text = textIn(cells);
+    const { unit = [], post = [], ...others } = this.byRole(row, fresh);
+    // A unit's name may stand alone under any of the post's figures.
+    const isText = others.duties ?? others.merits ?? others.other;
+    const isAside = this.columns.some(({ aside }, at) => aside && row[at]?.some(isFilled));
+    const isLoneUnit = fresh.length === 1 && !isText && !isAside && namesUnit(textIn(fresh));
+    const names = isLoneUnit ? fresh : fresh.filter((cell) => unit.includes(cell) || post.includes(cell));
+    const text = textIn(names);
 
     if (current && above.length === 0) {
-      const before = textOf(current.fields.post);
-      const isNewName = namesUnit(text) || namesPost(text);
-      const spanned = this.cellsOf("level", row)
-        .concat(this.cellsOf("order", row))
-        .some((cell) => this.used.has(cell));
-      const bringsCode =
-        codesIn(text).length > 0 && codesIn(`${before} ${textOf(current.fields.code)}`).length === 0;
-      const cutByPage =
-        opensTable && (continues(before, text) || (fresh.length > cells.length && !isNewName));
-      const goesOn = spanned || cutByPage || (bringsCode && !isNewName) || (!before && !namesUnit(text));
-      this.fill(current, row, goesOn ? fresh : fresh.filter((cell) => !cells.includes(cell)));
-      if (goesOn) return;
+      const rest = fresh.filter((cell) => !names.includes(cell));
+      if (isSpanned || endsPost(current, text, opensTable, rest.length > 0))
+        return this.fill(current, row, this.byRole(row, fresh));
+      this.fill(current, row, this.byRole(row, rest));
     }
     if (text.length < MAX_HEADING_LENGTH && (!NOTE.test(text) || namesUnit(text) || namesPost(text)))
-      this.drafts.addHeading(cells.flatMap((cell) => cell.paragraphs));
+      this.drafts.addHeading(names.flatMap((cell) => cell.paragraphs));
   }
 }
 
-/** Adds a table's posts to `drafts`. Null if it lists none; otherwise the columns that could not be told apart. */
-export function readTable(columns: Column[], body: Row[], drafts: Drafts): Role[] | null {
+export interface Table {
+  columns: Column[];
+  /** Its first rows, whose values tell its columns apart. */
+  sample: Cell[][][];
+  /** Roles that several columns could have. */
+  doubtful: Role[];
+}
+
+const labelsOf = (columns: Column[]): string => columns.map(({ label }) => label).join();
+
+/** Adds a table's posts to `drafts`. Null if it lists none. With the labels of the table `before`, it is more of it. */
+export function readTable(
+  columns: Column[],
+  body: Row[],
+  drafts: Drafts,
+  before: Table | null,
+): Table | null {
   const rows = body.map((row) => cellsByColumn(row, columns));
-  const roles = rolesIn(columns, rows);
-  if (!listsPosts(roles, rows)) return null;
+  const goesOn = before && labelsOf(before.columns) === labelsOf(columns);
+  const sample = [...(goesOn ? before.sample : []), ...rows].slice(0, SAMPLE_ROWS);
+  const roles = rolesIn(columns, sample);
+  if (!goesOn && !listsPosts(roles, rows)) return null;
+  if (!goesOn) drafts.current = undefined;
   const reader = new TableReader(columns, roles.ofColumn, drafts);
   const first = body.findIndex((row) => row.some(isFilled));
   body.forEach((cells, at) => reader.read(cells, rows[at] ?? [], at === first));
-  return roles.doubtful;
+  return { columns, sample, doubtful: roles.doubtful };
 }

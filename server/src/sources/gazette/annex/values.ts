@@ -14,6 +14,7 @@ import {
 import { tidyPostCode } from "../../../domain/facts.ts";
 import { tidyPersonName } from "../../../domain/names.ts";
 import { MAX_YEARLY_ALLOWANCE_EUR } from "../../staffing/staffingFile.ts";
+import { cached } from "./cached.ts";
 
 /** Seven digits at most, perhaps padded with a zero or grouped by points. Registry numbers are longer, or masked. */
 export const CODE =
@@ -25,7 +26,7 @@ const GROUP = /\b(?:[AC][ -]?[12]|B|E)+\b/g;
 const OTHER_ASSIGNMENT = /\b(?:A[ACEM3-9]|EX ?\d\d|\d{4})\b/g;
 const FOOTNOTE_MARK = /\(\s?(?:\*{1,3}|\d|[a-z])\s?\)|\*+|[¹²³]/g;
 /** No specific allowance is this low in a year, so such an amount is monthly or misread. */
-const MIN_YEARLY_ALLOWANCE_EUR = 1500;
+export const MIN_YEARLY_ALLOWANCE_EUR = 1500;
 
 export function withoutFootnoteMarks(text: string): string {
   return collapseSpace(text.replace(FOOTNOTE_MARK, " "));
@@ -53,33 +54,33 @@ export function holdsFigure(text: string): boolean {
 }
 
 /** The level in "22", "N22", "Nivel 22", or a cell shared with other figures. */
-export function readLevel(text: string): number | null {
+export const readLevel = cached((text): number | null => {
   const rest = withoutFootnoteMarks(text)
     .replace(AMOUNT, " ")
     .replace(GROUP, " ")
     .replace(/\b(nivel|nv|n\.? ?c\.? ?d|c\.? ?d|n|euros?)(?=\d|\b)|[€./:–—-]/gi, " ");
   const level = onlyOne(distinct(rest.trim().split(/ +/))) ?? "";
   return /^\d\d?$/.test(level) && +level >= 1 && +level <= MAX_LEVEL ? +level : null;
-}
+});
 
 /** The yearly amount in cents. `label` is the column's, which may say that its amounts are monthly. */
 export function readAllowance(text: string, label = ""): number | null {
-  // A narrow column breaks an amount anywhere.
-  const whole = text.replace(/(?<=\d[.,]) (?=\d)|(?<=\d) (?=[.,]\d)|(?<=,\d) (?=\d\b)/g, "");
-  const bare = BARE_AMOUNT.exec(whole)?.[1]?.replace(/\D/g, "");
-  const euros = onlyOne(distinct(amountsIn(whole))) ?? Number(bare);
-  const yearly = /\b(mes|mensual(es)?)\b/i.test(`${label} ${text}`) ? euros * PAYMENTS_PER_YEAR : euros;
+  const payments = /\b(mes|mensual(es)?)\b/i.test(`${label} ${text}`) ? PAYMENTS_PER_YEAR : 1;
+  const bare = BARE_AMOUNT.exec(text)?.[1]?.replace(/\D/g, "");
+  // A narrow column breaks an amount at any figure.
+  const unbroken = /^[\d., ]+€?$/.test(text) && !/^\d\d \d+\./.test(text) ? text.replaceAll(" ", "") : text;
+  const yearly = (onlyOne(distinct(amountsIn(unbroken))) ?? Number(bare)) * payments;
   return yearly >= MIN_YEARLY_ALLOWANCE_EUR && yearly <= MAX_YEARLY_ALLOWANCE_EUR ? toCents(yearly) : null;
 }
 
 /** The groups in "A2/C1", "Subgrupos A1 y A2" or "C1 C2 AE EX11". */
-export function readGroups(text: string): Group[] | null {
+export const readGroups = cached((text): Group[] | null => {
   const bare = withoutFootnoteMarks(text)
     .toUpperCase()
     .replace(OTHER_ASSIGNMENT, "")
     .replace(/\b(SUB)?GRUPOS?\b|\b(GR|SB)\b|[:()]/g, "");
   return parseGroups(bare);
-}
+});
 
 /** The groups that a sentence names. */
 export function groupsIn(text: string): Group[] | null {
@@ -93,6 +94,7 @@ export function namesAdministration(text: string): boolean {
 
 /** The order numbers in "7", "7.", "3 y 4" or "12-15". */
 export function readOrders(text: string): number[] {
+  if (/^\d{0,4}$/.test(text)) return text ? [Number(text)] : [];
   const bare = withoutFootnoteMarks(text).replace(/^n[.úºomer° ]{1,6}/i, "");
   if (!/^\d{1,4}(?!\d|[.,]\d{2,3}\b(?!,))/.test(bare)) return [];
   const [, from, to] = /^(\d{1,4}) ?(?:[-–]|al?) ?(\d{1,4})\.?$/.exec(bare)?.map(Number) ?? [];
@@ -103,6 +105,7 @@ export function readOrders(text: string): number[] {
 
 /** Null for an empty cell, or one that says the post went unfilled. What follows a registry number is dropped. */
 export function readPerson(text: string): string | null {
+  if (!text) return null;
   const name = tidyPersonName(
     text
       .slice(0, 200)

@@ -19,10 +19,9 @@ function levelMarks(cells: TextRun[][]): TextRun[] {
     (lines === cells.find((cell) => cell.length > 0) &&
       lines.filter(({ text }) => /^\d+\.?$/.test(text)).length === levels.length);
   const marks = cells.find(
-    (levels, at) =>
-      levels.length > 1 &&
+    (levels) =>
+      levels.length > 0 &&
       levels.every(({ text }) => (readLevel(text) ?? 0) >= 10) &&
-      cells.slice(0, at).some((lines) => lines.some(({ text }) => /\p{L}{4}/u.test(text))) &&
       cells.some((lines) => lines !== levels && tells(lines, levels)),
   );
   return marks ?? [];
@@ -44,25 +43,43 @@ function stripAbove(next: TextRun, previous: TextRun, lines: TextRun[]): number 
   return chosen.y - next.size * 0.75;
 }
 
-/** The heights of the lines that would part a row holding several posts. */
-export function rowLinesFor(row: WordCell[]): number[] {
-  const cells = row.map((cell) => wholeLines(cell.words));
-  const marks = levelMarks(cells);
-  if (marks.length === 0) return [];
-  const posts = cells.find((lines) => lines.some(({ text }) => namesPost(text))) ?? [];
-  const units = posts.filter(({ text }, at) => namesUnit(text) && !isUnfinished(posts[at - 1]?.text ?? ""));
-  const firstPost = posts.find(({ text }) => namesPost(text))?.y ?? 0;
-  const unitsFollowPosts =
-    units.every(({ y }) => y > firstPost) && units.some(({ y }) => y > (marks.at(-1)?.y ?? 0));
+/** The heights of the lines that would part a table's rows, where several share a box. */
+export function missingRowLines(rows: WordCell[][]): number[] {
+  const boxes = rows
+    .map((row) => row.map((cell) => wholeLines(cell.words)))
+    .map((cells) => ({ cells, marks: levelMarks(cells) }))
+    .filter(({ marks }) => marks.length > 0);
+  return boxes.flatMap(({ cells, marks }) =>
+    marks.length > 1 || boxes.length === 1 ? rowLinesIn(cells, marks) : [],
+  );
+}
 
-  return marks.slice(1).map((mark, at) => {
+function rowLinesIn(cells: TextRun[][], marks: TextRun[]): number[] {
+  const titles = (lines: TextRun[]): number => lines.filter(({ text }) => namesPost(text)).length;
+  const posts = cells.reduce((most, lines) => (titles(lines) > titles(most) ? lines : most), []);
+  const units = posts.filter(({ text }, at) => namesUnit(text) && !isUnfinished(posts[at - 1]?.text ?? ""));
+  /** The first unit named after the post whose level is `mark`. */
+  const unitAfter = (mark: TextRun, limit: number): TextRun | undefined => {
+    const post = posts.find(
+      ({ text, y }) => y > mark.y - mark.size * 1.5 && y < limit - mark.size && namesPost(text),
+    );
+    return units.find(({ y }) => y > Math.max(post?.y ?? 0, mark.y) + 1 && y < limit);
+  };
+
+  // A unit is the heading of the next row, unless this annex names each unit close under its post.
+  const last = unitAfter(marks.at(-1) as TextRun, Infinity);
+  const isNear = (line: TextRun): boolean =>
+    !!last && line.y > last.y - last.size * 1.6 && (line.y < last.y || !posts.includes(line));
+  const unitsFollowPosts = cells.flat().some(isNear);
+  const lines = marks.slice(1).map((mark, at) => {
     const previous = marks[at] as TextRun;
-    const post = posts.find(({ text, y }) => y > previous.y - mark.size * 1.5 && namesPost(text));
-    const postEnd = post && post.y < mark.y - mark.size ? Math.max(post.y, previous.y) : previous.y;
-    // A unit's heading goes with the row below it.
-    const heading = units.find(({ y }) => !unitsFollowPosts && y > postEnd + 1 && y < mark.y);
-    return stripAbove(heading ?? mark, previous, cells.flat());
+    return stripAbove(
+      (unitsFollowPosts ? undefined : unitAfter(previous, mark.y)) ?? mark,
+      previous,
+      cells.flat(),
+    );
   });
+  return last && !unitsFollowPosts ? [...lines, last.y - last.size * 0.75] : lines;
 }
 
 /** The middle of the widest strip between `from` and `to` that the fewest runs cross. */
@@ -130,7 +147,7 @@ export function unruledTable(
   );
   const body = rest.slice(0, end < 0 ? undefined : end).flat();
   const columns = labels.length > 0 ? guttersUnder(labels, body) : before?.down.map(({ at }) => at);
-  if (!columns || !body[0] || !body.some(({ text }) => readLevel(text))) return null;
+  if (!columns || !body[0] || (labels.length === 0 && !body.some(({ text }) => readLevel(text)))) return null;
 
   const heights = [...header, ...body].map(middleOf);
   const [top, bottom] = [Math.min(...heights) - 3, Math.max(...heights) + 3];

@@ -2,6 +2,7 @@ import { groupBy, remembered } from "@destinos/core";
 import { spelledDays } from "../../../domain/calendar.ts";
 import { drawnPages, type DrawnPage, type DrawnWord } from "../../pdfDrawing.ts";
 import { linesOf, mainTurn, runOf, seenAt, textOfLine } from "../../pdfText.ts";
+import { isLabel } from "../annex/labels.ts";
 import { joinLines } from "../annex/phrases.ts";
 import {
   isAnnexTitle,
@@ -13,7 +14,7 @@ import {
   type Grid,
   type Layout,
 } from "../layout.ts";
-import { rowLinesFor, unruledTable } from "./missingRules.ts";
+import { missingRowLines, unruledTable } from "./missingRules.ts";
 import { paragraphsOf, type Word } from "./paragraphs.ts";
 import { cellsIn, framesOf, middleOf, type Frame, type Rules, type WordCell } from "./ruledTables.ts";
 
@@ -48,7 +49,11 @@ function wordAt(turn: number, word: DrawnWord): Word {
 
 /** The page as it is seen when turned so that most of its text reads across. */
 function turned(page: DrawnPage): { words: Word[]; rules: Rules } {
-  const turn = mainTurn(page.words);
+  // On a page with few rows, labels set on their side may outnumber the other words.
+  const isMixed = page.words.some(({ turn }) => turn !== page.words[0]?.turn);
+  const turn = mainTurn(
+    isMixed ? page.words.filter(({ text }) => text.length > 4 && !isLabel(text)) : page.words,
+  );
   const rules: Rules = { across: [], down: [] };
   for (const [left, bottom, right, top] of page.rules) {
     const [[x1, y1], [x2, y2]] = [seenAt(turn, left, bottom), seenAt(turn, right, top)];
@@ -62,7 +67,7 @@ function turned(page: DrawnPage): { words: Word[]; rules: Rules } {
 function gridIn(frame: Frame, words: Word[]): Grid {
   let rows = cellsIn(frame, words);
   const [from, to] = [rows[0]?.[0]?.left ?? 0, rows[0]?.at(-1)?.right ?? 0];
-  const missing = rows.flatMap(rowLinesFor).map((at) => ({ at, from, to }));
+  const missing = missingRowLines(rows).map((at) => ({ at, from, to }));
   if (missing.length > 0) rows = cellsIn({ ...frame, across: [...frame.across, ...missing] }, words);
   const cells = new Map<WordCell, Cell>();
   const cellOf = ({ left, right, words: inside }: WordCell): Cell => ({
