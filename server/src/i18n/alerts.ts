@@ -8,6 +8,7 @@ export const alertsEn = {
   alertLead_reminder:
     "The call of {{date}} ({{reference}}) is about to close. It lists these posts that you follow:",
   alertLead_result: "The gazette of {{date}} ({{reference}}) decides on these posts that you follow:",
+  alertCode: "code {{code}}",
   alertMore: "and {{count}} more",
   alertCloses: "Closes on {{date}}.",
   alertClosesNext: "It has several closing dates. The next is {{date}}.",
@@ -33,6 +34,7 @@ export const alertsEs: typeof alertsEn = {
   alertLead_reminder:
     "El plazo de la convocatoria del {{date}} ({{reference}}) está a punto de terminar. Incluye estos puestos que sigues:",
   alertLead_result: "El BOE del {{date}} ({{reference}}) resuelve sobre estos puestos que sigues:",
+  alertCode: "código {{code}}",
   alertMore: "y {{count}} más",
   alertCloses: "Plazo hasta el {{date}}.",
   alertClosesNext: "Tiene varios plazos. El próximo termina el {{date}}.",

@@ -16,27 +16,36 @@ export interface News {
 /** A wide saved search can find hundreds of posts in one call. */
 const POSTS_IN_A_MAIL = 50;
 
+const lines = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join("\n");
+
 function titleOf({ kind, item, language }: News): string {
   const { nature } = item;
   const isAmendment = kind !== "reminder" && (nature === "correction" || nature === "annulment");
   return translate[language](`alertTitle_${isAmendment ? nature : kind}`);
 }
 
-function namesOf({ posts }: News): string[] {
-  return posts
-    .toSorted((a, b) => compareText(a.city, b.city) || compareText(a.postName, b.postName))
-    .map(
-      ({ postName, missionName, city }) =>
-        `${postName}, ${missionName}${missionName.endsWith(city) ? "" : ` (${city})`}`,
-    );
+function inOrder(posts: Post[]): Post[] {
+  return posts.toSorted((a, b) => compareText(a.city, b.city) || compareText(a.postName, b.postName));
 }
 
-/** The first name, and how many follow. */
-function shortList(news: News): string {
-  const [first = "", ...rest] = namesOf(news);
-  return rest.length > 0
-    ? `${first} ${translate[news.language]("alertMore", { count: rest.length })}`
-    : first;
+function nameOf({ postName, missionName, city }: Post): string {
+  return `${postName}, ${missionName}${missionName.endsWith(city) ? "" : ` (${city})`}`;
+}
+
+/** The first post, and how many follow. */
+function shortList({ posts, language }: News): string {
+  const [first = "", ...rest] = inOrder(posts).map(nameOf);
+  return rest.length > 0 ? `${first} ${translate[language]("alertMore", { count: rest.length })}` : first;
+}
+
+/** The code tells twin posts apart, and is what an application asks for. */
+function longList({ posts, language }: News): string {
+  const t = translate[language];
+  const listed = inOrder(posts)
+    .slice(0, POSTS_IN_A_MAIL)
+    .map((post) => `- ${nameOf(post)}${post.postCode ? `, ${t("alertCode", { code: post.postCode })}` : ""}`);
+  const count = posts.length - listed.length;
+  return lines(...listed, count > 0 && t("alertMore", { count }));
 }
 
 /** Null where there is no date to give, as for a call that was annulled. */
@@ -50,8 +59,6 @@ function deadlineOf({ kind, call, today, language }: News): string | null {
   return t(call.closingDates.length === 1 ? "alertCloses" : "alertClosesNext", { date });
 }
 
-const lines = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join("\n");
-
 /** For a phone's notification, and the list of past alerts. */
 export function shortText(news: News): { title: string; body: string } {
   return { title: titleOf(news), body: lines(shortList(news), deadlineOf(news)) };
@@ -64,18 +71,13 @@ export function mailText(
 ): { subject: string; text(unsubscribeUrl: string): string } {
   const { kind, item, call, language } = news;
   const t = translate[language];
-  const names = namesOf(news);
-  const unlisted = names.length - POSTS_IN_A_MAIL;
   const dates = call.closingDates.map(
     ({ day, label }) => `- ${formatDay(day, language)}${label ? `: ${label}` : ""}`,
   );
   const isToApply = kind !== "result" && dates.length > 0;
   const paragraphs = [
     t(`alertLead_${kind}`, { reference: item.gazetteRef, date: formatDay(item.publishedOn, language) }),
-    lines(
-      ...names.slice(0, POSTS_IN_A_MAIL).map((name) => `- ${name}`),
-      unlisted > 0 && t("alertMore", { count: unlisted }),
-    ),
+    longList(news),
     lines(
       deadlineOf(news),
       ...(isToApply && dates.length > 1 ? dates : []),

@@ -13,7 +13,7 @@ export interface Thread {
   followUps: Item[];
 }
 
-export type Post = Pick<Posting, "postName" | "missionName" | "city">;
+export type Post = Pick<Posting, "postName" | "postCode" | "missionName" | "city">;
 
 /** No call stays open this long, unless a newer item reopens it. */
 export const RECENT_DAYS = 180;
