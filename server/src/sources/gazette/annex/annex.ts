@@ -21,7 +21,7 @@ import { isHeaderRow, isLabel, rolesOf } from "./labels.ts";
 import { namesUnit } from "./phrases.ts";
 import { ProseReader, sentencesOf } from "./prose.ts";
 import { readTable, type Table } from "./table.ts";
-import { codesIn, holdsFigure, readLevel } from "./values.ts";
+import { codesIn, holdsFigure, readLevel, readPerson } from "./values.ts";
 
 /** Rows that share a header. */
 interface Part {
@@ -66,7 +66,8 @@ function isPost({ fields, inTable }: Draft): boolean {
   return (
     hasCode ||
     /\d/.test(textOf(fields.allowance)) ||
-    (isNamed && (inTable || fields.person !== undefined || readLevel(textOf(fields.level)) !== null))
+    (isNamed &&
+      (inTable || readPerson(textOf(fields.person)) !== null || readLevel(textOf(fields.level)) !== null))
   );
 }
 

@@ -145,7 +145,7 @@ function columnFor({ role, fits, tells }: Figure, candidates: Candidate[]): Cand
   if (confirmed.length > 0) return role === "allowance" && named.length > 0 ? named : confirmed;
   const unknown = candidates.filter(
     ({ column, values, roles }) =>
-      roles.length === 0 &&
+      roles.every((other) => refutes(values, other)) &&
       (column.proposed.every((other) => refutes(values, other)) ||
         (role === "code" && column.proposed.includes("post"))) &&
       share(values, fits) >= 0.8 &&

@@ -78,7 +78,7 @@ function postOf({ fields, above }: Draft): PostCell {
   if (above.length === 0) return own;
   const names = namesIn(above);
   const last = names.at(-1) ?? "";
-  if (!own.name || (namesPost(last) && !namesPost(own.name)))
+  if (!own.name || (namesPost(last) && continues(last, own.name)))
     return readPostCell([...above, ...(fields.post ?? [])]);
   return { ...own, headings: [...names, ...own.headings] };
 }

@@ -24,7 +24,7 @@ const MISSION = startingWith(
   `embajadas?|emb|consulados?|cons|c g|mis|mision(es)?|r|rep|repr(es)?|reper|representacion(es)?`,
 );
 const POST = startingWith(`
-  jef[ea]s?|j de|segund[oa] jef\\w+|(vice)?secretari[oa]|(vice)?canciller|(vice)?consul|consejer[oa]|agregad[oa]
+  jef[ea]s?|j (de|secc?|serv|neg|area)\\w*|segund[oa] jef\\w+|(vice)?secretari[oa]|(vice)?canciller|(vice)?consul|consejer[oa]|agregad[oa]
   (sub|vice)?directora?|coordinadora?|tecnic[oa]|vocal|asesora?|auxiliar|ayudante|adjunt[oa]|operadora?|analista
   programadora?|gestora?|(sub)?inspectora?|interventora?|administradora?|gerente|(sub)?delegad[oa]|cajer[oa]|habilitad[oa]
   abogad[oa]|letrad[oa]|traductora?|interprete|encargad[oa]|responsable|especialista|monitora?|supervisora?|embajadora?

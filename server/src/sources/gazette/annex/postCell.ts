@@ -1,7 +1,8 @@
 // A post's cell may hold its units, its name and its code, cut into lines anywhere.
 import { collapseSpace } from "@destinos/core";
+import { missionTypeIn } from "../../../domain/missions.ts";
 import { MAX_CELL_LENGTH } from "../layout.ts";
-import { BOTH_GENDERS, continues, joinLines, namesPost, namesUnit } from "./phrases.ts";
+import { BOTH_GENDERS, continues, isUnfinished, joinLines, namesPost, namesUnit } from "./phrases.ts";
 import { CODE, codesIn, withoutFootnoteMarks } from "./values.ts";
 
 export interface PostCell {
@@ -72,14 +73,20 @@ function markedNames(paragraphs: readonly string[], postIsKnown: boolean): strin
   return names;
 }
 
+/** Whether a line is more of the name before it. `wrapped` is true where the line before had no room for it. */
 function joins(last: string, line: string, wrapped: boolean): boolean {
   if (line.startsWith(CODE_MARK)) return true;
   if (last.endsWith(CODE_MARK)) return false;
   if (continues(last, line)) return true;
   if (FULL_STOP.test(last)) return false;
-  if (MAYBE_SECRETARIAT.test(last) && namesPost(line) && !ADJECTIVE.test(line)) return false;
-  if (namesPost(last)) return !namesUnit(line) && !(last.endsWith(".") && !wrapped && !namesPost(line));
-  return wrapped && (!opensName(line) || ADJECTIVE.test(line));
+  const isNewName = opensName(line) && !ADJECTIVE.test(line);
+  if (namesUnit(last)) return wrapped && !isNewName;
+  // A name with no known first word ends at a stop, or where a known one starts.
+  if (!namesPost(last)) return !isNewName && (wrapped || (line.includes(CODE_MARK) && !last.endsWith(".")));
+  if (MAYBE_SECRETARIAT.test(last) && isNewName) return false;
+  // "Jefe de Servicio / Inspección" is one name, and "Canciller / Embajada en Perú" is two.
+  if (namesUnit(line)) return wrapped && !last.endsWith(".") && !missionTypeIn(line) && !/ en /i.test(line);
+  return wrapped || !last.endsWith(".") || namesPost(line);
 }
 
 const unmarked = (text: string): string => collapseSpace(text.replaceAll(CODE_MARK, " "));
@@ -101,8 +108,20 @@ function postAmong(names: string[]): number {
   return known ?? names.findLastIndex((text) => !namesUnit(text) && /\p{L}{2}/u.test(text));
 }
 
+/** A cell with no post may name it on its unit's line: "Embajada en Cuba - Canciller". */
+function partedFromUnit(text: string): string[] {
+  const start = [...text.matchAll(/ (?=\p{Lu})/gu)].find(
+    ({ index }) =>
+      !isUnfinished(text.slice(0, index).replace(/[,-]$/, "")) &&
+      namesPost(text.slice(index + 1)) &&
+      !ADJECTIVE.test(text.slice(index + 1)),
+  )?.index;
+  return start ? [text.slice(0, start).replace(/[ ,:–-]+$/, ""), text.slice(start + 1)] : [text];
+}
+
 export function readPostCell(paragraphs: readonly string[]): PostCell {
-  const marked = markedNames(paragraphs, paragraphs.some(namesPost));
+  const whole = markedNames(paragraphs, paragraphs.some(namesPost));
+  const marked = postAmong(whole) < 0 ? whole.flatMap(partedFromUnit) : whole;
   const at = postAmong(marked);
   const names = marked.map(unmarked);
   const post = names[at] ?? "";

@@ -4,7 +4,7 @@ import { isFilled, textOf, type Row } from "../layout.ts";
 import { addField, type Draft } from "./draft.ts";
 import type { Drafts } from "./drafts.ts";
 import { isLabel, labelOf, rolesOf, type Role } from "./labels.ts";
-import { namesPost, namesUnit } from "./phrases.ts";
+import { isUnfinished, namesPost, namesUnit } from "./phrases.ts";
 import { codesIn, readOrders } from "./values.ts";
 
 interface Field {
@@ -15,7 +15,7 @@ interface Field {
 /** A stop that ends a sentence, unlike those of "N.º", "C. específico" or "Núm. orden". */
 const STOP = /(?<!\b(?:[cnr]|n[úu]m|comp\w{0,2}|c[oó]d|ads\w?|niv))[.;] /gi;
 const UNSTOPPED_FIGURE =
-  /(?<=^|[.;,] )(nivel(?: c\.? ?d\.?)?|(?:sub)?grupo|complemento específico) (?=[\dAC]\d)/gi;
+  /(?<=^|[.;,] )(?:(?:y|con)(?: un)? )?(nivel(?: c\.? ?d\.?)?(?= \d)|(?:sub)?grupo|complemento específico(?: anual)?)(?: de)? (?=[AC]?\d)/gi;
 const MAX_LABEL_WORDS = 7;
 
 /** The label at the end of the text before a colon. */
@@ -118,7 +118,7 @@ export class ProseReader {
         else if (words.includes("adjudicado") || words.includes("convocado")) this.leaveAside();
       }
       // "Conocimientos de:" inside a list of merits is one more line of it.
-      if (field.label && this.open && rolesOf(field.label).length === 0)
+      if (field.label && this.open && (rolesOf(field.label).length === 0 || isUnfinished(field.label)))
         this.readUnlabelled(`${field.label}: ${field.value}`.trim());
       else if (field.label) this.readField(field);
       else this.readUnlabelled(field.value);

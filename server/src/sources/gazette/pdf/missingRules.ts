@@ -108,7 +108,12 @@ function guttersUnder(labels: TextRun[], body: TextRun[]): number[] {
 
 /** The first and last lines of a header, which may take several. */
 function headerLines(lines: TextRun[][]): [first: number, end: number] | null {
-  const main = lines.findIndex((line) => line.length > 2 && isHeaderRow(line.map(({ text }) => text)));
+  // The wide spaces of justified prose can also part a few label words from the rest.
+  const isMostlyLabels = (texts: string[]): boolean =>
+    texts.length > 2 && texts.filter(isLabel).length * 2 > texts.length;
+  const main = lines
+    .map((line) => line.map(({ text }) => text))
+    .findIndex((texts) => isMostlyLabels(texts) && isHeaderRow(texts));
   const joins = (at: number, neighbour: number): boolean => {
     const [line, near] = [lines[at], lines[neighbour]?.[0]];
     if (!line?.[0] || !near || Math.abs(line[0].y - near.y) > near.size * 1.7) return false;
