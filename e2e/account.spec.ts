@@ -60,6 +60,11 @@ test("a guest's Restore carries on, and its notice goes with a sign-out or a ref
   await app.button("Close").click();
   await expect(app.text(/^GO has expired/)).toBeVisible();
   await expect(app.text("GO is active.")).toHaveCount(0);
+
+  const json = { code: "unavailable", message: "" };
+  await page.route("**/api/entitlements/verify", (route) => route.fulfill({ status: 503, json }));
+  await app.button("Restore purchases").click();
+  await expect(app.text(/could not be restored/)).toBeVisible();
 });
 
 test("Profile shows a pending purchase until it is approved, also after a restart", async ({ app, page }) => {

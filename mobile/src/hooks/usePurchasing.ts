@@ -23,7 +23,9 @@ export interface Purchasing {
 type News = Exclude<PurchaseOutcome, "cancelled" | "pending" | "unconfirmed"> | "restoreFailed";
 
 /** Backing out needs no notice, and `useWaitingFor` gives the other two for as long as they last. */
-function newsOf(outcome: PurchaseOutcome): News | null {
+function newsOf(outcome: PurchaseOutcome, action: Action): News | null {
+  // In Profile, Restore is a screen's length below the plan's own notices, so it needs an answer beside it.
+  if (action === "restore" && outcome === "unconfirmed") return "restoreFailed";
   return outcome === "cancelled" || outcome === "pending" || outcome === "unconfirmed" ? null : outcome;
 }
 
@@ -51,7 +53,7 @@ export function usePurchasing(): Purchasing {
     mutationFn: (action: Action) =>
       action === "restore" ? purchases.restore(confirm) : purchases.buy(action, confirm),
     onMutate: () => setOutcome(null),
-    onSuccess: (ended) => setOutcome(newsOf(ended)),
+    onSuccess: (ended, action) => setOutcome(newsOf(ended, action)),
     onError: () => setOutcome("restoreFailed"),
     onSettled: () => void client.invalidateQueries({ queryKey: [PERSONAL] }),
   });
