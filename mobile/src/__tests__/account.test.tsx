@@ -115,6 +115,15 @@ test("signing out of an account that is already deleted leaves no token to send"
   expect(await SecureStore.getItemAsync("signedOut.1")).toBeNull();
 });
 
+test("a read that is refused just after a sign-out does not lead to Sign-in", async () => {
+  await phoneWith({});
+  const { api, lifecycle } = await openApp();
+  const sessionEnded = jest.spyOn(lifecycle, "sessionEnded");
+  serverAnswers({ "GET /me": { code: "unauthorized", message: "" } });
+  await expect(api("me", {})).rejects.toMatchObject({ code: "unauthorized" });
+  expect(sessionEnded).not.toHaveBeenCalled();
+});
+
 test("started on a locked iPhone, the app waits for the keychain and does not sign out", async () => {
   await subscriberWith({});
   const { session } = await openApp();

@@ -76,7 +76,9 @@ export function createApi(options: ApiOptions): Api {
     // Reconnecting fetches everything again. If any answer counted, one failing route among good ones would loop.
     if (startedOffline) onlineManager.setOnline(true);
     if (!(reply instanceof Refusal)) return reply as never;
-    if (token === options.token()) options.onRefusal(reply, name);
+    // A screen may read once more just after a sign-out. That is refused, but no session has ended.
+    const readAsGuest = !token && endpoint.method === "GET" && reply.code === "unauthorized";
+    if (token === options.token() && !readAsGuest) options.onRefusal(reply, name);
     throw reply;
   };
 }
