@@ -87,12 +87,12 @@ test("offline past the renewal date the plan is unconfirmed, and returns with th
   page,
 }) => {
   await app.signInWithGo();
-  await app.api("POST", "/local/store/events", { account: await app.deviceId(), type: "renew" });
   await app.goOffline();
   await page.clock.setSystemTime(Date.now() + 8 * 86_400_000);
   await page.reload();
   await expect(app.text(/^Could not confirm/)).toBeVisible();
   await expect(app.text(/expired/)).toHaveCount(0);
+  await app.api("POST", "/local/store/events", { account: await app.deviceId(), type: "renew" });
   await page.context().setOffline(false);
   await expect(app.text(/^Renews on/)).toBeVisible();
 });
