@@ -36,7 +36,7 @@ test("the basic filters and the sort order", async ({ app, page }) => {
   await page.getByRole("radio", { name: "United States" }).click();
   await app.button("Mission type").click();
   await page.getByRole("radio", { name: "Consulate" }).click();
-  await app.button("By city").click();
+  await app.button("Sort by").click();
   await page.getByRole("radio", { name: "By allowance" }).click();
   const { items, total } = await app.api("GET", "/postings?country=US&missionType=consulate&sort=allowance");
   await expect(app.heading(`${total} postings`)).toBeVisible();

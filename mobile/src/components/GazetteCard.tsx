@@ -1,49 +1,54 @@
-import type { GazetteItem, GazetteNature } from "@destinos/core";
+import type { GazetteItem } from "@destinos/core";
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
-import { View } from "react-native";
+import { memo, useContext, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
-import { layout, size } from "@/theme";
-import { Badge, type Tone } from "./base/Badge";
+import { layout, space } from "@/theme";
+import { Badge } from "./base/Badge";
 import { LinkCard } from "./base/Card";
-import { Icon } from "./base/Icon";
 import { Txt } from "./base/Txt";
+import { closingText, itemStatus, otherMinistry, readingGap, subjectOf } from "./gazette/callWords";
+import { Marked, QueryContext } from "./search/Marked";
 
-const NATURE_TONES: Partial<Record<GazetteNature, Tone>> = {
-  call: "success",
-  correction: "warning",
-  unfilled: "warning",
-  annulment: "danger",
-};
+const styles = StyleSheet.create({ card: { gap: space.small } });
 
 export function openGazetteItem(id: string): void {
   router.push({ pathname: "/gazette/[id]", params: { id } });
 }
 
 export const GazetteCard = memo(function GazetteCard({ item }: { item: GazetteItem }): ReactElement {
-  const { t, day } = useWords();
+  const words = useWords();
+  const { t, day } = words;
+  const today = useToday();
+  const query = useContext(QueryContext);
+  const ministry = otherMinistry(words, item);
+  const closing = closingText(words, item, today);
+  const gap = readingGap(item);
   const matched = t("gazette.matched", { count: item.matchedPostingIds.length });
   return (
-    <LinkCard onPress={() => openGazetteItem(item.id)}>
-      <View style={layout.spread}>
-        <Txt kind="title">{item.gazetteRef}</Txt>
-        <Badge label={t(`gazette.natures.${item.nature}`)} tone={NATURE_TONES[item.nature]} />
-      </View>
-      <Txt numberOfLines={4}>{item.title}</Txt>
-      {item.places.length > 0 && (
-        <View style={layout.row}>
-          <Icon name="location-outline" points={size.smallIcon} />
-          <Txt kind="label" ink="accent" numberOfLines={2} style={layout.fill}>
-            {item.places.join(", ")}
-          </Txt>
-        </View>
-      )}
-      <View style={layout.spread}>
-        <Txt kind="caption" ink="muted">
-          {day(item.publishedOn)}
+    <LinkCard onPress={() => openGazetteItem(item.id)} style={styles.card}>
+      <Txt kind="title">
+        <Marked text={subjectOf(words, item, query)} />
+      </Txt>
+      {ministry && (
+        <Txt kind="label" ink="accent">
+          <Marked text={ministry} />
         </Txt>
-        <Txt kind="caption" ink="muted" style={layout.shrink}>
-          {item.textRead ? matched : `${matched} · ${t("gazette.unreadShort")}`}
+      )}
+      <View style={layout.wrap}>
+        <Badge {...itemStatus(words, item, today)} />
+        {closing && <Txt kind="label">{closing}</Txt>}
+      </View>
+      <Txt kind="caption" ink="muted" numberOfLines={2}>
+        <Marked text={item.title} />
+      </Txt>
+      <View style={layout.spread}>
+        <Txt kind="caption" style={layout.shrink}>
+          <Marked text={`${item.gazetteRef} · ${day(item.publishedOn)}`} />
+        </Txt>
+        <Txt kind="caption" ink={gap ? "warning" : "text"} style={layout.shrink}>
+          {gap ? `${matched} · ${t(`gazette.gapsShort.${gap}`)}` : matched}
         </Txt>
       </View>
     </LinkCard>

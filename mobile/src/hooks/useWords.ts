@@ -25,7 +25,7 @@ export interface Words {
   /** The day and the time of an instant, in the phone's zone. */
   localDay(instant: string | number): string;
   localTime(instant: string | number): string;
-  country(posting: Posting): string;
+  country(place: Pick<Posting, "countryNameEs" | "countryNameEn">): string;
   problem(error: unknown): string;
 }
 
@@ -40,7 +40,7 @@ function wordsIn(language: Language): Words {
     day: (day) => formatDay(day, language),
     localDay: (instant) => formatDay(format(new Date(instant), "yyyy-MM-dd"), language),
     localTime: (instant) => format(new Date(instant), "HH:mm"),
-    country: (posting) => (language === "es" ? posting.countryNameEs : posting.countryNameEn),
+    country: (place) => (language === "es" ? place.countryNameEs : place.countryNameEn),
     problem(error) {
       if (error instanceof Unreachable) return t("problems.unreachable");
       const code = error instanceof Refusal ? error.code : null;

@@ -13,6 +13,7 @@ import { legalEn, legalEs } from "./legal";
 import { payEn, payEs } from "./pay";
 import { planEn, planEs } from "./plan";
 import { postingsEn, postingsEs } from "./postings";
+import { searchEn, searchEs } from "./search";
 import { sourcesEn, sourcesEs } from "./sources";
 
 export const en = {
@@ -30,6 +31,7 @@ export const en = {
   ...payEn,
   ...planEn,
   ...postingsEn,
+  ...searchEn,
   ...sourcesEn,
 };
 export const es: typeof en = {
@@ -47,6 +49,7 @@ export const es: typeof en = {
   ...payEs,
   ...planEs,
   ...postingsEs,
+  ...searchEs,
   ...sourcesEs,
 };
 

@@ -16,6 +16,7 @@ import { DEFAULT_PREFERENCES, preferencesSchema } from "@/application/preference
 import { heldReceiptsSchema, Purchases } from "@/application/purchases";
 import { PushRegistration } from "@/application/pushRegistration";
 import { createQueries } from "@/application/queries";
+import { NO_RECENT_SEARCHES, recentSearchesSchema } from "@/application/recentSearches";
 import { accountSchema, Session, SIGNED_OUT } from "@/application/session";
 import { SignOuts } from "@/application/signOuts";
 import { createApi } from "./apiClient";
@@ -38,12 +39,13 @@ async function openDeviceId(): Promise<string> {
 }
 
 async function openStored() {
-  const [deviceId, preferences, account, favourites, receipts] = await Promise.all([
+  const [deviceId, preferences, account, favourites, receipts, recentSearches] = await Promise.all([
     openDeviceId(),
     openKeptStore(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
     openKeptStore(AsyncStorage, "account.1", accountSchema, SIGNED_OUT),
     openKeptStore(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
     openKeptStore(AsyncStorage, "receipts.1", heldReceiptsSchema, { receipts: [] }),
+    openKeptStore(AsyncStorage, "recentSearches.1", recentSearchesSchema, NO_RECENT_SEARCHES),
   ]);
   const ownPay = await openKeptStore(
     AsyncStorage,
@@ -51,7 +53,7 @@ async function openStored() {
     ownPaySchema,
     firstOwnPay(preferences.getState()),
   );
-  return { deviceId, preferences, ownPay, account, favourites, receipts };
+  return { deviceId, preferences, ownPay, account, favourites, receipts, recentSearches };
 }
 
 export async function createServices(openDevice: OpenDevice) {
@@ -135,6 +137,7 @@ export async function createServices(openDevice: OpenDevice) {
     queries,
     preferences: stored.preferences,
     ownPay: stored.ownPay,
+    recentSearches: stored.recentSearches,
     session,
     favourites,
     purchases,

@@ -15,10 +15,20 @@ const styles = StyleSheet.create({
   clear: { position: "absolute", right: 0 },
 });
 
-/** Holds the typed text itself, so that a keystroke renders only this. Its owner empties it by changing its key. */
-export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: string): void }): ReactElement {
+interface Props {
+  hint: string;
+  /** Follows the text whenever typing pauses. */
+  onSearch(query: string): void;
+  startsWith?: string;
+  onFocus?(): void;
+  /** The user has left the box, or pressed its search key. */
+  onFinish?(query: string): void;
+}
+
+/** Holds the typed text itself, so that a keystroke renders only this. Its owner resets it by changing its key. */
+export function SearchBox({ hint, onSearch, startsWith = "", onFocus, onFinish }: Props): ReactElement {
   const { t } = useWords();
-  const [text, setText] = useState("");
+  const [text, setText] = useState(startsWith);
   const searchLater = useDebounced(onSearch);
   const change = (typed: string): void => {
     searchLater(typed);
@@ -32,6 +42,8 @@ export function SearchBox({ hint, onSearch }: { hint: string; onSearch(query: st
         placeholder={hint}
         value={text}
         onChangeText={change}
+        onFocus={onFocus}
+        onBlur={() => onFinish?.(text)}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         autoCapitalize="none"

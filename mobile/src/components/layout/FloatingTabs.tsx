@@ -55,7 +55,7 @@ export function FloatingTabs({ state, navigation, insets }: Props): ReactElement
   return (
     <View style={[styles.margin, { paddingBottom: insets.bottom + space.small }]}>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const [active, icon] = [index === state.index, TAB_ICONS[name as TabName]];
           const ink = active ? "accent" : "muted";
           return (
@@ -66,7 +66,8 @@ export function FloatingTabs({ state, navigation, insets }: Props): ReactElement
               onPress={() => {
                 // The active tab's list listens for this, and scrolls to its top.
                 navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-                if (!active) navigation.navigate(name);
+                // A list's params are its filter, which it keeps while another tab is in view.
+                if (!active) navigation.navigate(name, params);
               }}
               style={styles.tab}
             >

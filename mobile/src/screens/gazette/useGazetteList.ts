@@ -1,4 +1,4 @@
-import type { GazetteFilter, ResponseOf } from "@destinos/core";
+import type { GazetteFilter, GazetteKind, ResponseOf } from "@destinos/core";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { PUBLIC } from "@/application/queries";
@@ -14,7 +14,7 @@ export interface GazetteList extends PagedList<ResponseOf<"gazette">> {
   savedOnly: boolean;
 }
 
-export function useGazetteList(filter: GazetteFilter): GazetteList {
+function useListOf(filter: GazetteFilter): GazetteList {
   const { client, queries } = useServices();
   const query = useInfiniteQuery({ ...queries.gazette(filter), placeholderData: keepPreviousData });
   const list = usePages(query);
@@ -38,4 +38,31 @@ export function useGazetteList(filter: GazetteFilter): GazetteList {
   if (!found || !savedAt) return { ...list, savedOnly: false };
   const data = { pages: [found], pageParams: [0] };
   return { ...list, ...found, data, dataUpdatedAt: savedAt, hasNextPage: false, savedOnly: true };
+}
+
+export interface GazetteTabs {
+  kind: GazetteKind;
+  list: GazetteList;
+  /** What the other tab has, where the chosen one has nothing. */
+  elsewhere: { kind: GazetteKind; total: number } | null;
+}
+
+/**
+ * The items of the filter's tab. Until the user picks a tab that is Calls, unless only Resolutions has results,
+ * as for "adjudicación" or an award's reference.
+ */
+export function useGazetteList(filter: GazetteFilter): GazetteTabs {
+  const kind = filter.kind ?? "call";
+  const otherKind = kind === "call" ? "resolution" : "call";
+  const asked = useMemo(() => ({ ...filter, kind, q: filter.q?.trim() ?? "" }), [filter, kind]);
+  const list = useListOf(asked);
+  const isEmpty = Boolean(list.data) && list.total === 0;
+  // While the first tab has results, this is the same query again, and costs no request.
+  const other = useListOf(
+    useMemo(() => (isEmpty ? { ...asked, kind: otherKind } : asked), [isEmpty, asked, otherKind]),
+  );
+
+  if (!isEmpty || other.items[0]?.kind !== otherKind) return { kind, list, elsewhere: null };
+  if (!filter.kind) return { kind: otherKind, list: other, elsewhere: null };
+  return { kind, list, elsewhere: { kind: otherKind, total: other.total } };
 }

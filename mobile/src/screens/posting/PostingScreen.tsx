@@ -1,40 +1,44 @@
-import { newestFirst, type Posting } from "@destinos/core";
+import { ministryName, newestFirst, type Posting, type ResponseOf } from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { Block, Fact, Heading } from "@/components/base/Card";
+import { Block, Fact } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { FavouriteStar } from "@/components/FavouriteStar";
-import { GazetteCard } from "@/components/GazetteCard";
+import { Timeline } from "@/components/gazette/Timeline";
 import { PageTitle, Scroller, StackPage } from "@/components/layout/Page";
 import { Freshness, Loaded, Waiting } from "@/components/layout/QueryStates";
 import { CompareButton } from "@/components/pay/CompareButton";
 import { PostingNet, PostingPay } from "@/components/pay/PostingPay";
+import { officeOf } from "@/components/PostingCard";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
+import { CallBanner, Duties, WhoMayApply } from "./Applying";
 import { CitySection } from "./CitySection";
 import { HoldersSection } from "./HoldersSection";
 
-function PostFacts({ posting }: { posting: Posting }): ReactElement {
-  const { t, euros, day, country } = useWords();
+/** `detail` may be missing offline, and the rest is shown without it. */
+function PostFacts({ posting, detail }: { posting: Posting; detail?: ResponseOf<"posting"> }): ReactElement {
+  const words = useWords();
+  const { t, euros, day, country, language } = words;
   const unknown = t("common.notPublished");
   const known = posting.specificAllowanceEur !== null;
   const place = `${posting.city}, ${country(posting)}`;
   return (
     <>
-      <PageTitle
-        level={2}
-        title={posting.postName}
-        subtitle={`${t(`missionTypes.${posting.missionType}`)} · ${place}`}
-      />
+      <PageTitle level={2} title={posting.postName} subtitle={`${officeOf(words, posting)} · ${place}`} />
       {!posting.active && <Notice tone="warning" text={t("posting.inactive")} />}
+      <CallBanner posting={posting} calls={detail?.calls} />
       <PostingNet posting={posting} />
       <PostingPay posting={posting} />
       <CompareButton postingId={posting.id} />
+      <WhoMayApply posting={posting} />
+      {detail?.lastCall && <Duties lastCall={detail.lastCall} />}
       <Block title={t("posting.facts")}>
         <Fact label={t("posting.mission")} value={posting.missionName} />
+        <Fact label={t("search.ministry")} value={ministryName(posting.ministry, language)} />
         <Fact label={t("postings.group")} value={posting.groups.join("/") || unknown} />
         <Fact label={t("postings.level")} value={`${posting.level ?? unknown}`} />
         <Fact
@@ -66,21 +70,20 @@ export function PostingScreen(): ReactElement {
         <Freshness query={detail.data ? detail : catalogue} />
         {posting ? (
           <>
-            <PostFacts posting={posting} />
+            <PostFacts posting={posting} detail={detail.data} />
+            <Loaded query={detail}>
+              {({ calls, resolutions }) => (
+                <Block title={t("posting.gazette")}>
+                  {calls.length + resolutions.length === 0 ? (
+                    <Txt ink="muted">{t("posting.noGazette")}</Txt>
+                  ) : (
+                    <Timeline items={[...calls, ...resolutions].sort(newestFirst)} />
+                  )}
+                </Block>
+              )}
+            </Loaded>
             <HoldersSection postingId={id} />
             <CitySection postingId={id} />
-            <Heading>{t("posting.gazette")}</Heading>
-            <Loaded query={detail}>
-              {({ calls, resolutions }) =>
-                calls.length + resolutions.length === 0 ? (
-                  <Txt ink="muted">{t("posting.noGazette")}</Txt>
-                ) : (
-                  [...calls, ...resolutions]
-                    .sort(newestFirst)
-                    .map((item) => <GazetteCard key={item.id} item={item} />)
-                )
-              }
-            </Loaded>
           </>
         ) : (
           <Waiting query={detail} cards={2} />

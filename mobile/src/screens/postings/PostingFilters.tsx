@@ -1,59 +1,48 @@
-import {
-  distinct,
-  GROUPS,
-  MAX_LEVEL,
-  MIN_LEVEL,
-  MISSION_TYPES,
-  POSTING_SORTS,
-  type PostingFilter,
-} from "@destinos/core";
+import { distinct, GROUPS, MISSION_TYPES, type Posting, type PostingFilter } from "@destinos/core";
 import { memo, useMemo, useState, type ReactElement } from "react";
-import { Button } from "@/components/base/Button";
 import { Chip, ChipTrack } from "@/components/base/Chip";
-import { CountryChip } from "@/components/CountryChip";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchableSheet } from "@/components/form/SearchableSheet";
+import {
+  ChoiceChip,
+  ClearChip,
+  CountryChip,
+  MinistryChip,
+  RegionChip,
+  ToggleChip,
+} from "@/components/search/FilterChips";
+import { levelsText } from "@/components/search/HowItWasRead";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useGate } from "@/hooks/useGate";
 import { useWords } from "@/hooks/useWords";
 import { LevelSheet } from "./LevelSheet";
 
-interface Props {
-  filter: PostingFilter;
-  onChange(filter: PostingFilter): void;
+type Props = PostingFilter & { onChange(fields: PostingFilter): void };
+type SheetName = "group" | "level" | "postName";
+
+function valuesOf(postings: Posting[] | undefined, field: "postName" | "ministry"): string[] {
+  return distinct(postings?.flatMap((posting) => (posting.active ? posting[field] : [])) ?? []);
 }
 
-type SheetName = "missionType" | "group" | "level" | "postName";
-
-export const PostingFilters = memo(function PostingFilters({ filter, onChange }: Props): ReactElement {
-  const { t } = useWords();
+/** The filters that are part of GO. For a free user each leads to the Paywall, and opens after buying. */
+function AdvancedChips({ group, levelMin, levelMax, postName, onChange }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
   const gate = useGate("advancedFilters");
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const catalogue = useCatalogue().data;
   const postings = sheet === "postName" ? catalogue?.postings : undefined;
   const postNames = useMemo(
-    () =>
-      distinct(postings?.flatMap(({ active, postName }) => (active ? postName : [])) ?? []).map((name) => ({
-        value: name,
-        label: name,
-      })),
+    () => valuesOf(postings, "postName").map((name) => ({ value: name, label: name })),
     [postings],
   );
-  const { missionType, group, levelMin, levelMax, postName } = filter;
-  const set =
-    <Key extends keyof PostingFilter>(key: Key) =>
-    (value: PostingFilter[Key]): void =>
-      onChange({ ...filter, [key]: value });
   const close = (): void => setSheet(null);
 
-  const advancedChip = (
-    name: Exclude<SheetName, "missionType">,
-    chosen: string | undefined,
-  ): ReactElement => (
+  const chip = (name: SheetName, chosen: string | undefined): ReactElement => (
     <Chip
-      label={chosen ?? t(`postings.${name}`)}
+      label={(gate.allowed && chosen) || t(`postings.${name}`)}
       aria-label={gate.allowed ? undefined : t("postings.locked", { name: t(`postings.${name}`) })}
-      active={Boolean(chosen)}
+      active={gate.allowed && Boolean(chosen)}
       icon={gate.allowed ? "chevron-down" : "lock-closed"}
       onPress={() => gate.pass(() => setSheet(name))}
     />
@@ -61,40 +50,14 @@ export const PostingFilters = memo(function PostingFilters({ filter, onChange }:
 
   return (
     <>
-      <ChipTrack>
-        <CountryChip value={filter.country} onChange={set("country")} />
-        <Chip
-          label={t(missionType ? `missionTypes.${missionType}` : "postings.missionType")}
-          active={Boolean(missionType)}
-          icon="chevron-down"
-          onPress={() => setSheet("missionType")}
-        />
-        {advancedChip("group", group && `${t("postings.group")} ${group}`)}
-        {advancedChip(
-          "level",
-          (levelMin ?? levelMax)
-            ? t("postings.levelRange", { min: levelMin ?? MIN_LEVEL, max: levelMax ?? MAX_LEVEL })
-            : undefined,
-        )}
-        {advancedChip("postName", postName)}
-      </ChipTrack>
-      {sheet === "missionType" && (
-        <OptionSheet
-          title={t("postings.missionType")}
-          value={missionType}
-          onChange={set("missionType")}
-          onClose={close}
-          options={[
-            { value: undefined, label: t("postings.allTypes") },
-            ...MISSION_TYPES.map((value) => ({ value, label: t(`missionTypes.${value}`) })),
-          ]}
-        />
-      )}
+      {chip("group", group && `${t("postings.group")} ${group}`)}
+      {chip("level", (levelMin ?? levelMax) ? levelsText(words, levelMin, levelMax) : undefined)}
+      {chip("postName", postName)}
       {sheet === "group" && (
         <OptionSheet
           title={t("postings.group")}
           value={group}
-          onChange={set("group")}
+          onChange={(value) => onChange({ group: value })}
           onClose={close}
           options={[
             { value: undefined, label: t("postings.allGroups") },
@@ -102,44 +65,51 @@ export const PostingFilters = memo(function PostingFilters({ filter, onChange }:
           ]}
         />
       )}
-      {sheet === "level" && (
-        <LevelSheet range={filter} onChange={(range) => onChange({ ...filter, ...range })} onClose={close} />
-      )}
+      {sheet === "level" && <LevelSheet range={{ levelMin, levelMax }} onChange={onChange} onClose={close} />}
       {sheet === "postName" && (
         <SearchableSheet
           title={t("postings.postName")}
           allLabel={t("postings.allPosts")}
           options={postNames}
           value={postName}
-          onChange={set("postName")}
+          onChange={(value) => onChange({ postName: value })}
           onClose={close}
         />
       )}
     </>
   );
-});
+}
 
-export const SortButton = memo(function SortButton({ filter, onChange }: Props): ReactElement {
+export const PostingFilters = memo(function PostingFilters({ onChange, ...picked }: Props): ReactElement {
   const { t } = useWords();
-  const [open, setOpen] = useState(false);
-  const { sort = "city" } = filter;
+  const postings = useCatalogue().data?.postings;
+  const bound = <Key extends keyof PostingFilter>(key: Key) => ({
+    value: picked[key],
+    onChange: (value: PostingFilter[Key]) => onChange({ [key]: value }),
+  });
+
   return (
-    <>
-      <Button
-        kind="plain"
-        icon="swap-vertical"
-        label={t(`postings.sorts.${sort}`)}
-        onPress={() => setOpen(true)}
+    <ChipTrack>
+      <ClearChip picked={picked} onChange={onChange} />
+      <ToggleChip label={t("postings.open")} oppositeLabel={t("postings.notOpen")} {...bound("open")} />
+      <ToggleChip label={t("postings.vacant")} oppositeLabel={t("postings.notVacant")} {...bound("vacant")} />
+      <RegionChip {...bound("region")} />
+      <CountryChip countries={postings} {...bound("country")} />
+      <ChoiceChip
+        title={t("postings.missionType")}
+        allLabel={t("postings.allTypes")}
+        values={() => MISSION_TYPES}
+        labelOf={(type) => t(`missionTypes.${type}`)}
+        {...bound("missionType")}
       />
-      {open && (
-        <OptionSheet
-          title={t("postings.sort")}
-          value={sort}
-          onChange={(value) => onChange({ ...filter, sort: value })}
-          onClose={() => setOpen(false)}
-          options={POSTING_SORTS.map((value) => ({ value, label: t(`postings.sorts.${value}`) }))}
-        />
-      )}
-    </>
+      <ToggleChip
+        sets={false}
+        label={t("postings.notDiplomatsOnly")}
+        oppositeLabel={t("postings.diplomatsOnly")}
+        {...bound("diplomatsOnly")}
+      />
+      <MinistryChip ministries={() => valuesOf(postings, "ministry")} {...bound("ministry")} />
+      <AdvancedChips {...picked} onChange={onChange} />
+    </ChipTrack>
   );
 });

@@ -1,95 +1,76 @@
-import type { PostingFilter } from "@destinos/core";
+import { postingFilterSchema } from "@destinos/core";
 import { router } from "expo-router";
-import { useMemo, useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { AlertMeButton } from "@/components/AlertMeButton";
+import { useCallback, type ReactElement } from "react";
 import { IconButton } from "@/components/base/Button";
-import { Heading } from "@/components/base/Card";
-import { SearchBox } from "@/components/form/SearchBox";
 import { CardList } from "@/components/layout/CardList";
 import { PageTitle } from "@/components/layout/Page";
-import { MessageCard } from "@/components/layout/QueryStates";
 import { NoDataYet } from "@/components/NoDataYet";
 import { renderPosting } from "@/components/PostingCard";
+import { HowItWasRead } from "@/components/search/HowItWasRead";
+import { ListSearchBox } from "@/components/search/ListSearchBox";
+import { QueryContext } from "@/components/search/Marked";
+import { NothingFound } from "@/components/search/NothingFound";
 import { useCatalogue } from "@/hooks/useCatalogue";
-import { useAllowed } from "@/hooks/useGate";
-import { useSearchText } from "@/hooks/useSearchText";
-import { useToday } from "@/hooks/useToday";
+import { useListFilter } from "@/hooks/useListFilter";
 import { useWords } from "@/hooks/useWords";
-import { layout } from "@/theme";
-import { PostingFilters, SortButton } from "./PostingFilters";
+import { ShareButton } from "../ShareButton";
+import { OpenNow } from "./OpenNow";
+import { PostingFilters } from "./PostingFilters";
+import { ResultsBar } from "./ResultsBar";
+import { usePostingResults } from "./usePostingResults";
 
 export function PostingsScreen(): ReactElement {
-  const { t, number } = useWords();
+  const { t } = useWords();
   const catalogue = useCatalogue();
-  const advanced = useAllowed("advancedFilters");
-  const { q, setQ, boxKey, clearSearch } = useSearchText();
-  const [chosen, setChosen] = useState<PostingFilter>({});
+  const list = useListFilter(postingFilterSchema);
+  const { filter, change, replace } = list;
+  const { items, query, applied, locked, sort } = usePostingResults(filter);
+  const showOpen = useCallback(() => replace({ open: true }), [replace]);
+  const loaded = catalogue.data?.postings.length ? catalogue.data : null;
+  // The chips get no `q`, so that typing does not draw them again.
+  const { q = "", sort: chosenSort, ...picked } = filter;
 
-  // Filters that were set under GO stop applying when it lapses.
-  const filter = useMemo(
-    () =>
-      advanced ? chosen : { country: chosen.country, missionType: chosen.missionType, sort: chosen.sort },
-    [advanced, chosen],
-  );
-  const search = catalogue.data?.search;
-  const today = useToday();
-  const items = useMemo(
-    () => search?.search({ ...filter, q }, { today, go: advanced }).items ?? [],
-    [search, filter, q, today, advanced],
-  );
-  const clear = (): void => {
-    setChosen({ sort: chosen.sort });
-    clearSearch();
-  };
-
-  const title = useMemo(
-    () => (
-      <PageTitle
-        title={t("tabs.index")}
-        subtitle={t("postings.subtitle")}
-        action={
-          <IconButton
-            icon="calculator-outline"
-            label={t("calculator.title")}
-            onPress={() => router.push("/calculator")}
+  return (
+    <QueryContext value={query}>
+      <CardList
+        query={catalogue}
+        items={items}
+        renderItem={renderPosting}
+        title={
+          <PageTitle
+            title={t("tabs.index")}
+            subtitle={t("postings.subtitle")}
+            action={
+              <>
+                {list.inLink ? <ShareButton label={t("search.share")} path={`/${list.inLink}`} /> : null}
+                <IconButton
+                  icon="calculator-outline"
+                  label={t("calculator.title")}
+                  onPress={() => router.push("/calculator")}
+                />
+              </>
+            }
           />
         }
+        controls={
+          <>
+            {loaded && <OpenNow catalogue={loaded} onShowOpen={showOpen} />}
+            <ListSearchBox name="postings" list={list} hasResults={items.length > 0} />
+            <HowItWasRead q={q.trim()} query={query} lockedFilters={locked} onChange={change} />
+            <PostingFilters {...picked} onChange={change} />
+            {catalogue.data && (
+              <ResultsBar count={items.length} filter={applied} sort={sort} onChange={change} />
+            )}
+          </>
+        }
+        empty={
+          loaded ? (
+            <NothingFound name="postings" query={query} onClear={() => replace({ sort: chosenSort })} />
+          ) : (
+            <NoDataYet onRetry={() => void catalogue.refetch()} />
+          )
+        }
       />
-    ),
-    [t],
-  );
-  return (
-    <CardList
-      query={catalogue}
-      items={items}
-      renderItem={renderPosting}
-      title={title}
-      controls={
-        <>
-          <SearchBox key={boxKey} hint={t("postings.searchHint")} onSearch={setQ} />
-          <PostingFilters filter={filter} onChange={setChosen} />
-          {search && (
-            <View style={layout.spread}>
-              <Heading>{t("postings.count", { count: items.length, total: number(items.length) })}</Heading>
-              <AlertMeButton filter={{ ...filter, q }} />
-              <SortButton filter={filter} onChange={setChosen} />
-            </View>
-          )}
-        </>
-      }
-      empty={
-        catalogue.data?.postings.length === 0 ? (
-          <NoDataYet onRetry={() => void catalogue.refetch()} />
-        ) : (
-          <MessageCard
-            icon="search"
-            title={t("postings.none")}
-            message={t("postings.noneHint")}
-            action={{ label: t("common.clearFilters"), onPress: clear }}
-          />
-        )
-      }
-    />
+    </QueryContext>
   );
 }

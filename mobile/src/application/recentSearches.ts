@@ -1,0 +1,15 @@
+import { fold } from "@destinos/core";
+import { z } from "zod";
+
+const MOST_KEPT = 6;
+const texts = z.array(z.string()).default([]);
+
+/** What was last typed in each list, newest first. It never leaves the phone. */
+export const recentSearchesSchema = z.object({ postings: texts, gazette: texts });
+export type RecentSearches = z.infer<typeof recentSearchesSchema>;
+export const NO_RECENT_SEARCHES: RecentSearches = { postings: [], gazette: [] };
+
+export function withSearch(recent: string[], typed: string): string[] {
+  const text = typed.trim();
+  return [text, ...recent.filter((earlier) => fold(earlier) !== fold(text))].slice(0, MOST_KEPT);
+}
