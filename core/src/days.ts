@@ -4,15 +4,20 @@ export const MADRID = "Europe/Madrid";
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
-// Time zone libraries need parts of Intl that Hermes lacks. This much works on phones too.
-const madridDate = new Intl.DateTimeFormat("en-US", {
-  timeZone: MADRID,
-  year: "numeric",
-  month: "2-digit",
-  day: "2-digit",
-});
+let madridDate: Intl.DateTimeFormat | undefined;
 
 export function madridDay(now: Date): string {
+  // Madrid is one or two hours ahead of UTC, and which it is decides the day only from 22:00 to 23:00 UTC.
+  // Loading the zone's rules is slow, so it is left for that hour.
+  if (now.getUTCHours() !== 22) return new Date(now.getTime() + HOUR_MS).toISOString().slice(0, 10);
+
+  // Time zone libraries need parts of Intl that Hermes lacks. This much works on phones too.
+  madridDate ??= new Intl.DateTimeFormat("en-US", {
+    timeZone: MADRID,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+  });
   const [month, day, year] = madridDate.format(now).split("/");
   return `${year}-${month}-${day}`;
 }
