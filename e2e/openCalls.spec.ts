@@ -41,9 +41,7 @@ test("offline, the last open post closes at midnight in Madrid", async ({ app, p
   await page.clock.fastForward(30_000);
   await expect(page.getByRole("link").first()).toContainText("Open · last day");
   await page.clock.fastForward(120_000);
-  await expect(app.button(/^No post is open now/)).toContainText(
-    `The last call closed on ${inWords(lastDay)}`,
-  );
+  await expect(app.button(/^No post is open now/)).toContainText(`closed on ${inWords(lastDay)}`);
   await expect(app.heading("0 postings")).toBeVisible();
 });
 

@@ -81,6 +81,7 @@ for (const { width, height, locale, colorScheme, text } of SETTINGS) {
       await visit("/", "postings", app.link(/Abiyán/));
       await app.button(/^(Country|País)$/).click();
       await check("countries", page.getByRole("radio"));
+      await visit("/?open=true&q=visadoz+latinoamerica+C1", "postings-search", app.link(/Bogotá/));
       await app.openFeatured();
       await check("posting", app.heading(FEATURED.name));
       await app.button(/^Add to fav|^Añadir a fav/).click();
@@ -102,6 +103,9 @@ for (const { width, height, locale, colorScheme, text } of SETTINGS) {
       await app.button(/^(Done|Listo)$/).click();
       await app.link(/BOE-A/).first().click();
       await check("gazette-item", app.link(/official text|texto oficial/));
+      await page.goto("/gazette?q=dakar");
+      await app.link(/Closes|Cierra/).click();
+      await checkFoot("gazette-thread", app.link(/^(Correction|Corrección)/));
       await visit("/jobs", "jobs", app.link(/Tánger/));
       await app.link(/Tánger/).click();
       await check("job", app.link(/Open source|Abrir la fuente/));

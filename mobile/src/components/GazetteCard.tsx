@@ -47,7 +47,7 @@ export const GazetteCard = memo(function GazetteCard({ item }: { item: GazetteIt
         <Txt kind="caption" style={layout.shrink}>
           <Marked text={`${item.gazetteRef} · ${day(item.publishedOn)}`} />
         </Txt>
-        <Txt kind="caption" ink={gap ? "warning" : "text"} style={layout.shrink}>
+        <Txt kind="caption" ink={gap === "partial" ? "warning" : "muted"} style={layout.shrink}>
           {gap ? `${matched} · ${t(`gazette.gapsShort.${gap}`)}` : matched}
         </Txt>
       </View>

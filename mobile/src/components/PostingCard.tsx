@@ -15,7 +15,7 @@ import { Marked } from "./search/Marked";
 const styles = StyleSheet.create({
   card: { gap: space.small },
   head: { gap: space.hair, paddingRight: size.touch - space.edge },
-  title: { rowGap: space.hair },
+  title: { rowGap: space.tiny },
   star: { position: "absolute", top: space.hair, right: space.hair },
 });
 

@@ -72,7 +72,7 @@ function placesText(places: string[], query?: Query): string {
 }
 
 /** What an item is about, such as "Libre designación · 3 puestos · Lima, Rabat". */
-export function subjectOf({ t }: Words, item: GazetteItem, query?: Query): string {
+export function subjectOf({ t, day }: Words, item: GazetteItem, query?: Query): string {
   const { procedure, postsAbroad: count } = item;
   if (procedure === "decree" && item.summary) return item.summary.replace(/\.$/, "");
   const isWhole = !readingGap(item);
@@ -80,5 +80,7 @@ export function subjectOf({ t }: Words, item: GazetteItem, query?: Query): strin
     ? t(isWhole ? "gazette.posts" : "gazette.postsAtLeast", { count })
     : count === 0 && isWhole && t("gazette.noPostAbroad");
   const sort = t(procedure ? `provisions.${procedure}` : `gazette.natures.${item.nature}`);
-  return [sort, posts, placesText(item.places, query)].filter(Boolean).join(" · ");
+  const about = [posts, placesText(item.places, query)].filter(Boolean);
+  // Until its text is read, only its date tells one call from the next.
+  return [sort, ...(about.length > 0 ? about : [day(item.publishedOn)])].join(" · ");
 }

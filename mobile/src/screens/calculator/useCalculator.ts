@@ -10,11 +10,11 @@ import {
   type SalaryTable,
   type Situation,
 } from "@destinos/core";
-import { useNavigation } from "expo-router";
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { z } from "zod";
 import type { OwnPay } from "@/application/ownPay";
 import type { IndexedCatalogue } from "@/hooks/useCatalogue";
+import { useAddress } from "@/hooks/useAddress";
 import { useDebounced } from "@/hooks/useDebounced";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
@@ -65,26 +65,10 @@ function calculate({ fields, values, problems }: Form["reading"], catalogue: Ind
 }
 
 /** Keeps the address and the form in step. Gives the function that writes the form into the address. */
-function useAddress(address: Address, onLinkOpened: () => void): (fields: CalculatorFields) => void {
-  const navigation = useNavigation<{ setParams(params: Address): void }>();
-  const current = JSON.stringify(address);
-  const written = useRef(current);
-  const linkOpened = useEffectEvent(onLinkOpened);
-  useEffect(() => {
-    if (written.current !== current) linkOpened();
-    written.current = current;
-  }, [current]);
-
+function useFormAddress(address: Address, onLinkOpened: () => void): (fields: CalculatorFields) => void {
+  const write = useAddress(address, onLinkOpened);
   // Writing it renders the navigator again, so that waits until the new figure has been drawn.
-  return useDebounced(
-    useCallback(
-      (fields: CalculatorFields) => {
-        written.current = JSON.stringify(addressOf(fields));
-        navigation.setParams(addressOf(fields));
-      },
-      [navigation],
-    ),
-  );
+  return useDebounced(useCallback((fields: CalculatorFields) => write(addressOf(fields)), [write]));
 }
 
 /** Keeps the indemnity that the user typed for the posting's country, or forgets the one that they emptied. */
@@ -107,7 +91,7 @@ export function useCalculator(catalogue: IndexedCatalogue, address: Address): Ca
   // A first-time user is describing themselves. After that, or under someone's link, they are trying things out.
   const learning = useRef(!ownPay.getState().situation.group && !describesSomeone(address));
 
-  const showAddress = useAddress(address, () => {
+  const showAddress = useFormAddress(address, () => {
     edited.current.clear();
     learning.current = false;
     form.reset(linkedFields());

@@ -1,4 +1,11 @@
-import { closesOn, ministryName, newestFirst, type GazetteItem, type ResponseOf } from "@destinos/core";
+import {
+  callState,
+  closesOn,
+  ministryName,
+  newestFirst,
+  type GazetteItem,
+  type ResponseOf,
+} from "@destinos/core";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { openBrowserAsync } from "expo-web-browser";
@@ -28,7 +35,7 @@ function ItemHero({ item }: { item: GazetteItem }): ReactElement {
   const isOneOfSeveral = item.closingDates.some((date) => date.day !== closesOn(item, today));
   return (
     <HeroCard
-      label={closing ? status : t("gazette.status")}
+      label={closing && callState(item, today) !== "closed" ? status : t("gazette.status")}
       value={closing ?? status}
       notes={[
         closing && isOneOfSeveral && t("calls.severalDates"),

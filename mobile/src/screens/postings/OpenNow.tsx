@@ -2,7 +2,6 @@ import { lastClosedOn, openUntil, type Catalogue } from "@destinos/core";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { Banner } from "@/components/base/Banner";
-import { daysLeftText } from "@/components/gazette/callWords";
 import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
 
@@ -14,8 +13,7 @@ export const OpenNow = memo(function OpenNow({
   catalogue: Catalogue;
   onShowOpen(): void;
 }): ReactElement {
-  const words = useWords();
-  const { t, day, number } = words;
+  const { t, day, number } = useWords();
   const today = useToday();
   const closingDays = catalogue.postings.flatMap(
     (posting) => (posting.active && openUntil(posting, today)) || [],
@@ -40,7 +38,7 @@ export const OpenNow = memo(function OpenNow({
       tone="success"
       icon="megaphone-outline"
       title={t("postings.openCount", { count, total: number(count) })}
-      note={`${t("postings.nextCloses", { date: day(nearest) })} · ${daysLeftText(words, nearest, today)}`}
+      note={t("postings.nextCloses", { date: day(nearest) })}
       onPress={onShowOpen}
     />
   );
