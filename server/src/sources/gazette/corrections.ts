@@ -104,9 +104,9 @@ function figuresIn(text: string, context: string): Figures {
     groups: showsGroups
       ? groupsIn(labelled("groups") ?? text.replace(/\badm[^.;,]{0,20}\.?:? A\d/gi, ""))
       : null,
-    unit: readLocality(labelled("unit") ?? post.headings.at(-1) ?? ""),
+    unit: readLocality(labelled("unit") ?? post.headings.findLast(namesUnit) ?? ""),
     locality: readLocality(labelled("locality") ?? (isPlace ? bare : "")),
-    postName: isName ? tidyPostName(post.name.replace(/[,.;] (nivel|\d).*/i, "")) : null,
+    postName: isName ? tidyPostName(post.name.replace(/([,;] |\. (nivel|\d)).*/i, "")) : null,
     // The code comes last, because the other changes find their row by the old one.
     postCode: onlyOne(postCodesIn(text)) ?? null,
   };

@@ -35,7 +35,8 @@ function readingOf(rows: NamedRow[], found: Partial<DocumentFacts>, renames: Hol
     problems.splice(MAX_PROBLEMS, Infinity, `and ${problems.length - MAX_PROBLEMS} more problems`);
   return {
     facts: {
-      rows: rows.map(({ person: _, ...row }) => row),
+      // Free text beside an awardee may name them too.
+      rows: rows.map(({ person, ...row }) => (person ? { ...row, duties: null, merits: null } : row)),
       deadlineText: null,
       closingDates: [],
       extension: null,

@@ -154,3 +154,15 @@ test("a corrected name goes to the mentions alone", async () => {
   expect(mentions).toEqual([{ name: "Ana Ejemplo Dos", replaces: "Ana Ejemplo Uno", rowIndex: null }]);
   expect(JSON.stringify(facts)).not.toMatch("Ejemplo");
 });
+
+test.each([
+  ["correction", "Donde dice: «Ejemplo Uno, Ana. Canciller», debe decir: «Ejemplo Dos, Ana. Canciller»."],
+  ["correction", "Donde dice: «Canciller. Ejemplo Uno, Ana», debe decir: «Vicecanciller. Ejemplo Dos, Ana»."],
+  ["award", "Puesto: Canciller, adjudicado a doña Ana Ejemplo Uno. Nivel: 22."],
+  [
+    "award",
+    "Puesto: Canciller. Nivel: 22. Méritos: los de Ana Ejemplo. Apellidos y nombre: Ejemplo Uno, Ana.",
+  ],
+])("no name reaches the facts of a %s: %s", async (nature, sentence) => {
+  expect(JSON.stringify((await read([sentence], nature)).facts)).not.toMatch("Ejemplo");
+});

@@ -23,13 +23,14 @@ const AROUND_CODE = new RegExp(
 );
 const CODE_LABEL = /^\(?c[oó]d(igo|\.)( del?)?( puesto)?( de trabajo)?:?$/i;
 /** A full stop that ends a name, unlike those of "Mis. Perm. España" or "Jefe Secc. Visados". */
-const FULL_STOP = /(?<=\p{L}{5}\)?|\))\.$/u;
+const FULL_STOP = /(?<=\p{L}{4}[aeiolnrsd]|\))\.$/iu;
 /** Words that can name a post, but after a unit's name are the rest of it: "Secretaría General / Técnica". */
 const ADJECTIVE = /^((t[eé]cnica|administrativa|delegada|adjunta|oficial del)(?! ?\/)\b|t[eé]cnico\.?$)/i;
 /** Capitals drop the accent, so this may be a unit or a post. */
 const MAYBE_SECRETARIAT = /^secretaria (?!\/)/i;
 /** An office abroad, whose name ends with its place however many paragraphs it takes. */
 const OFFICE = /^(embajada|consulado|oficina|consejer[ií]a|agregadur[ií]a|representaci[oó]n|misi[oó]n)\b/i;
+const AWARDEE = /,? (?:(?:se )?adjudicad?[oa] )?a (?:don|doña|D\.ª?|Dña\.) .*/i;
 const MISSION_AFTER_POST =
   /^(.{3,200}?)(?:[.,:] | [-–] | (?:en|de) (?:la|el) | del | en )((?:embajada (?:de españa|en|ante)|consulado|oficina (?:consular|económica y comercial|española de turismo|técnica de cooperación) (?:de españa )?en|misi[oó]n (?:permanente|diplomática en)|representaci[oó]n permanente|delegaci[oó]n permanente)\b.+)$/i;
 
@@ -40,7 +41,13 @@ function piecesOf(line: string): string[] {
   const pieces: string[] = [];
   for (const piece of line.split(/(?<=\0|[\p{L})]{2}\.) (?=[\p{Lu}(])/u)) {
     const last = pieces.at(-1);
-    if (last === undefined || last.endsWith(CODE_MARK) || opensName(piece)) pieces.push(piece);
+    if (
+      last === undefined ||
+      last.endsWith(CODE_MARK) ||
+      opensName(piece) ||
+      (namesPost(last) && FULL_STOP.test(last))
+    )
+      pieces.push(piece);
     else pieces[pieces.length - 1] += ` ${piece}`;
   }
   return pieces.flatMap((piece) => {
@@ -124,7 +131,7 @@ export function readPostCell(paragraphs: readonly string[]): PostCell {
   const marked = postAmong(whole) < 0 ? whole.flatMap(partedFromUnit) : whole;
   const at = postAmong(marked);
   const names = marked.map(unmarked);
-  const post = names[at] ?? "";
+  const post = (names[at] ?? "").replace(AWARDEE, "");
   const [, name = post, mission] = MISSION_AFTER_POST.exec(post) ?? [];
   const [, consul, city] = /^(c[oó]nsul[^.]{0,40}?) (?:de España )?en (.+)$/i.exec(name) ?? [];
   const after = names.slice(at + 1).filter(Boolean);
