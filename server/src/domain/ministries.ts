@@ -34,17 +34,16 @@ const MINISTRIES: Record<KnownMinistry, { name: RegExp; codes: number[] }> = {
 
 const MINISTRY_OF = /^(ministerio|minist|min|mo?) (de la |del |de |para la |para el )?/;
 
-/** The stable id of a department, from its name or its staffing code. One that is not listed gets its own words. */
-export function ministryOf(department: string): string {
+/**
+ * The stable id of a department, from its name or else from its staffing code.
+ * One that is not listed gets its own words.
+ */
+export function ministryOf(department: string, code?: number): string {
   const name = phraseOf(department).replace(MINISTRY_OF, "");
-  const known = Object.entries(MINISTRIES).find(
-    ([, ministry]) => ministry.name.test(name) || ministry.codes.includes(Number(name)),
-  );
-  return (
-    known?.[0] ??
-    name
-      .replace(/^(?=\d+$)/, "ministerio ")
-      .replaceAll(" ", "-")
-      .slice(0, 100)
-  );
+  const ministries = Object.entries(MINISTRIES);
+  const known =
+    ministries.find(([, ministry]) => ministry.name.test(name)) ??
+    ministries.find(([, ministry]) => code !== undefined && ministry.codes.includes(code));
+  const words = /\p{L}/u.test(name) ? name : `ministerio ${code ?? name}`;
+  return known?.[0] ?? words.replaceAll(" ", "-").slice(0, 100);
 }

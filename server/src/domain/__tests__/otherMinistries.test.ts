@@ -4,6 +4,7 @@ import { CALLS, derive, itemOn, listedAt, rowAt } from "../../../testing/invente
 import { realMissions } from "../../../testing/inventedWorld.ts";
 import { whereaboutsOf } from "../abroad.ts";
 import { isDiplomatsOnly } from "../catalogue/postings.ts";
+import { ministryOf } from "../ministries.ts";
 import { ministryOffice } from "../ministryOffices.ts";
 import { MissionDirectory } from "../missions.ts";
 
@@ -174,6 +175,16 @@ test("a list speaks only for its ministries, and a post that changes ministry ke
   expect(states(3)).toEqual(["exteriores true", "economia true", "industria false", "industria true"]);
   expect(after(3)[1].id).toBe(after(1)[1].id);
 });
+
+test.each([
+  ["MINISTERIO DE ASUNTOS ECONÓMICOS Y TRANSFORMACIÓN DIGITAL", undefined, "economia"],
+  ["MINISTERIO DE ECONOMÍA, COMERCIO Y EMPRESA", 1, "economia"],
+  ["MINISTERIO DE FOMENTO", undefined, "transportes"],
+  ["MAUC", 50239, "exteriores"],
+  ["", 33, "defensa"],
+  ["", 77, "ministerio-77"],
+  ["MINISTERIO DE JUVENTUD E INFANCIA", 77, "juventud-e-infancia"],
+])("the ministry %j with the code %s is %s", (name, code, id) => expect(ministryOf(name, code)).toBe(id));
 
 test("a post is reserved to diplomats only where theirs is the one corps named", () => {
   expect(

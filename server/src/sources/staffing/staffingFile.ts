@@ -98,10 +98,12 @@ function placeOf(row: ListRow): Pick<StaffingRow, "countryId" | "locality"> {
   return { countryId, locality };
 }
 
-/** The name decides, because a code may be new. A list with neither is the foreign ministry's. */
+/** A list that names no ministry is the foreign ministry's. One column may hold both the code and the name. */
 function ministryOfRow({ ministry, ministryName }: ListRow): string {
-  const text = ministryName.optional() ?? (ministry.optional() && ministry.codeOrText());
-  return text ? ministryOf(text) : FOREIGN_MINISTRY;
+  const [, code, name = ""] =
+    /^(\d+)?[\s-]*(.*)$/.exec(ministry.optional() ? ministry.codeOrText() : "") ?? [];
+  const text = ministryName.optional() ?? name;
+  return text || code ? ministryOf(text, code ? Number(code) : undefined) : FOREIGN_MINISTRY;
 }
 
 /** The foreign ministry also runs a hospital abroad, which is no mission. */
