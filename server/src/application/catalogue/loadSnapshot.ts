@@ -9,14 +9,17 @@ import { abroadFigures, type AbroadPay } from "../../domain/pay.ts";
 import { loadAbroadPay, loadSalaryTable } from "../pay.ts";
 import { CatalogueSnapshot, type ItemEntry, type PostingEntry, type SnapshotContent } from "./snapshot.ts";
 
-/** A stored posting as the API gives it on a day. */
+/** Completes a fetched row's `data` as the API gives it on a day. A copy made by spreading takes several times the memory. */
 export function publicPosting(
   { data, updatedAt }: Pick<typeof postings.$inferSelect, "data" | "updatedAt">,
   abroad: AbroadPay,
   today: string,
 ): Posting {
   const figures = abroadFigures(abroad, data.id, data);
-  return { ...data, ...figures, openUntil: openUntil(data, today), updatedAt: updatedAt.toISOString() };
+  return Object.assign(data, figures, {
+    openUntil: openUntil(data, today),
+    updatedAt: updatedAt.toISOString(),
+  });
 }
 
 /** The entry of each stored row, in the rows' order: the known one where its digest is the same, and else a fetched one. */
@@ -67,7 +70,7 @@ async function loadItems(tx: Db, known?: SnapshotContent["items"]): Promise<Snap
     const rows = await tx.select().from(gazetteMatches).where(inArray(gazetteRef, references));
     return rows.map(({ data, postingIds, words, digest }) => [
       data.gazetteRef,
-      { item: { ...data, matchedPostingIds: postingIds, closesOn: null }, words, digest },
+      { item: Object.assign(data, { matchedPostingIds: postingIds, closesOn: null }), words, digest },
     ]);
   });
   return new Map(entries.sort(([, a], [, b]) => newestFirst(a.item, b.item)));
