@@ -39,16 +39,17 @@ export const importModules: Importer = async (context, file) => {
   const factors = read.multipliers.flatMap(({ countryId, multiplier }) =>
     multiplier === null ? [] : { countryId, multiplier },
   );
-  const targets = read.amounts.map(({ target }) => target);
-  const countryIds = read.multipliers.map(({ countryId }) => countryId);
+  const withdrawnTargets = read.amounts.flatMap((row) => (row.monthlyCents === null ? row.target : []));
+  const withdrawnCountries = read.multipliers.flatMap((row) =>
+    row.multiplier === null ? row.countryId : [],
+  );
   await context.db.transaction(async (tx) => {
     await announceChange(tx);
-    for (const batch of inBatches(targets, BATCH_ROWS))
+    for (const batch of inBatches(withdrawnTargets, BATCH_ROWS))
       await tx.delete(modules).where(inArray(modules.target, batch));
-    await tx.delete(multipliers).where(inArray(multipliers.countryId, countryIds));
+    await tx.delete(multipliers).where(inArray(multipliers.countryId, withdrawnCountries));
     await upsertAll(tx, modules, modules.target, amounts);
     await upsertAll(tx, multipliers, multipliers.countryId, factors);
   });
-  const set = amounts.length + factors.length;
-  return `${set} set, ${targets.length + countryIds.length - set} withdrawn`;
+  return `${amounts.length + factors.length} set, ${withdrawnTargets.length + withdrawnCountries.length} withdrawn`;
 };
