@@ -5,6 +5,7 @@ import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchBox } from "@/components/form/SearchBox";
 import { postingName } from "@/components/pay/payWords";
 import { useCatalogue } from "@/hooks/useCatalogue";
+import { useFavouriteIds } from "@/hooks/useFavourites";
 import { useToday } from "@/hooks/useToday";
 import { useWords } from "@/hooks/useWords";
 
@@ -17,7 +18,13 @@ export function PostingSheet({ posting, onChange, onClose }: Props & { onClose()
   const { t, euros } = useWords();
   const [q, setQ] = useState("");
   const today = useToday();
-  const found = useCatalogue().data?.search.search({ q }, { today }).items ?? [];
+  const favourites = new Set(useFavouriteIds());
+  const matches = useCatalogue().data?.search.search({ q }, { today }).items ?? [];
+  // The posts that someone estimates or compares are mostly their favourites.
+  const found = [
+    ...matches.filter(({ id }) => favourites.has(id)),
+    ...matches.filter(({ id }) => !favourites.has(id)),
+  ];
   return (
     <OptionSheet
       title={t("calculator.choosePosting")}
@@ -25,7 +32,12 @@ export function PostingSheet({ posting, onChange, onClose }: Props & { onClose()
       options={found.map((item) => ({
         value: item.id,
         label: postingName(item),
-        note: [item.missionName, item.level && `N${item.level}`, euros(item.specificAllowanceEur)]
+        note: [
+          item.missionName,
+          item.level && `N${item.level}`,
+          euros(item.specificAllowanceEur),
+          item.postCode,
+        ]
           .filter(Boolean)
           .join(" · "),
       }))}

@@ -1,5 +1,4 @@
 import { openUntil, type Posting } from "@destinos/core";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { PrintedTable } from "@/application/printedPage";
@@ -9,7 +8,7 @@ import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { CardList } from "@/components/layout/CardList";
 import { StackPage } from "@/components/layout/Page";
-import { MessageCard } from "@/components/layout/QueryStates";
+import { NoFavourites } from "@/components/NoFavourites";
 import { postingName } from "@/components/pay/payWords";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useFavouriteIds, useOrderUnsaved } from "@/hooks/useFavourites";
@@ -139,14 +138,7 @@ export function PreferenceScreen(): ReactElement {
             {unsaved && <Notice tone="warning" text={t("preference.unsaved")} />}
           </>
         }
-        empty={
-          <MessageCard
-            icon="star-outline"
-            title={t("favourites.none")}
-            message={t("favourites.noneHint")}
-            action={{ label: t("common.home"), onPress: () => router.dismissTo("/") }}
-          />
-        }
+        empty={<NoFavourites />}
       />
     </StackPage>
   );

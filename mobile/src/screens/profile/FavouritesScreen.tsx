@@ -8,7 +8,7 @@ import { Notice } from "@/components/base/Notice";
 import { Row } from "@/components/base/Rows";
 import { CardList } from "@/components/layout/CardList";
 import { StackPage } from "@/components/layout/Page";
-import { MessageCard } from "@/components/layout/QueryStates";
+import { NoFavourites } from "@/components/NoFavourites";
 import { openComparison } from "@/components/pay/CompareButton";
 import { PostingCard } from "@/components/PostingCard";
 import { useCatalogue } from "@/hooks/useCatalogue";
@@ -112,14 +112,7 @@ function FavouritesList(): ReactElement {
             )}
           </>
         }
-        empty={
-          <MessageCard
-            icon="star-outline"
-            title={t("favourites.none")}
-            message={t("favourites.noneHint")}
-            action={{ label: t("common.home"), onPress: () => router.dismissTo("/") }}
-          />
-        }
+        empty={<NoFavourites />}
       />
     </StackPage>
   );
