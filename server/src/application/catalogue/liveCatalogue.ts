@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { measureMemory } from "node:vm";
 import { madridDay } from "@destinos/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { Db } from "../../db/queries.ts";
@@ -10,6 +11,8 @@ import { deriveIfOutdated } from "./rebuild.ts";
 import type { CatalogueSnapshot } from "./snapshot.ts";
 
 const HOUR_MS = 3_600_000;
+/** From this size on, a snapshot's index takes tens of megabytes. */
+const LARGE_SNAPSHOT_ROWS = 20_000;
 const HEARTBEAT_MS = 3000;
 const SEEN_LATELY = gt(servers.seenAt, sql`now() - interval '8 seconds'`);
 
@@ -53,7 +56,7 @@ export class LiveCatalogue {
     if (!this.loaded) await deriveIfOutdated(this.context);
     const [row] = await this.db.select().from(installation);
     const version = row?.catalogueVersion ?? 0;
-    if (version !== this.version) this.loaded = await loadSnapshot(this.db, this.today(), this.loaded);
+    if (version !== this.version) this.replaceWith(await loadSnapshot(this.db, this.today(), this.loaded));
     else if (performance.now() - this.reportedAt < HEARTBEAT_MS) return;
     const heartbeat = { catalogueVersion: version, seenAt: sql`now()` };
     await this.db
@@ -61,6 +64,15 @@ export class LiveCatalogue {
       .values({ id: this.serverId, ...heartbeat })
       .onConflictDoUpdate({ target: servers.id, set: heartbeat });
     [this.version, this.reportedAt] = [version, performance.now()];
+  }
+
+  private replaceWith(fresh: CatalogueSnapshot): void {
+    const old = this.loaded;
+    this.loaded = fresh;
+    if (!old || old === fresh || old.postings.length + old.content.items.size < LARGE_SNAPSHOT_ROWS) return;
+    // Node lets several dead indexes pile up before it collects any. An eager measurement starts a collection
+    // now, in small steps between requests.
+    measureMemory({ execution: "eager" }).catch(() => undefined);
   }
 
   async stop(): Promise<void> {
