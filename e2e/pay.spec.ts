@@ -1,4 +1,3 @@
-import { writeFileSync } from "node:fs";
 import { expect, FEATURED, test } from "./app.ts";
 
 const BEFORE = "Net monthly, before the abroad indemnity";
@@ -82,7 +81,6 @@ test("offline, a new guest enters their situation, compares three posts and shar
   for (const text of [LIMA, TOKYO, FEATURED.code, limaAbroad, "2 children", "This figure is an estimate"])
     await expect(printed).toContainText(text);
   await expect(printed).not.toContainText("Cost of living");
-  writeFileSync(test.info().outputPath("comparison.html"), await printed.innerHTML());
 });
 
 test("the address holds the inputs, and a link leaves my situation alone", async ({ app, page }) => {
