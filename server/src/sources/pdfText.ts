@@ -11,7 +11,7 @@ export interface TextRun {
 }
 
 /** Runs further apart than this share of the font's size are in different columns. */
-const COLUMN_GAP = 0.7;
+const COLUMN_GAP = 0.45;
 
 /** Where a point of the page lies for someone who has turned the page to read text set at `turn`. */
 export function seenAt(turn: number, x: number, y: number): [across: number, down: number] {

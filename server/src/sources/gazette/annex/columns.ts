@@ -162,7 +162,7 @@ function postColumn(candidates: Candidate[]): Candidate | undefined {
     if (roles.length > 0 || share(values, (text) => !/\p{L}{4}/u.test(text)) > 0.5) return 0;
     const names = share(values, (text) => text.split(/\n|(?<=\.) /).some(namesPost));
     if (proposed.includes("post"))
-      return 2 + names + Number(/denom/i.test(label)) / 2 - proposed.length / 100;
+      return 2 + names + Number(values.length > 0) + Number(/denom/i.test(label)) / 2 - proposed.length / 100;
     const canHoldIt = proposed.every((role) => role === "unit" || role === "duties" || role === "givenName");
     return canHoldIt && names >= 0.5 ? names + Number(!proposed.includes("duties")) / 2 : 0;
   };

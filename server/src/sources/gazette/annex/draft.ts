@@ -1,6 +1,7 @@
 // A post as an annex gives it, whether in a table or in prose, and the rows that it becomes.
 import { distinct, type Group } from "@destinos/core";
 import type { AnnexRow } from "../../../domain/gazetteFacts.ts";
+import { missionTypeIn } from "../../../domain/missions.ts";
 import { tidyPostName } from "../../../domain/names.ts";
 import { textOf } from "../layout.ts";
 import type { Headings } from "./headings.ts";
@@ -131,6 +132,8 @@ export function rowsOf(draft: Draft, headings: Headings, position: number): Anne
   if (!postName) faults.push("it names no post");
   else if (postName.length > MAX_UNKNOWN_NAME_LENGTH && !namesPost(postName))
     faults.push("its name is not that of a post");
+  if (post.hasMissionAfter && post.headings.filter(missionTypeIn).length > 1)
+    faults.push("it stands between two missions");
   if (post.rest.some(namesPost)) faults.push("it names several posts");
   if (row.person && codes.length > 1) faults.push("it has one awardee for several posts");
 

@@ -34,7 +34,7 @@ const WORDS: Record<Role, string> = {
   corps: "cuerpo escala",
   locality: "localidad provincia municipio residencia ciudad ubicacion pais",
   unit: "centro unidad destino organismo organo mision representacion ministerio dependencia",
-  duties: "descripcion funciones tareas cometidos caracteristicas",
+  duties: "descripcion funciones tareas cometidos caracteristicas especificacion",
   merits: "meritos requisitos requerimientos perfil experiencia",
   person: "apellidos funcionario funcionaria adjudicatario adjudicataria",
   givenName: "nombre",

@@ -12,6 +12,8 @@ export interface PostCell {
   codes: string[];
   /** What follows the name and is no unit, such as a town. */
   rest: string[];
+  /** A mission named after the post may be the heading of the next one. */
+  hasMissionAfter: boolean;
 }
 
 /** Stands where a code stood, which ends a name. */
@@ -143,6 +145,7 @@ export function readPostCell(paragraphs: readonly string[]): PostCell {
     ],
     name: consul ?? name,
     codes: codesIn(paragraphs.join(" ").slice(0, MAX_CELL_LENGTH)),
+    hasMissionAfter: after.some(missionTypeIn),
     rest: after.filter((text) => !namesUnit(text)),
   };
 }

@@ -63,7 +63,7 @@ function rowLinesIn(cells: TextRun[][], marks: TextRun[]): number[] {
     const post = posts.find(
       ({ text, y }) => y > mark.y - mark.size * 1.5 && y < limit - mark.size && namesPost(text),
     );
-    return units.find(({ y }) => y > Math.max(post?.y ?? 0, mark.y) + 1 && y < limit);
+    return units.find(({ y }) => y > Math.max((post ?? mark).y, mark.y) + 1 && y < limit);
   };
 
   // A unit is the heading of the next row, unless this annex names each unit close under its post.

@@ -24,8 +24,8 @@ export interface WordCell extends Omit<Cell, "paragraphs"> {
   words: Word[];
 }
 
-/** Lines closer than this, in points, are one line. */
-const SLACK = 2.2;
+/** Lines closer than this, in points, are one line, as the two sides of a double border are. */
+const SLACK = 3.2;
 /** More lines than this are a drawing, not a table. */
 const MAX_LINES = 400;
 
