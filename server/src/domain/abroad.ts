@@ -14,9 +14,9 @@ function anyOf(names: string, flags = ""): RegExp {
 
 /** The provinces and their capitals, less those with a namesake abroad. */
 const SPANISH_PLACE = anyOf(`
-  (?<!puerto )espana, madrid, alava, araba, albacete, alicante, almeria, asturias, avila, badajoz, baleares, balears,
+  (?<!puerto |de )espana, madrid, alava, araba, albacete, alicante, almeria, asturias, avila, badajoz, baleares, balears,
   barcelona, bilbao, bizkaia, burgos, caceres, cadiz, canaria, cantabria, castellon, ceuta, ciudad real, compostela,
-  coruna, cuenca, gerona, gipuzkoa, girona, guipuzcoa, huelva, huesca, jaen, lanzarote, leon, lerida, lleida, logrono,
+  coruna, cuenca, gerona, gipuzkoa, girona, guipuzcoa, huelva, huesca, jaen, lanzarote, (?<!nuevo )leon, lerida, lleida, logrono,
   lugo, malaga, mallorca, melilla, murcia, navarra, orense, ourense, oviedo, palencia, palmas, pamplona, pontevedra,
   rioja, salamanca, san sebastian, santander, segovia, sevilla, soria, tarragona, tenerife, teruel, toledo, valencia,
   valladolid, vitoria, vizcaya, zamora, zaragoza`);
@@ -77,10 +77,13 @@ export function whereaboutsOf(row: RowPlace, directory: MissionDirectory): Where
   const headings = officeHeadings(row);
   const unit = headings.join(" - ");
   if (headings.some(startsWithMission)) return "abroad";
-  const isOffice = namesAnOffice(unit);
-  return isOffice && (missionTypeIn(unit) || namesForeignPlace(`${unit} ${locality}`, directory))
-    ? "abroad"
-    : "unknown";
+  const signs = [
+    namesAnOffice(unit),
+    missionTypeIn(unit),
+    namesForeignPlace(`${unit} ${locality}`, directory),
+  ];
+  // One sign alone also fits a unit in Spain: a region's "consejería", or the desk for a country.
+  return signs.filter(Boolean).length >= 2 ? "abroad" : "unknown";
 }
 
 /** "Embajada en Perú" does, but "División de Consulados" is an office in Madrid. */

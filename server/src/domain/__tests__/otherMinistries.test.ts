@@ -126,6 +126,9 @@ test.each([
   ["Oficina Económica y Comercial en Kazajistán", "Almaty"],
   ["Sección Laboral", "Valencia (Venezuela)"],
   ["Secretaría General", "Bruselas"],
+  ["Sección Consular de la Embajada en Perú", null],
+  ["Consulado General en Monterrey", "Monterrey (Nuevo León)"],
+  ["Agregaduría de Defensa", "Embajada de España, Lima"],
   ["Agregaduría de Defensa", "Puerto España"],
   ["Oficina Española de Turismo en Dublín", null],
 ])("%s, %s is abroad", (unit, locality) => expect(isAbroad(unit, locality)).toBe(true));
