@@ -66,7 +66,14 @@ test("a guest saves a search, signs in, starts the trial, and gets the call, the
   await app.link("Past alerts").click();
   await expect(app.link(/Bibliotecario/)).toHaveText([/^Result/, /^Closing soon/, /^New call/]);
 
-  await page.goto("/searches");
+  await page.goto("/?country=PE");
+  await app.tab("Profile");
+  await app.link("Saved searches (1)").click();
+  await app.link(/bibliotecario kingston/).click();
+  await expect(page.getByRole("searchbox")).toHaveValue("bibliotecario kingston");
+  await expect(app.link(/Bibliotecario/)).toHaveCount(1);
+
+  await app.button("Alert saved").click();
   await app.button(/^Delete the search/).click();
   await app.button("Delete").click();
   await expect(app.text("No saved searches yet")).toBeVisible();

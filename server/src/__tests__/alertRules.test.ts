@@ -1,10 +1,8 @@
 // One server for all of these. Each test has its own users and posts, and its calls close on 25 January.
-import { eq } from "drizzle-orm";
 import { cleanUp, TestServer } from "../../testing/harness.ts";
 import { amendment, award, call } from "../../testing/inventedPages.ts";
 import { admin } from "../../testing/processes.ts";
 import { post } from "../../testing/somePosts.ts";
-import { sessions } from "../db/schema.ts";
 
 let server;
 let lastNumber = 0;
@@ -161,8 +159,7 @@ test("a push reaches each phone until it signs out, and no other account's", asy
   expect((await second.get("/me/mailbox")).pushes).toHaveLength(2);
   expect((await buyer.get("/me/mailbox")).pushes).toEqual([]);
 
-  // This is all that `user sign-out` does.
-  await server.context.db.delete(sessions).where(eq(sessions.userId, (await first.get("/me")).id));
+  await admin(server.env, "user", "sign-out", first.email);
   await server.ingest(newCall(wanted));
   expect([await pushCounts(), await kindsSentTo(first)]).toEqual([[2, 2, 1, 1], Array(3).fill("call")]);
 });

@@ -1,8 +1,9 @@
-import { MAX_SAVED_SEARCHES, Refusal, type SavedSearch } from "@destinos/core";
+import { MAX_SAVED_SEARCHES, postingFilterSchema, Refusal, type SavedSearch } from "@destinos/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { addressFor } from "@/application/filterAddress";
 import { Button, IconButton } from "@/components/base/Button";
 import { Card, Heading } from "@/components/base/Card";
 import { Notice } from "@/components/base/Notice";
@@ -42,7 +43,7 @@ function SearchCard({ search, alerting }: { search: SavedSearch; alerting: boole
     const request = { title: t("searches.deleteTitle"), message: t("searches.deleteMessage", { name }) };
     if (await showDialog({ ...request, confirm: t("searches.delete"), destructive: true })) deleting.mutate();
   };
-  const params = Object.fromEntries(Object.entries(filter).map(([field, value]) => [field, String(value)]));
+  const params = addressFor(postingFilterSchema, filter);
 
   return (
     <Card>
