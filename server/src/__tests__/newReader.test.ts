@@ -3,7 +3,7 @@ import { cleanUp } from "../../testing/harness.ts";
 import { award, call, decree } from "../../testing/inventedPages.ts";
 import { LiveStandIn } from "../../testing/liveStandIn.ts";
 import { LIMA, RABAT } from "../../testing/somePosts.ts";
-import { eraseHolder } from "../application/operator/corrections.ts";
+import { eraseHolder } from "../application/operator/holderCorrections.ts";
 import { callDocuments, gazetteItems, holderMentions, holders } from "../db/schema.ts";
 
 const theCall = call("BOE-A-2012-2", "2012-01-10", [RABAT]);

@@ -87,11 +87,12 @@ test("a fault is logged with its stack, and without the failed query's values", 
 
 test("a frozen PostgreSQL gives a 503, and the server recovers with it", async () => {
   const { host, port, database } = new pg.Client((await addressedDatabase()).DATABASE_URL);
-  let frozen = false;
+  // A frozen server gets its messages late, once it runs again.
+  let running = Promise.resolve();
   const relay = createServer((near) => {
     const far = host.startsWith("/") ? connect(join(host, `.s.PGSQL.${port}`)) : connect(port, host);
     near
-      .on("data", (bytes) => frozen || far.write(bytes))
+      .on("data", (bytes) => running.then(() => far.write(bytes)))
       .on("close", () => far.destroy())
       .on("error", () => far.destroy());
     far.on("error", () => near.destroy()).pipe(near);
@@ -102,7 +103,8 @@ test("a frozen PostgreSQL gives a 503, and the server recovers with it", async (
   });
   const user = await behind.user();
 
-  frozen = true;
+  let thaw;
+  running = new Promise((resolve) => (thaw = resolve));
   const replies = await Promise.all([
     user.send("PUT", "/favourites", {}),
     ...Array.from({ length: 15 }, () => user.send("GET", "/health")),
@@ -110,7 +112,7 @@ test("a frozen PostgreSQL gives a 503, and the server recovers with it", async (
   expect(new Set(replies.map(({ status, body }) => `${status} ${body.code}`))).toEqual(
     new Set(["503 unavailable"]),
   );
-  frozen = false;
+  thaw();
   await until(async () => (await user.send("GET", "/me")).status === 200);
 });
 

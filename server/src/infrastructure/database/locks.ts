@@ -20,12 +20,14 @@ export function fileLocks(folder: string): Locks {
 export function advisoryLocks(config: pg.ClientConfig): Locks {
   return {
     async tryAcquire(name) {
-      const client = new pg.Client(config).on("error", () => undefined);
-      await client.connect();
-      const { rows } = await client.query<{ held: boolean }>(
-        "select pg_try_advisory_lock(hashtext($1)) as held",
-        [name],
-      );
+      const client = new pg.Client({ ...config, query_timeout: config.connectionTimeoutMillis });
+      await client.on("error", () => undefined).connect();
+      const { rows } = await client
+        .query<{ held: boolean }>("select pg_try_advisory_lock(hashtext($1)) as held", [name])
+        .catch(async (error: unknown) => {
+          await client.end();
+          throw error;
+        });
       if (rows[0]?.held) return () => client.end();
       await client.end();
       return null;
