@@ -3,7 +3,7 @@ import { cityValues, sourceRuns } from "../db/schema.ts";
 import type { Context } from "./ports.ts";
 
 /** Raise this when an older app would misread the API, or work out a wrong figure from it. */
-const MIN_APP_VERSION = "1.0.0";
+const MIN_APP_VERSION = "2.0.0";
 
 /** The part of the status that the app shows. */
 export async function serviceInfo(
