@@ -98,3 +98,15 @@ test("an empty database says which source could not be reached", async ({ app, p
   await page.goto("/");
   await expect(app.text(/could not read the state gazette/)).toBeVisible();
 });
+
+test("the app's script comes compressed and is kept for good, and its page is always checked", async ({
+  page,
+}) => {
+  const script = page.waitForResponse(/\/_expo\/.*\.js$/);
+  const html = await page.goto("/gazette");
+  expect(html.headers()["cache-control"]).toBe("no-cache");
+  expect(await (await script).allHeaders()).toMatchObject({
+    "content-encoding": "gzip",
+    "cache-control": expect.stringContaining("immutable"),
+  });
+});

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { gzipSync } from "node:zlib";
 
 export const root = fileURLToPath(new URL("..", import.meta.url));
 export const webDir = join(root, "mobile/dist/web");
@@ -70,6 +71,12 @@ export function expoExport(platforms, folder, env) {
   expo(["export", ...targets, "--output-dir", folder, ...bytecode], env);
 }
 
+/** The server sends these copies to browsers that accept them. */
+function compressLargeFiles(folder) {
+  for (const name of readdirSync(folder, { recursive: true }).filter((file) => /\.(js|ttf)$/.test(file)))
+    writeFileSync(join(folder, `${name}.gz`), gzipSync(readFileSync(join(folder, name))));
+}
+
 export function buildWeb() {
   unlessCurrent(
     join(webDir, ".built"),
@@ -87,6 +94,7 @@ export function buildWeb() {
     () => {
       console.error("Building the web app…");
       expoExport(["web"], webDir, { EXPO_PUBLIC_API_URL: "", LOCAL_MODE: "on" });
+      compressLargeFiles(webDir);
     },
   );
 }

@@ -1,10 +1,8 @@
 import { endpoints, errorSchema, Refusal, type Endpoint, type EndpointName } from "@destinos/core";
 import rateLimit from "@fastify/rate-limit";
-import staticFiles from "@fastify/static";
 import swagger from "@fastify/swagger";
 import fastify, { type FastifyInstance, type FastifyReply } from "fastify";
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
-import { resolve } from "node:path";
 import type { Context } from "../application/ports.ts";
 import { loadLocalMode } from "../infrastructure/localMode.ts";
 import type { Log } from "../infrastructure/logging.ts";
@@ -20,6 +18,7 @@ import { citiesHandlers } from "./handlers/cities.ts";
 import { favouritesHandlers } from "./handlers/favourites.ts";
 import { jobsHandlers } from "./handlers/jobs.ts";
 import { serviceHandlers } from "./handlers/service.ts";
+import { addWebFiles } from "./webApp.ts";
 import { addProviderRoutes } from "./providerRoutes.ts";
 import { addUnsubscribeRoutes } from "./unsubscribeRoutes.ts";
 
@@ -126,7 +125,7 @@ export async function buildApp(parts: AppParts, log: Log): Promise<FastifyInstan
   });
   await app.register((api) => addApi(api, parts), { prefix: "/api" });
 
-  if (settings.WEB_DIR) await app.register(staticFiles, { root: resolve(settings.WEB_DIR), wildcard: false });
+  if (settings.WEB_DIR) await addWebFiles(app, settings.WEB_DIR);
   app.setNotFoundHandler(({ method, url }, reply) => {
     const isScreen = settings.WEB_DIR && method === "GET" && !/^\/(api|_expo|assets)(\/|\?|$)/.test(url);
     return isScreen
