@@ -17,7 +17,8 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-const FIRST_CARDS = 3;
+/** As many as a phone shows whole below a list's controls. */
+const FIRST_CARDS = 2;
 
 const keyOf = ({ id }: { id: string }): string => id;
 

@@ -15,9 +15,9 @@ export const OpenNow = memo(function OpenNow({
 }): ReactElement {
   const { t, day, number } = useWords();
   const today = useToday();
-  const closingDays = catalogue.postings.flatMap(
-    (posting) => (posting.active && openUntil(posting, today)) || [],
-  );
+  const closingDays = catalogue.postings
+    .filter((posting) => posting.active && posting.closingDays.length > 0)
+    .flatMap((posting) => openUntil(posting, today) ?? []);
   const [nearest] = closingDays.sort();
 
   if (!nearest) {

@@ -1,5 +1,5 @@
 import { distinct, GROUPS, MISSION_TYPES, type Posting, type PostingFilter } from "@destinos/core";
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { Chip, ChipTrack } from "@/components/base/Chip";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchableSheet } from "@/components/form/SearchableSheet";
@@ -83,6 +83,8 @@ function AdvancedChips({ group, levelMin, levelMax, postName, onChange }: Props)
 export const PostingFilters = memo(function PostingFilters({ onChange, ...picked }: Props): ReactElement {
   const { t } = useWords();
   const postings = useCatalogue().data?.postings;
+  // The later chips start off the screen's edge, so the first list is drawn without them.
+  const hasStarted = useDeferredValue(true, false);
   const bound = <Key extends keyof PostingFilter>(key: Key) => ({
     value: picked[key],
     onChange: (value: PostingFilter[Key]) => onChange({ [key]: value }),
@@ -95,21 +97,25 @@ export const PostingFilters = memo(function PostingFilters({ onChange, ...picked
       <ToggleChip label={t("postings.vacant")} oppositeLabel={t("postings.notVacant")} {...bound("vacant")} />
       <RegionChip {...bound("region")} />
       <CountryChip countries={postings} {...bound("country")} />
-      <ChoiceChip
-        title={t("postings.missionType")}
-        allLabel={t("postings.allTypes")}
-        values={() => MISSION_TYPES}
-        labelOf={(type) => t(`missionTypes.${type}`)}
-        {...bound("missionType")}
-      />
-      <ToggleChip
-        sets={false}
-        label={t("postings.notDiplomatsOnly")}
-        oppositeLabel={t("postings.diplomatsOnly")}
-        {...bound("diplomatsOnly")}
-      />
-      <MinistryChip ministries={() => valuesOf(postings, "ministry")} {...bound("ministry")} />
-      <AdvancedChips {...picked} onChange={onChange} />
+      {hasStarted && (
+        <>
+          <ChoiceChip
+            title={t("postings.missionType")}
+            allLabel={t("postings.allTypes")}
+            values={() => MISSION_TYPES}
+            labelOf={(type) => t(`missionTypes.${type}`)}
+            {...bound("missionType")}
+          />
+          <ToggleChip
+            sets={false}
+            label={t("postings.notDiplomatsOnly")}
+            oppositeLabel={t("postings.diplomatsOnly")}
+            {...bound("diplomatsOnly")}
+          />
+          <MinistryChip ministries={() => valuesOf(postings, "ministry")} {...bound("ministry")} />
+          <AdvancedChips {...picked} onChange={onChange} />
+        </>
+      )}
     </ChipTrack>
   );
 });
