@@ -4,7 +4,7 @@ import { addressFor, filterFrom, queryString, type FilterSchema } from "@/applic
 import { useAddress } from "./useAddress";
 
 /** Writing the address renders the navigator again, so it waits for a longer pause in typing than the list does. */
-const ADDRESS_DELAY_MS = 400;
+const ADDRESS_DELAY_MS = 800;
 
 export interface ListFilter<Filter> {
   filter: Filter;

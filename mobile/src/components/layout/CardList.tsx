@@ -1,6 +1,7 @@
 import { useScrollToTop } from "expo-router";
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, Platform, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { layout, space, usePalette } from "@/theme";
 import { MovableCell } from "./MovableCell";
 import { usePageStyles } from "./Page";
@@ -32,7 +33,7 @@ const Gap = (): ReactElement => <View style={styles.below} />;
 
 /** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
 function useTopFirst<Item extends { id: string }>(items: Item[]): Item[] {
-  const earlier = useDeferredValue(items);
+  const earlier = useAfterPaint(items);
   if (earlier === items) return items;
   const top = items.slice(0, FIRST_CARDS);
   const topIds = top.map(keyOf);

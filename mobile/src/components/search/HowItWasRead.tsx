@@ -1,5 +1,5 @@
 import { MAX_LEVEL, MIN_LEVEL, regionName, type Condition, type Criterion, type Query } from "@destinos/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useGate } from "@/hooks/useGate";
 import { useWords, type Words } from "@/hooks/useWords";
 import { Chip, ChipTrack } from "../base/Chip";
@@ -51,7 +51,12 @@ interface Props {
 }
 
 /** Says which words were corrected, and shows each recognised condition as a chip that takes it out again. */
-export function HowItWasRead({ q, query, lockedFilters = [], onChange }: Props): ReactElement {
+export const HowItWasRead = memo(function HowItWasRead({
+  q,
+  query,
+  lockedFilters = [],
+  onChange,
+}: Props): ReactElement {
   const words = useWords();
   const { t } = words;
   const gate = useGate("advancedFilters");
@@ -91,4 +96,4 @@ export function HowItWasRead({ q, query, lockedFilters = [], onChange }: Props):
       )}
     </>
   );
-}
+});

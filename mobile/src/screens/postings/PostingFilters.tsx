@@ -1,5 +1,5 @@
 import { distinct, GROUPS, MISSION_TYPES, type Posting, type PostingFilter } from "@destinos/core";
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { Chip, ChipTrack } from "@/components/base/Chip";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { SearchableSheet } from "@/components/form/SearchableSheet";
@@ -12,6 +12,7 @@ import {
   ToggleChip,
 } from "@/components/search/FilterChips";
 import { levelsText } from "@/components/search/HowItWasRead";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useGate } from "@/hooks/useGate";
 import { useWords } from "@/hooks/useWords";
@@ -84,7 +85,7 @@ export const PostingFilters = memo(function PostingFilters({ onChange, ...picked
   const { t } = useWords();
   const postings = useCatalogue().data?.postings;
   // The later chips start off the screen's edge, so the first list is drawn without them.
-  const hasStarted = useDeferredValue(true, false);
+  const hasStarted = useAfterPaint(true, false);
   const bound = <Key extends keyof PostingFilter>(key: Key) => ({
     value: picked[key],
     onChange: (value: PostingFilter[Key]) => onChange({ [key]: value }),

@@ -1,5 +1,5 @@
 import { POSTING_SORTS, type PostingFilter, type PostingSort } from "@destinos/core";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertMeButton } from "@/components/AlertMeButton";
 import { IconButton } from "@/components/base/Button";
@@ -19,33 +19,39 @@ interface Props {
   onChange(fields: PostingFilter): void;
 }
 
-/** The count and the order of the postings found, and the way to be alerted of their calls. */
-export function ResultsBar({ count, filter, sort, onChange }: Props): ReactElement {
-  const { t, number } = useWords();
+const Actions = memo(function Actions({ filter, sort, onChange }: Omit<Props, "count">): ReactElement {
+  const { t } = useWords();
   const [choosing, setChoosing] = useState(false);
-  const nameOf = (value: PostingSort | undefined): string => t(`postings.sorts.${value ?? "match"}`);
   const sorts = filter.q?.trim() ? [undefined, ...POSTING_SORTS] : POSTING_SORTS;
   return (
-    <View style={layout.spread}>
-      <View>
-        <Heading>{t("postings.count", { count, total: number(count) })}</Heading>
-        <Txt kind="caption" ink="muted">
-          {nameOf(sort)}
-        </Txt>
-      </View>
-      <View style={styles.actions}>
-        <AlertMeButton filter={filter} />
-        <IconButton icon="swap-vertical" label={t("postings.sort")} onPress={() => setChoosing(true)} />
-      </View>
+    <View style={styles.actions}>
+      <AlertMeButton filter={filter} />
+      <IconButton icon="swap-vertical" label={t("postings.sort")} onPress={() => setChoosing(true)} />
       {choosing && (
         <OptionSheet
           title={t("postings.sort")}
           value={sort}
           onChange={(value) => onChange({ sort: value })}
           onClose={() => setChoosing(false)}
-          options={sorts.map((value) => ({ value, label: nameOf(value) }))}
+          options={sorts.map((value) => ({ value, label: t(`postings.sorts.${value ?? "match"}`) }))}
         />
       )}
+    </View>
+  );
+});
+
+/** The count and the order of the postings found, and the way to be alerted of their calls. */
+export function ResultsBar({ count, ...actions }: Props): ReactElement {
+  const { t, number } = useWords();
+  return (
+    <View style={layout.spread}>
+      <View>
+        <Heading>{t("postings.count", { count, total: number(count) })}</Heading>
+        <Txt kind="caption" ink="muted">
+          {t(`postings.sorts.${actions.sort ?? "match"}`)}
+        </Txt>
+      </View>
+      <Actions {...actions} />
     </View>
   );
 }

@@ -17,6 +17,8 @@ const NONE: Posting[] = [];
 
 interface PostingResults {
   items: Posting[];
+  /** The typed text, and how it was read. */
+  q: string;
   query: Query | undefined;
   /** The filter without the fields that need a plan which the user lacks. Those are `locked`. */
   applied: PostingFilter;
@@ -41,12 +43,13 @@ export function usePostingResults(filter: PostingFilter): PostingResults {
     const { group, levelMin, levelMax, postName, ...free } = filter;
     const applied = go ? filter : free;
     const locked = go ? [] : criteriaOf({ group, levelMin, levelMax, postName });
-    const q = filter.q?.trim();
+    const q = filter.q?.trim() ?? "";
     const sort = filter.sort ?? (filter.open && !q ? "closing" : undefined);
     const found = search?.search({ ...applied, q, sort }, { today, go });
     // With nothing typed, the search's own order is by city.
     return {
       items: found?.items ?? NONE,
+      q,
       query: found?.query,
       applied,
       locked,
