@@ -80,3 +80,17 @@ test("the gazette shows the tab that has the results", async ({ app, page }) => 
   await app.button(/^\d+ results in Resolutions/).click();
   await expect(page.getByRole("link").first()).toContainText("Award");
 });
+
+test("a saved search replaces whatever the list was showing", async ({ app, page }) => {
+  await app.signInWithGo();
+  await app.api("POST", "/searches", { name: "Mi Perú", filter: { country: "PE" } }, await app.token());
+  await page.goto("/?q=oslo&vacant=true");
+  await app.tab("Profile");
+  await app
+    .link(/Saved searches/)
+    .or(app.button(/Saved searches/))
+    .click();
+  await app.link(/Mi Perú/).click();
+  await expect(app.heading(`${(await app.api("GET", "/postings?country=PE")).total} postings`)).toBeVisible();
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+});
