@@ -10,16 +10,14 @@ export function usePalette(): Palette {
   return palettes[useContext(SchemeContext)];
 }
 
-/** Makes a hook for a style sheet, which is built once for each scheme. */
+/** Makes a hook for a style sheet, which is built when it is first used in each scheme. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetOf = (scheme: Scheme): Styles => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useSheet() {
-    return sheets[useContext(SchemeContext)];
+    return sheetOf(useContext(SchemeContext));
   };
 }
 
