@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { day, idParams, listOf, paging, type Endpoint } from "./common.ts";
+import { querySchema } from "../search/query.ts";
+import { day, idParams, listOf, paging, searchText, type Endpoint } from "./common.ts";
 
 export const jobOfferSchema = z.object({
   id: z.string(),
@@ -13,13 +14,17 @@ export const jobOfferSchema = z.object({
 });
 export type JobOffer = z.infer<typeof jobOfferSchema>;
 
+export const jobFilterSchema = z
+  .object({ q: searchText, includeExpired: z.enum(["true", "false"]) })
+  .partial();
+
 export const jobsEndpoints = {
   jobs: {
     method: "GET",
     path: "/jobs",
     summary: "Offers for local staff",
-    query: z.object({ includeExpired: z.enum(["true", "false"]).optional(), ...paging }),
-    response: listOf(jobOfferSchema),
+    query: jobFilterSchema.extend(paging),
+    response: listOf(jobOfferSchema).extend({ query: querySchema.optional() }),
   },
   job: { method: "GET", path: "/jobs/:id", summary: "One offer", params: idParams, response: jobOfferSchema },
 } as const satisfies Record<string, Endpoint>;

@@ -37,6 +37,11 @@ function isAboutPostings(criterion: Criterion): boolean {
   return ["group", "level", "allowance", "postName"].includes(criterion.type);
 }
 
+/** Finished words are a question's, a term's or quoted, and so they name a post or an office. */
+function isPostName(criterion: Criterion): boolean {
+  return criterion.type === "words" && criterion.whole;
+}
+
 function statesOf(item: GazetteItem, today: string): State[] {
   if (isOpenCall(item, today)) return ["open"];
   return item.closingDates.length > 0 ? ["closed"] : [];
@@ -58,11 +63,13 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
   private readonly byProcedure = new Facet(this.rows, (item) => [item.procedure]);
   private readonly byReference = new Map<string, number>();
   private readonly byPosting = new Map<string, number[]>();
+  private readonly unmatched: number[] = [];
   private readonly placeNames = new Set<string>();
   /** Each two words that stand together in a person's name. */
   private readonly namePairs = new Set<string>();
   private daily?: { today: string; byState: Facet<GazetteItem, State> };
   private reader?: Reader;
+  private readerOfQuestions?: Reader;
 
   constructor(
     private readonly postings: PostingSearch,
@@ -80,6 +87,7 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
     const position = this.rows.push(item) - 1;
     this.byReference.set(item.gazetteRef, position);
     for (const id of item.matchedPostingIds) remembered(this.byPosting, id, () => []).push(position);
+    if (item.matchedPostingIds.length === 0) this.unmatched.push(position);
     for (const place of item.places) this.placeNames.add(place);
     const name = tellingWordsOf(PERSON.exec(item.title)?.[1] ?? "");
     for (let at = 1; at < name.length; at++) this.namePairs.add(`${name[at - 1]} ${name[at]}`);
@@ -100,7 +108,7 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
     // Filling the facets now, item by item, spares the first search a long wait.
     this.byPlace.update();
     this.byMissionType.upToDate();
-    this.reader = undefined;
+    this.reader = this.readerOfQuestions = undefined;
   }
 
   protected rowsOf(criterion: Exclude<Criterion, OfType<"words">>, today: string): RowSet {
@@ -170,21 +178,35 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
       criteria.filter((criterion) => !isAboutPostings(criterion)),
       today,
     );
-    if (!criteria.some(isAboutPostings)) return found;
-    const ofOnePosting = criteria.filter(
-      (criterion) =>
-        isAboutPostings(criterion) || criterion.type === "place" || criterion.type === "missionType",
-    );
+    const isWhere = ({ type }: Criterion): boolean => type === "place" || type === "missionType";
+    const needsPosting = criteria.some(isAboutPostings);
+    if (!needsPosting && !(criteria.some(isPostName) && criteria.some(isWhere))) return found;
+    const ofOnePosting = criteria.filter((one) => isAboutPostings(one) || isPostName(one) || isWhere(one));
     const naming = noRows(this.rows.length);
+    if (!needsPosting) for (const position of this.unmatched) naming.add(position);
     for (const { id } of this.postings.everyMeeting(ofOnePosting, today))
       for (const position of this.byPosting.get(id) ?? []) naming.add(position);
     return found.intersection(naming);
   }
 
+  private gazetteer(): Gazetteer {
+    return new Gazetteer([...this.postings.places(), ...[...this.placeNames].map((city) => ({ city }))]);
+  }
+
+  /** Reads the conditions of both lists. Its words are the postings' alone, so it knows no person's name. */
+  questionReader(): Reader {
+    return (this.readerOfQuestions ??= new Reader({
+      words: this.postings.allWords(),
+      places: this.gazetteer(),
+      terms: tradeTerms(distinct([...this.postings.ministries(), ...this.byMinistry.values()])),
+      accepts: () => true,
+    }));
+  }
+
   private readerOfAll(): Reader {
     return (this.reader ??= new Reader({
       words: this.words,
-      places: new Gazetteer([...this.postings.places(), ...[...this.placeNames].map((city) => ({ city }))]),
+      places: this.gazetteer(),
       terms: tradeTerms(this.byMinistry.values()),
       accepts: () => true,
       isName: (first, second) => this.namePairs.has(`${first} ${second}`),
@@ -206,7 +228,7 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
     return this.bestPage(this.meeting(criteria, options.today), criteria, options.today, options);
   }
 
-  search(filter: GazetteFilter & Paging, { today, go }: SearchOptions = { today: "" }): Results<GazetteItem> {
+  search(filter: GazetteFilter & Paging, { today, go }: SearchOptions): Results<GazetteItem> {
     const { q, limit, offset } = filter;
     const read = q?.trim() ? this.read(q, { today }) : undefined;
     const query = read && !go ? withoutGo(read) : read;

@@ -1,7 +1,7 @@
 // Joins the pieces of a typed text into conditions: "A2 o C1" is one with two alternatives,
 // "jefe de visados" is one with two words, and "excepto" negates what follows it.
 import { GAZETTE_NATURES } from "../api/gazette.ts";
-import { wordsOf } from "../text.ts";
+import { LINKING_WORDS, wordsOf } from "../text.ts";
 import type { Area, Condition, Criterion, Query } from "./query.ts";
 import { regionsOf } from "./regions.ts";
 import type { WordIndex } from "./wordIndex.ts";
@@ -81,6 +81,31 @@ function withoutIdleToday(conditions: Condition[]): Condition[] {
   return conditions.filter(({ type, text }) => type !== "published" || !/\b(hoy|today)$/i.test(text));
 }
 
+/** "Convocatoria anulada" asks for the annulment, since no item is both. */
+function withoutDecidedCall(conditions: Condition[]): Condition[] {
+  const isDecision = (one: Condition): boolean =>
+    one.type === "nature" && !one.negated && !one.anyOf.includes("call");
+  if (!conditions.some(isDecision)) return conditions;
+  return conditions.filter((one) => one.type !== "kind" || one.negated || one.anyOf.includes("resolution"));
+}
+
+/** All that may stand between a negation and what it negates: "no quiero ir a África", but not "no sé si Lima". */
+const NEGATED_THROUGH = new Set(
+  `a al de del el la los las en para que me nos se sea sean ser este esten estar estan es son soy somos un una
+  quiero queremos interesa interesan gusta gustaria ir irme irnos vivir trabajar puesto puestos plaza plazas destino
+  destinos nada reservado reservados reservada reservadas por
+  the an in at to for of by be want like go live work interested post posts posting postings`.split(/\s+/),
+);
+
+function carriesNegation(between: string): boolean {
+  return !/[,.;:?!]/.test(between) && wordsOf(between).every((word) => NEGATED_THROUGH.has(word));
+}
+
+/** Whether a negated list goes on, as in "ni Lima ni Quito", and does not turn, as in "no Lima, prefiero Quito". */
+function continuesList(between: string): boolean {
+  return wordsOf(between).every((word) => LINKING_WORDS.has(word) || /^(ni|nor|u|or|and)$/.test(word));
+}
+
 function conditionOf(
   criterion: Criterion,
   text: string,
@@ -110,9 +135,12 @@ export function joinPieces(
     if (typeof meaning === "string") continue;
 
     const previous = conditions.at(-1);
-    const link = previous ? linkIn(text.slice(previous.end, start)) : "none";
+    const between = previous ? text.slice(previous.end, start) : "";
+    const link = linkIn(between);
+    if (whole && negation && !carriesNegation(text.slice(negation.end, start)))
+      unknown.push(text.slice(negation.start, end));
     // "Asia excepto China" is two conditions, and "ni Lima ni Quito" is one.
-    const mayJoin = previous && (!negation || previous.negated);
+    const mayJoin = previous && (negation ? previous.negated : !previous.negated || continuesList(between));
     const both = mayJoin ? joined(previous, meaning, link, index) : undefined;
     if (previous && both) {
       conditions[conditions.length - 1] = conditionOf(both, text, previous.start, end, previous.negated);
@@ -124,5 +152,5 @@ export function joinPieces(
     negation = undefined;
   }
   if (whole && negation) unknown.push(text.slice(negation.start, negation.end));
-  return { conditions: withoutIdleToday(conditions), unknown };
+  return { conditions: withoutDecidedCall(withoutIdleToday(conditions)), unknown };
 }

@@ -17,11 +17,17 @@ export class Lexicon<Meaning> {
   add(phrase: string, meaning: Meaning): void {
     const words = wordsOf(phrase);
     const telling = words.filter((word) => !LINKING_WORDS.has(word));
-    for (const word of words) this.words.add(word);
-    this.addForm(words, meaning);
+    this.addExactly(phrase, meaning);
     // Without its article, "La Paz" would be any "paz".
     if (telling.length > 1) this.addForm(telling, meaning);
     if (words.length > 1) this.addForm([words.join("")], meaning);
+  }
+
+  /** Adds a phrase that is known only as it is written. */
+  addExactly(phrase: string, meaning: Meaning): void {
+    const words = wordsOf(phrase);
+    for (const word of words) this.words.add(word);
+    this.addForm(words, meaning);
   }
 
   private addForm(words: string[], meaning: Meaning): void {

@@ -16,9 +16,12 @@ export interface Results<Row> extends Page<Row> {
   query?: Query;
 }
 
+export function needsGo({ type }: Criterion): boolean {
+  return type === "group" || type === "level";
+}
+
 /** Moves the conditions that need GO to `locked`. */
 export function withoutGo(query: Query): Query {
-  const needsGo = ({ type }: Criterion): boolean => type === "group" || type === "level";
   const locked = query.conditions.filter(needsGo);
   if (locked.length === 0) return query;
   return { ...query, conditions: query.conditions.filter((condition) => !needsGo(condition)), locked };

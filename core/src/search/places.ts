@@ -8,6 +8,7 @@ import { Lexicon } from "./lexicon.ts";
 import type { Area } from "./query.ts";
 import { regionNames, REGIONS } from "./regions.ts";
 import { citySpellings, countrySpellings, SPELLED_CITIES } from "./spellings.ts";
+import { stemOf } from "./words.ts";
 
 type CountryNames = Record<string, string | string[] | undefined>;
 
@@ -42,6 +43,7 @@ export class Gazetteer {
   /** The Spanish names of the rows' places. */
   private readonly shown = new Map<Area, string>();
   private readonly namesakes = new Map<string, Area[]>();
+  private stems?: Set<string>;
 
   constructor(places: Iterable<RowPlace>) {
     for (const { city, countryId, countryNameEs, countryNameEn } of places) {
@@ -65,6 +67,12 @@ export class Gazetteer {
 
   private addCity(city: string, countryId?: string): Area {
     return this.add(`city ${city}`, countryId ? { city, countryId } : { city }, cityNames(city));
+  }
+
+  /** Whether some place's name has this word, in any gender or number. */
+  hasWord(word: string): boolean {
+    this.stems ??= new Set([...this.names.words].map(stemOf));
+    return this.stems.has(stemOf(word));
   }
 
   /** Places whose name holds or continues a place's: "Guinea Ecuatorial" for "guinea", "Nigeria" for "niger". */

@@ -12,7 +12,7 @@ import type { Criterion, Query, State } from "./query.ts";
 import { Reader, type ReadOptions } from "./reader.ts";
 import { Facet, inOrder, isInRange, rowsWhere, type Page, type Paging, type RowSet } from "./rowSets.ts";
 import { tradeTerms } from "./vocabulary.ts";
-import { noRows } from "./wordIndex.ts";
+import { noRows, type WordIndex } from "./wordIndex.ts";
 import { tellingWordsOf } from "./words.ts";
 
 /** Lowest first. Unknown values come last. */
@@ -88,13 +88,22 @@ export class PostingSearch extends ListSearch<Posting> {
   }
 
   private readerOfAll(): Reader {
-    this.indexUpTo(this.rows.length);
     return (this.reader ??= new Reader({
-      words: this.words,
+      words: this.allWords(),
       places: new Gazetteer(this.places()),
-      terms: tradeTerms(this.byMinistry.values()),
+      terms: tradeTerms(this.ministries()),
       accepts: ({ type }) => !ITEM_TYPES.has(type),
     }));
+  }
+
+  /** The words of every posting. */
+  allWords(): WordIndex {
+    this.indexUpTo(this.rows.length);
+    return this.words;
+  }
+
+  ministries(): string[] {
+    return this.byMinistry.values();
   }
 
   /** One posting's place for each city. */
@@ -190,7 +199,7 @@ export class PostingSearch extends ListSearch<Posting> {
     return this.rowsAt(this.meeting(criteria, today).array());
   }
 
-  search(filter: PostingFilter & Paging, options: SearchOptions = { today: "" }): Results<Posting> {
+  search(filter: PostingFilter & Paging, options: SearchOptions): Results<Posting> {
     const { sort, limit, offset } = filter;
     const query = this.queryOf(filter, options);
     const { items, total } = this.find(criteriaOf(filter, query), {

@@ -19,7 +19,7 @@ export interface ReadOptions {
   today: string;
   /** A finished sentence, such as a question: no word is the start of a longer one, and no place has namesakes. */
   whole?: boolean;
-  /** Folded words that the caller understands itself. They are skipped unless part of a known phrase. */
+  /** Folded words that the caller understands itself, so they are not slips. */
   ownWords?(word: string): boolean;
   readDates?: DateReader;
 }
@@ -50,6 +50,11 @@ function levelOf(level: number): Criterion {
   return { type: "level", anyOf: [{ min: level, max: level }] };
 }
 
+/** Words between quotation marks are finished, so "cónsul" is not the start of "consulado". */
+function isQuoted(text: string, at: number): boolean {
+  return text.slice(0, at).split(/["“”«»]/).length % 2 === 0;
+}
+
 export class Reader {
   private speller?: Speller;
 
@@ -57,6 +62,18 @@ export class Reader {
 
   read(typed: string, options: ReadOptions): Query {
     const text = typed.normalize("NFC");
+    const { pieces, corrections } = this.cut(text, options);
+    const { conditions, unknown } = this.join(text, pieces, options.whole);
+    return { conditions, locked: [], corrections, unknown };
+  }
+
+  /** The second half of reading. The assistant takes its own phrases out of the pieces before it. */
+  join(text: string, pieces: Piece[], whole = false): Pick<Query, "conditions" | "unknown"> {
+    return joinPieces(text, pieces, this.subject.words, whole);
+  }
+
+  /** The first half of reading. Each word of the text is in one piece. */
+  cut(text: string, options: ReadOptions): { pieces: Piece[]; corrections: Query["corrections"] } {
     const folded = foldInPlace(text);
     const all = tokensOf(text);
     const figures = quantitiesIn(folded, options.readDates?.(folded, options.today) ?? []).filter(
@@ -67,8 +84,7 @@ export class Reader {
     const pieces: Piece[] = figures.map(({ start, end, criterion }) => ({ start, end, meaning: criterion }));
     pieces.push(...this.piecesOf(text, tokens, options, figures.length > 0));
     pieces.sort((a, b) => a.start - b.start);
-    const { conditions, unknown } = joinPieces(text, pieces, this.subject.words, options.whole ?? false);
-    return { conditions, locked: [], corrections, unknown };
+    return { pieces, corrections };
   }
 
   /** Reads every word as a word of some row, as when a title is pasted. */
@@ -127,7 +143,6 @@ export class Reader {
   }
 
   private piecesOf(text: string, tokens: Token[], options: ReadOptions, hasFigures: boolean): Piece[] {
-    const { whole = false } = options;
     const words = tokens.map(({ word }) => word);
     const isSmall = ({ word, start, end }: Token): boolean =>
       SMALL_WORDS.has(word) && !ACRONYMS.has(text.slice(start, end));
@@ -135,9 +150,9 @@ export class Reader {
     for (let at = 0; at < tokens.length;) {
       const token = tokens[at] as Token;
       const { word, start } = token;
-      const isOwn = options.ownWords?.(word) ?? false;
+      const whole = options.whole === true || isQuoted(text, start);
       const phrase = this.phraseAt(words, at, whole);
-      if (phrase && (phrase.length > 1 || !(isSmall(token) || isOwn))) {
+      if (phrase && (phrase.length > 1 || !isSmall(token))) {
         const end = tokens[at + phrase.length - 1]?.end ?? start;
         if (!this.isInName(tokens, { start, end })) {
           pieces.push({ start, end, meaning: phrase.meaning });
@@ -150,17 +165,24 @@ export class Reader {
       const mayBeStart = !whole && at === tokens.length && this.subject.words.hasStart(word);
       const isAllTyped = !hasFigures && tokens.length === 1;
       let meaning: Piece["meaning"];
-      if (isOwn) meaning = "idle";
       // Many posts have their level in their name, as in "Auxiliar N14", and a search box finds them by it.
-      else if (/^n\d\d$/.test(word) && (whole || !this.isRowWord(word)))
-        meaning = levelOf(Number(word.slice(1)));
+      if (/^n\d\d$/.test(word) && (whole || !this.isRowWord(word))) meaning = levelOf(Number(word.slice(1)));
       else if (NEGATIONS.has(word) && !mayBeStart) meaning = "not";
       else if (isSmall(token) && !(mayBeStart && isAllTyped)) meaning = "idle";
+      else if (options.whole && this.isHalfAPlace(word, pieces)) meaning = "unknown";
       else if (this.isRowWord(word, whole)) meaning = { type: "words", anyOf: [[word]], whole };
       else meaning = "unknown";
       pieces.push({ start, end: token.end, meaning });
     }
     return pieces;
+  }
+
+  /** "Plazas nuevas" are not the posts in Nueva York, but "Naciones Unidas" is an office's name. */
+  private isHalfAPlace(word: string, before: Piece[]): boolean {
+    const { places, words } = this.subject;
+    const previous = before.at(-1)?.meaning;
+    if (typeof previous === "object" && previous.type === "words") return false;
+    return places.hasWord(word) && (words.match(word).tiers[0]?.isEmpty() ?? true);
   }
 
   /** The longest place or term that starts at a word. */

@@ -28,15 +28,19 @@ const PHRASES: [string, Criterion][] = [
   // These names hold a word that means something else by itself.
   ["secretario de embajada", words("secretario embajada")],
   ["consejero de embajada", words("consejero embajada")],
+  ["unión europea|european union", words("union europea")],
   ["consejo de europa|council of europe", words("consejo europa")],
   [
     "abierto|convocatoria abierta|plazo abierto|en plazo|vigente|puedo solicitar|puedo pedir|" +
-      "puedo presentarme|me puedo presentar|puede solicitar|open|open call|can i apply|i can apply",
+      "puedo presentarme|me puedo presentar|puede solicitar|puede pedir|pueden pedir|pueden solicitar|" +
+      "puedo optar|puedo echar|plazo de solicitud abierto|en curso|" +
+      "open|open call|can i apply|i can apply|accepting applications",
     { type: "state", anyOf: ["open"] },
   ],
   ["cerrado|plazo cerrado|fuera de plazo|closed", { type: "state", anyOf: ["closed"] }],
   [
-    "vacante|plaza libre|puesto libre|sin cubrir|sin ocupar|vacant|vacancy|vacancies",
+    "vacante|plaza libre|puesto libre|destino libre|están libres|sin cubrir|sin ocupar|sin titular|" +
+      "vacant|vacancy|vacancies",
     { type: "state", anyOf: ["vacant"] },
   ],
   [
@@ -44,7 +48,21 @@ const PHRASES: [string, Criterion][] = [
       "reservado a la carrera diplomática|diplomats|reserved to diplomats|reserved for diplomats",
     { type: "state", anyOf: ["diplomatsOnly"] },
   ],
-  ["libre designación|free appointment", { type: "procedure", anyOf: ["libre_designacion"] }],
+  // The general corps of the State's administration, each of which is one group.
+  ["soy tac|cuerpo superior|administrador civil del estado", { type: "group", anyOf: ["A1"] }],
+  ["soy gestor|soy de gestión|cuerpo de gestión", { type: "group", anyOf: ["A2"] }],
+  [
+    "soy administrativo|como administrativo|cuerpo administrativo|cuerpo general administrativo|administrativo del estado",
+    { type: "group", anyOf: ["C1"] },
+  ],
+  [
+    "soy auxiliar|soy auxiliar administrativo|cuerpo auxiliar|cuerpo general auxiliar",
+    { type: "group", anyOf: ["C2"] },
+  ],
+  [
+    "libre designación|free appointment|discretionary appointment",
+    { type: "procedure", anyOf: ["libre_designacion"] },
+  ],
   [
     "concurso|concurso de méritos|concurso específico|concurso general|competition",
     { type: "procedure", anyOf: ["concurso"] },

@@ -1,7 +1,9 @@
-import type { Citation, Me } from "@destinos/core";
+import type { Me } from "@destinos/core";
 import type { QueryClient } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
+import { mayBeShown, NO_CONVERSATION, type Conversation } from "./conversation";
 import type { Favourites } from "./favourites";
+import type { KeptStore } from "./keptStore";
 import type { OfflineCache } from "./offlineCache";
 import type { Api } from "./ports";
 import type { Purchases } from "./purchases";
@@ -10,12 +12,6 @@ import { PAID, PERSONAL } from "./queries";
 import type { Session } from "./session";
 import type { SignOuts } from "./signOuts";
 
-export interface ChatMessage {
-  role: "user" | "assistant";
-  text: string;
-  citations: Citation[];
-}
-
 interface Parts {
   api: Api;
   session: Session;
@@ -23,27 +19,26 @@ interface Parts {
   favourites: Favourites;
   purchases: Purchases;
   pushRegistration: PushRegistration;
+  conversation: KeptStore<Conversation>;
   cache: OfflineCache;
   client: QueryClient;
 }
 
 /** What follows from signing in or out, and from gaining or losing GO. */
 export class AccountLifecycle {
-  /** In memory only, because an answer may hold data that is part of GO. */
-  readonly chat = createStore<{ messages: ChatMessage[] }>(() => ({ messages: [] }));
-
   /** The account that was last deleted from this phone, for the notice that follows. */
   readonly deleted = createStore<Pick<Me, "provider" | "store"> | null>(() => null);
 
   constructor(private readonly parts: Parts) {}
 
   async open(): Promise<void> {
-    const { session, cache, client, favourites, purchases, pushRegistration } = this.parts;
+    const { session, cache, client, favourites, purchases, pushRegistration, conversation } = this.parts;
     purchases.listen();
+    if (!mayBeShown(conversation.getState(), session.me)) await conversation.setState(NO_CONVERSATION);
     if (session.me?.plan !== "go") await cache.forget(PAID);
     session.account.subscribe(({ me: now }, { me: was }) => {
       if (was && (was.id !== now?.id || (was.plan === "go" && now.plan !== "go"))) {
-        this.chat.setState({ messages: [] });
+        void conversation.setState(NO_CONVERSATION);
         void cache.forget(PAID);
       }
       if (was?.id !== now?.id || was?.plan !== now?.plan) void client.resetQueries({ queryKey: [PERSONAL] });

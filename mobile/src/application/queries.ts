@@ -70,12 +70,12 @@ export function createQueries(api: Api, client: QueryClient) {
         queryFn: ({ signal, pageParam }) =>
           api("gazette", { query: { ...filter, limit: DEFAULT_PAGE_SIZE, offset: pageParam } }, { signal }),
       }),
-    jobs: (includeExpired: boolean) =>
+    jobs: (includeExpired: boolean, q?: string) =>
       infiniteQueryOptions({
         ...paged,
-        queryKey: [PUBLIC, "jobs", includeExpired],
+        queryKey: [PUBLIC, "jobs", q ? { q, includeExpired } : includeExpired],
         queryFn: ({ signal, pageParam }) =>
-          api("jobs", { query: { includeExpired: `${includeExpired}`, offset: pageParam } }, { signal }),
+          api("jobs", { query: { q, includeExpired: `${includeExpired}`, offset: pageParam } }, { signal }),
       }),
     searches: queryOptions({
       queryKey: [PERSONAL, "searches"],

@@ -5,9 +5,9 @@ const MOST_KEPT = 6;
 const texts = z.array(z.string()).default([]);
 
 /** What was last typed in each list, newest first. It never leaves the phone. */
-export const recentSearchesSchema = z.object({ postings: texts, gazette: texts });
+export const recentSearchesSchema = z.object({ postings: texts, gazette: texts, jobs: texts });
 export type RecentSearches = z.infer<typeof recentSearchesSchema>;
-export const NO_RECENT_SEARCHES: RecentSearches = { postings: [], gazette: [] };
+export const NO_RECENT_SEARCHES: RecentSearches = { postings: [], gazette: [], jobs: [] };
 
 export function withSearch(recent: string[], typed: string): string[] {
   const text = typed.trim();

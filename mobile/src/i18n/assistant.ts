@@ -7,7 +7,7 @@ export const assistantEn = {
     input: "Your question",
     send: "Send",
     thinking: "Looking it up…",
-    intro: "Ask about postings, calls and resolutions. For example:",
+    intro: "Ask about postings, calls, pay and job offers. For example:",
     examples: {
       postings: "What posts are there in Rabat?",
       calls: "What are the latest calls?",
@@ -15,6 +15,14 @@ export const assistantEn = {
     },
     limit: "You have used today's {{limit}} questions. You get more on {{date}} at {{time}}.",
     upgrade: "Upgrade to GO",
+    unanswered: "No reply came to “{{question}}”. Trying again does not count it twice.",
+    links: {
+      list: "See all",
+      calls: "See all calls",
+      resolutions: "See all resolutions",
+      calculator: "Open in the calculator",
+      go: "See GO",
+    },
     offline: "The assistant needs a connection.",
   },
 };
@@ -28,7 +36,7 @@ export const assistantEs: typeof assistantEn = {
     input: "Tu pregunta",
     send: "Enviar",
     thinking: "Buscando…",
-    intro: "Pregunta por puestos, convocatorias y resoluciones. Por ejemplo:",
+    intro: "Pregunta por puestos, convocatorias, sueldos y ofertas de empleo. Por ejemplo:",
     examples: {
       postings: "¿Qué puestos hay en Rabat?",
       calls: "¿Cuáles son las últimas convocatorias?",
@@ -36,6 +44,14 @@ export const assistantEs: typeof assistantEn = {
     },
     limit: "Has usado las {{limit}} preguntas de hoy. Tendrás más el {{date}} a las {{time}}.",
     upgrade: "Pasar a GO",
+    unanswered: "No llegó la respuesta a «{{question}}». Reintentar no la cuenta dos veces.",
+    links: {
+      list: "Ver todo",
+      calls: "Ver las convocatorias",
+      resolutions: "Ver las resoluciones",
+      calculator: "Abrir en la calculadora",
+      go: "Ver GO",
+    },
     offline: "El asistente necesita conexión.",
   },
 };

@@ -5,6 +5,7 @@ import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { AccountLifecycle } from "@/application/accountLifecycle";
+import { conversationSchema, NO_CONVERSATION } from "@/application/conversation";
 import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favourites";
 import { startHeartbeat } from "@/application/heartbeat";
 import { openKeptStore } from "@/application/keptStore";
@@ -39,21 +40,23 @@ async function openDeviceId(): Promise<string> {
 }
 
 async function openStored() {
-  const [deviceId, preferences, account, favourites, receipts, recentSearches] = await Promise.all([
-    openDeviceId(),
-    openKeptStore(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
-    openKeptStore(AsyncStorage, "account.1", accountSchema, SIGNED_OUT),
-    openKeptStore(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
-    openKeptStore(AsyncStorage, "receipts.1", heldReceiptsSchema, { receipts: [] }),
-    openKeptStore(AsyncStorage, "recentSearches.1", recentSearchesSchema, NO_RECENT_SEARCHES),
-  ]);
+  const [deviceId, preferences, account, favourites, receipts, recentSearches, conversation] =
+    await Promise.all([
+      openDeviceId(),
+      openKeptStore(AsyncStorage, "preferences.1", preferencesSchema, DEFAULT_PREFERENCES),
+      openKeptStore(AsyncStorage, "account.1", accountSchema, SIGNED_OUT),
+      openKeptStore(AsyncStorage, "favourites.1", favouritesSchema, NO_FAVOURITES),
+      openKeptStore(AsyncStorage, "receipts.1", heldReceiptsSchema, { receipts: [] }),
+      openKeptStore(AsyncStorage, "recentSearches.1", recentSearchesSchema, NO_RECENT_SEARCHES),
+      openKeptStore(AsyncStorage, "conversation.1", conversationSchema, NO_CONVERSATION),
+    ]);
   const ownPay = await openKeptStore(
     AsyncStorage,
     "pay.1",
     ownPaySchema,
     firstOwnPay(preferences.getState()),
   );
-  return { deviceId, preferences, ownPay, account, favourites, receipts, recentSearches };
+  return { deviceId, preferences, ownPay, account, favourites, receipts, recentSearches, conversation };
 }
 
 export async function createServices(openDevice: OpenDevice) {
@@ -108,6 +111,7 @@ export async function createServices(openDevice: OpenDevice) {
     favourites,
     purchases,
     pushRegistration,
+    conversation: stored.conversation,
     cache,
     client,
   });
@@ -137,6 +141,7 @@ export async function createServices(openDevice: OpenDevice) {
     queries,
     preferences: stored.preferences,
     ownPay: stored.ownPay,
+    conversation: stored.conversation,
     recentSearches: stored.recentSearches,
     session,
     favourites,

@@ -126,7 +126,7 @@ test.each([
   "Who is the ambassador in Morocco?",
   "BOE-A-2024-2",
   "resoluciones de Rabat",
-  "¿Dónde está Berta Decretada?",
+  "nombramientos en Marruecos",
   "coste de vida en Rabat",
 ])("the assistant gives a free user no name or city figure: %s", async (question) => {
   expect(JSON.stringify(await server.client().ok("POST", "/assistant", { question }))).not.toMatch(

@@ -1,6 +1,9 @@
-import { madridDay, Refusal, type JobOffer, type Page } from "@destinos/core";
-import { and, eq, not, sql, type SQL } from "drizzle-orm";
+import { JobSearch, madridDay, phraseOf, Refusal, type JobOffer, type Results } from "@destinos/core";
+import { and, eq, inArray, not, sql, type SQL } from "drizzle-orm";
 import { jobOffers } from "../db/schema.ts";
+import { missionTypeIn } from "../domain/missions.ts";
+import { countryIn } from "../domain/places.ts";
+import type { CatalogueSnapshot } from "./catalogue/snapshot.ts";
 import type { Context } from "./ports.ts";
 
 /** An offer is open through its deadline day. */
@@ -11,28 +14,77 @@ function isOpen({ clock }: Context): SQL {
   ) as SQL;
 }
 
+function statusOf(context: Context): SQL<JobOffer["status"]> {
+  return sql`case when ${isOpen(context)} then 'open' else 'closed' end`;
+}
+
 function selectOffers(context: Context) {
   const { id, missionName, city, role, deadline, sourceUrl, body } = jobOffers;
-  const status = sql<JobOffer["status"]>`case when ${isOpen(context)} then 'open' else 'closed' end`;
   return context.db
-    .select({ id, missionName, city, role, deadline, sourceUrl, body, status })
+    .select({ id, missionName, city, role, deadline, sourceUrl, body, status: statusOf(context) })
     .from(jobOffers);
 }
 
-/** Open offers first, the soonest deadline leading, then closed ones, the latest leading. */
+type OfferHeading = Pick<JobOffer, "id" | "role" | "missionName" | "city" | "status">;
+
+/** Every offer, less its text: open ones first, the soonest deadline leading, then closed ones, the latest leading. */
+export function offerHeadings(context: Context): Promise<OfferHeading[]> {
+  const { id, role, missionName, city, deadline } = jobOffers;
+  const open = isOpen(context);
+  return context.db
+    .select({ id, role, missionName, city, status: statusOf(context) })
+    .from(jobOffers)
+    .orderBy(sql`${open} desc, case when ${open} then ${deadline} end, ${deadline} desc nulls last, ${id}`);
+}
+
+const searches = new WeakMap<CatalogueSnapshot, { key: string; search: JobSearch }>();
+
+/** The search is kept until an offer or the catalogue changes. */
+export function searchOfOffers(snapshot: CatalogueSnapshot, headings: OfferHeading[]): JobSearch {
+  const key = JSON.stringify(headings);
+  const kept = searches.get(snapshot);
+  if (kept?.key === key) return kept.search;
+  const places = snapshot.postingSearch.places();
+  const byCity = new Map(places.map((place) => [phraseOf(place.city), place]));
+  const rows = headings.map((offer) => {
+    const place = byCity.get(phraseOf(offer.city));
+    const countryId = place?.countryId ?? countryIn(offer.missionName);
+    return {
+      ...offer,
+      city: place?.city ?? offer.city,
+      countryId,
+      missionType: missionTypeIn(offer.missionName),
+    };
+  });
+  const search = new JobSearch(rows, places);
+  searches.set(snapshot, { key, search });
+  return search;
+}
+
+/** The whole offers, in the headings' order. */
+export async function offersOf(context: Context, headings: OfferHeading[]): Promise<JobOffer[]> {
+  const ids = headings.map(({ id }) => id);
+  const offers = await selectOffers(context).where(inArray(jobOffers.id, ids));
+  return offers.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
 export async function listOffers(
   context: Context,
-  includeExpired: boolean,
-  limit: number,
-  offset: number,
-): Promise<Page<JobOffer>> {
-  const open = isOpen(context);
-  const wanted = includeExpired ? undefined : open;
-  const order = sql`${open} desc, case when ${open} then ${jobOffers.deadline} end, ${jobOffers.deadline} desc nulls last, ${jobOffers.id}`;
-  return {
-    items: await selectOffers(context).where(wanted).orderBy(order).limit(limit).offset(offset),
-    total: await context.db.$count(jobOffers, wanted),
-  };
+  snapshot: CatalogueSnapshot,
+  {
+    q,
+    includeExpired,
+    limit,
+    offset,
+  }: { q?: string; includeExpired: boolean; limit: number; offset: number },
+): Promise<Results<JobOffer>> {
+  const all = await offerHeadings(context);
+  const found = q?.trim() ? searchOfOffers(snapshot, all).search(q, snapshot.today) : undefined;
+  const listed = all.filter(
+    ({ id, status }) => (includeExpired || status === "open") && (found?.ids.has(id) ?? true),
+  );
+  const items = await offersOf(context, listed.slice(offset, offset + limit));
+  return { items, total: listed.length, query: found?.query };
 }
 
 export async function findOffer(context: Context, id: string): Promise<JobOffer> {

@@ -1,5 +1,17 @@
-import type { Citation } from "@destinos/core";
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { Citation, Reply } from "@destinos/core";
+import {
+  bigserial,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { Question } from "../domain/questions/question.ts";
 import { owner } from "./accountTables.ts";
 import { moment } from "./columns.ts";
 
@@ -24,6 +36,21 @@ export const assistantMessages = pgTable(
     text: text().notNull(),
     citations: jsonb().$type<Pick<Citation, "type" | "id">[]>().notNull(),
     createdAt: moment().notNull(),
+    // The rest is set on answers only.
+    /** The account, or a guest's device. */
+    askerKey: text(),
+    /** Orders answers that were given in the same instant. */
+    position: bigserial({ mode: "number" }),
+    requestKey: text(),
+    /** The reply less its text, which is kept once so that erasing a holder's name reaches it. */
+    reply: jsonb().$type<Omit<Reply, "text">>(),
+    /** What a follow-up question builds on. */
+    understood: jsonb().$type<Question>(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.askerKey, table.position),
+    uniqueIndex().on(table.requestKey),
+    index().on(table.createdAt),
+  ],
 );

@@ -1,6 +1,6 @@
 // The composition root: which adapter serves each port, by mode and settings.
 import { mailboxSender } from "../application/alerts/mailbox.ts";
-import { listingModel } from "../application/assistant/ask.ts";
+import { listingModel } from "../application/assistant/listingModel.ts";
 import { Rounds } from "../application/outbox/rounds.ts";
 import type { Context } from "../application/ports.ts";
 import { type Mode } from "../db/schema.ts";

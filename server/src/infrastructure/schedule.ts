@@ -4,7 +4,8 @@ import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
 import { finishDeletions } from "../application/accounts/deletion.ts";
-import { forgetOldUsage } from "../application/assistant/allowance.ts";
+import { forgetOldMessages } from "../application/assistant/conversation.ts";
+import { forgetOldUsage } from "../application/assistant/quota.ts";
 import { reconcile } from "../application/billing/ledger.ts";
 import type { LiveCatalogue } from "../application/catalogue/liveCatalogue.ts";
 import { unlessBusy } from "../application/locking.ts";
@@ -68,6 +69,7 @@ export class Schedule {
       await reconcile(context);
       await finishDeletions(context);
       await forgetOldUsage(context);
+      await forgetOldMessages(context);
       // A run in progress may be about to mend the faults, and tells the operator itself when it ends.
       if (!this.thread) await notifyOperator(context);
     }).catch(this.report);

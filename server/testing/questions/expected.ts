@@ -1,6 +1,5 @@
 // How a question's right answer is written down: as tests over the sandbox's rows, which use none of the search code.
-import type { GazetteItem, JobOffer, Posting } from "@destinos/core";
-import { isInRegion, type Region } from "@destinos/core";
+import { regionsOf, type GazetteItem, type JobOffer, type Posting, type Region } from "@destinos/core";
 
 /** The day on which the questions are asked, a Wednesday. */
 export const TODAY = "2027-01-13";
@@ -43,18 +42,51 @@ export const newest = rankedItems((item) => -Date.parse(item.publishedOn));
 export const oldest = rankedItems((item) => Date.parse(item.publishedOn));
 export const soonest = rankedItems((item) => Date.parse(item.closesOn ?? "2999"));
 
-export const not = <Row>(test: Test<Row>): Test<Row> => (row) => !test(row);
-export const either = <Row>(...tests: Test<Row>[]): Test<Row> => (row) => tests.some((test) => test(row));
+export const not =
+  <Row>(test: Test<Row>): Test<Row> =>
+  (row) =>
+    !test(row);
+export const either =
+  <Row>(...tests: Test<Row>[]): Test<Row> =>
+  (row) =>
+    tests.some((test) => test(row));
 
-export const city = (...names: string[]): Test<{ city: string }> => (row) => names.includes(row.city);
-export const country = (...ids: string[]): Test<Posting> => (post) => ids.includes(post.countryId);
-export const region = (name: Region): Test<Posting> => (post) => isInRegion(post.countryId, name);
-export const group = (...names: string[]): Test<Posting> => (post) => post.groups.some((one) => names.includes(one));
-export const level = (min: number, max = min): Test<Posting> => (post) => post.level !== null && post.level >= min && post.level <= max;
-export const euros = (min: number, max = Infinity): Test<Posting> => ({ specificAllowanceEur: amount }) => amount !== null && amount >= min && amount <= max;
-export const named = (pattern: RegExp): Test<Posting> => (post) => pattern.test(post.postName);
-export const mission = (pattern: RegExp): Test<Posting> => (post) => pattern.test(post.missionName);
-export const ministry = (id: string): Test<{ ministry: string }> => (row) => row.ministry === id;
+export const city =
+  (...names: string[]): Test<{ city: string }> =>
+  (row) =>
+    names.includes(row.city);
+export const country =
+  (...ids: string[]): Test<Posting> =>
+  (post) =>
+    ids.includes(post.countryId);
+export const region =
+  (name: Region): Test<Posting> =>
+  (post) =>
+    regionsOf(post.countryId).includes(name);
+export const group =
+  (...names: string[]): Test<Posting> =>
+  (post) =>
+    post.groups.some((one) => names.includes(one));
+export const level =
+  (min: number, max = min): Test<Posting> =>
+  (post) =>
+    post.level !== null && post.level >= min && post.level <= max;
+export const euros =
+  (min: number, max = Infinity): Test<Posting> =>
+  ({ specificAllowanceEur: amount }) =>
+    amount !== null && amount >= min && amount <= max;
+export const named =
+  (pattern: RegExp): Test<Posting> =>
+  (post) =>
+    pattern.test(post.postName);
+export const mission =
+  (pattern: RegExp): Test<Posting> =>
+  (post) =>
+    pattern.test(post.missionName);
+export const ministry =
+  (id: string): Test<{ ministry: string }> =>
+  (row) =>
+    row.ministry === id;
 export const embassy: Test<Posting> = (post) => post.missionType === "embassy";
 export const consulate: Test<Posting> = (post) => post.missionType === "consulate";
 export const reper: Test<Posting> = (post) => post.missionType === "permanent_representation";
@@ -65,14 +97,39 @@ export const discretionary: Test<Posting> = (post) => post.provision === "libre_
 
 export const call: Test<GazetteItem> = (item) => item.kind === "call";
 export const resolution: Test<GazetteItem> = (item) => item.kind === "resolution";
-export const nature = (name: string): Test<GazetteItem> => (item) => item.nature === name;
-export const procedure = (name: string): Test<GazetteItem> => (item) => item.procedure === name;
-export const at = (...names: string[]): Test<GazetteItem> => (item) => item.places.some((place) => names.includes(place));
-export const about = (...ids: string[]): Test<GazetteItem> => (item) => item.countryIds.some((id) => ids.includes(id));
-export const within = (name: Region): Test<GazetteItem> => (item) => item.countryIds.some((id) => isInRegion(id, name));
-export const published = (from: string, to = TODAY): Test<GazetteItem> => (item) => item.publishedOn >= from && item.publishedOn <= to;
-export const closes = (from: string, to: string): Test<GazetteItem> => (item) => item.closingDates.some(({ day }) => day >= from && day <= to);
-export const running: Test<GazetteItem> = (item) => item.nature === "call" && !item.annulled && (item.closesOn ?? "") >= TODAY;
+export const nature =
+  (name: string): Test<GazetteItem> =>
+  (item) =>
+    item.nature === name;
+export const procedure =
+  (name: string): Test<GazetteItem> =>
+  (item) =>
+    item.procedure === name;
+export const at =
+  (...names: string[]): Test<GazetteItem> =>
+  (item) =>
+    item.places.some((place) => names.includes(place));
+export const about =
+  (...ids: string[]): Test<GazetteItem> =>
+  (item) =>
+    item.countryIds.some((id) => ids.includes(id));
+export const within =
+  (name: Region): Test<GazetteItem> =>
+  (item) =>
+    item.countryIds.some((id) => regionsOf(id).includes(name));
+export const published =
+  (from: string, to = TODAY): Test<GazetteItem> =>
+  (item) =>
+    item.publishedOn >= from && item.publishedOn <= to;
+export const closes =
+  (from: string, to: string): Test<GazetteItem> =>
+  (item) =>
+    item.closingDates.some(({ day }) => day >= from && day <= to);
+export const running: Test<GazetteItem> = (item) =>
+  item.nature === "call" && !item.annulled && (item.closesOn ?? "") >= TODAY;
 
 export const current: Test<JobOffer> = (offer) => offer.status === "open";
-export const role = (pattern: RegExp): Test<JobOffer> => (offer) => pattern.test(offer.role);
+export const role =
+  (pattern: RegExp): Test<JobOffer> =>
+  (offer) =>
+    pattern.test(offer.role);

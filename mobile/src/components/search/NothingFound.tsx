@@ -8,7 +8,7 @@ export function NothingFound({
   query,
   onClear,
 }: {
-  name: "postings" | "gazette";
+  name: "postings" | "gazette" | "jobs";
   query: Query | undefined;
   onClear(): void;
 }): ReactElement {

@@ -1,7 +1,6 @@
 import { FREE_QUESTIONS_PER_DAY, MAX_QUESTION_LENGTH } from "@destinos/core";
 import { useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import type { ChatMessage } from "@/application/accountLifecycle";
 import { Badge } from "@/components/base/Badge";
 import { Button, IconButton } from "@/components/base/Button";
 import { Card } from "@/components/base/Card";
@@ -9,25 +8,17 @@ import { Chip } from "@/components/base/Chip";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { Input } from "@/components/form/Field";
-import { openGazetteItem } from "@/components/GazetteCard";
 import { PageTitle, usePageStyles } from "@/components/layout/Page";
-import { openPosting } from "@/components/PostingCard";
 import { useGate } from "@/hooks/useGate";
 import { useOffline } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
 import { layout, round, size, space, themed } from "@/theme";
+import { Message } from "./Message";
 import { useAssistant } from "./useAssistant";
 
 const EXAMPLES = ["postings", "calls", "pay"] as const;
 
 const useStyles = themed((palette) => ({
-  question: {
-    alignSelf: "flex-end",
-    maxWidth: "85%",
-    backgroundColor: palette.accent,
-    borderRadius: round.card,
-    padding: space.gap,
-  },
   composer: { paddingVertical: space.small, gap: space.small },
   send: {
     width: size.control,
@@ -37,39 +28,11 @@ const useStyles = themed((palette) => ({
   },
 }));
 
-function Message({ message: { role, text, citations } }: { message: ChatMessage }): ReactElement {
-  const styles = useStyles();
-  if (role === "user")
-    return (
-      <View style={styles.question}>
-        <Txt ink="onAccent">{text}</Txt>
-      </View>
-    );
-  return (
-    <Card>
-      <Txt selectable>{text}</Txt>
-      {citations.length > 0 && (
-        <View style={layout.wrap}>
-          {citations.map(({ type, id, label }) => (
-            <Chip
-              key={id}
-              role="link"
-              label={label}
-              icon="chevron-forward"
-              onPress={() => (type === "posting" ? openPosting : openGazetteItem)(id)}
-            />
-          ))}
-        </View>
-      )}
-    </Card>
-  );
-}
-
 export function AssistantScreen(): ReactElement {
   const styles = useStyles();
   const page = usePageStyles();
   const { t, problem, localDay, localTime } = useWords();
-  const { messages, usage, draft, setDraft, send, busy, error } = useAssistant();
+  const { messages, usage, draft, setDraft, send, busy, unanswered, error } = useAssistant();
   const gate = useGate("unlimitedQuestions");
   const offline = useOffline();
   const scroller = useRef<ScrollView>(null);
@@ -100,7 +63,7 @@ export function AssistantScreen(): ReactElement {
         )}
         {messages.map((message, index) => (
           <View
-            key={index}
+            key={message.id}
             aria-live="polite"
             onLayout={({ nativeEvent }) =>
               index === lastQuestion && scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.edge })
@@ -112,7 +75,14 @@ export function AssistantScreen(): ReactElement {
       </ScrollView>
       <View style={[page.content, styles.composer]}>
         {offline && <Notice tone="warning" icon="cloud-offline-outline" text={t("assistant.offline")} />}
-        {error && !offline && <Notice tone="danger" text={problem(error)} />}
+        {unanswered && !offline && (
+          <Notice
+            tone="danger"
+            text={error ? problem(error) : t("assistant.unanswered", { question: unanswered })}
+          >
+            <Button kind="outline" label={t("common.retry")} onPress={() => send(unanswered)} />
+          </Notice>
+        )}
         {usage && spent && !offline && (
           <Notice
             text={t("assistant.limit", {
@@ -147,7 +117,7 @@ export function AssistantScreen(): ReactElement {
             placeholder={t("assistant.input")}
             value={draft}
             onChangeText={setDraft}
-            onSubmitEditing={send}
+            onSubmitEditing={() => !disabled && send(draft)}
             editable={!disabled}
             maxLength={MAX_QUESTION_LENGTH}
             enterKeyHint="send"
@@ -158,7 +128,7 @@ export function AssistantScreen(): ReactElement {
             ink="onAccent"
             label={t("assistant.send")}
             disabled={disabled || busy || !draft.trim()}
-            onPress={send}
+            onPress={() => send(draft)}
             style={styles.send}
           />
         </View>

@@ -1,8 +1,9 @@
 import { Refusal, type Usage } from "@destinos/core";
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useStore } from "zustand";
-import type { ChatMessage } from "@/application/accountLifecycle";
+import { MAX_MESSAGES, type ChatMessage } from "@/application/conversation";
 import { useOnFocus } from "@/hooks/useOnFocus";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
@@ -12,14 +13,20 @@ export interface Assistant {
   usage: Usage | undefined;
   draft: string;
   setDraft(text: string): void;
-  send(): void;
+  send(question: string): void;
   busy: boolean;
-  /** Why the last question got no answer. Its text is still in the draft. */
+  /** It may be sent again even at the limit, since the server may have answered and counted it. */
+  unanswered: string | undefined;
+  /** Why the last question got no answer. */
   error: Error | null;
 }
 
+function isAtLimit(error: Error | null): boolean {
+  return error instanceof Refusal && error.code === "limit_reached";
+}
+
 export function useAssistant(): Assistant {
-  const { api, queries, client, lifecycle, session } = useServices();
+  const { api, queries, client, conversation, session } = useServices();
   const { language } = useWords();
   const [draft, setDraft] = useState("");
   const usage = useQuery({
@@ -32,30 +39,42 @@ export function useAssistant(): Assistant {
 
   const asking = useMutation({
     async mutationFn(question: string) {
-      const { token } = session;
-      const { text, citations, ...left } = await api("ask", { body: { question, language } });
+      const { token, me } = session;
+      const owner = me && { id: me.id, hadGo: me.plan === "go" };
+      const earlier = conversation.getState().unanswered;
+      const requestId = earlier?.question === question ? earlier.requestId : randomUUID();
+      await conversation.setState({ unanswered: { question, requestId }, owner });
+      const { text, citations, links, remaining, resetsAt, serverTime } = await api("ask", {
+        body: { question, language, requestId },
+      });
       if (token !== session.token) return;
-      lifecycle.chat.setState(({ messages }) => ({
-        messages: [
-          ...messages,
-          { role: "user", text: question, citations: [] },
-          { role: "assistant", text, citations },
-        ],
+      const exchange: ChatMessage[] = [
+        { id: `${requestId} asked`, role: "user", text: question, citations: [], links: [] },
+        { id: requestId, role: "assistant", text, citations, links },
+      ];
+      void conversation.setState(({ messages }) => ({
+        messages: [...messages, ...exchange].slice(-MAX_MESSAGES),
+        unanswered: null,
       }));
       await client.cancelQueries(queries.usage);
-      client.setQueryData(queries.usage.queryKey, left);
+      client.setQueryData(queries.usage.queryKey, { remaining, resetsAt, serverTime });
       setDraft((current) => (current.trim() === question ? "" : current));
     },
-    onError: () => usage.refetch(),
+    onError(error) {
+      if (isAtLimit(error)) void conversation.setState({ unanswered: null });
+      return usage.refetch();
+    },
   });
 
+  const { messages, unanswered } = useStore(conversation);
   return {
-    messages: useStore(lifecycle.chat).messages,
+    messages,
     usage: usage.data,
     draft,
     setDraft,
-    send: () => draft.trim() && !asking.isPending && asking.mutate(draft.trim()),
+    send: (question) => question.trim() && !asking.isPending && asking.mutate(question.trim()),
     busy: asking.isPending,
-    error: asking.error instanceof Refusal && asking.error.code === "limit_reached" ? null : asking.error,
+    unanswered: asking.isPending ? undefined : unanswered?.question,
+    error: isAtLimit(asking.error) ? null : asking.error,
   };
 }

@@ -1,7 +1,7 @@
-import type { JobOffer } from "@destinos/core";
+import { jobFilterSchema, type JobOffer } from "@destinos/core";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/base/Badge";
 import { FigureStrip, Heading, LinkCard } from "@/components/base/Card";
@@ -10,6 +10,10 @@ import { Txt } from "@/components/base/Txt";
 import { CardList } from "@/components/layout/CardList";
 import { PageTitle } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
+import { HowItWasRead } from "@/components/search/HowItWasRead";
+import { ListSearchBox } from "@/components/search/ListSearchBox";
+import { NothingFound } from "@/components/search/NothingFound";
+import { useListFilter } from "@/hooks/useListFilter";
 import { usePages } from "@/hooks/usePages";
 import { useServices } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
@@ -43,14 +47,18 @@ function OfferCard({ offer }: { offer: JobOffer }): ReactElement {
 
 export function JobsScreen(): ReactElement {
   const { t, number } = useWords();
-  const [includeExpired, setIncludeExpired] = useState(false);
+  const filters = useListFilter(jobFilterSchema);
+  const { filter, change } = filters;
+  const includeExpired = filter.includeExpired === "true";
+  const q = filter.q?.trim() ?? "";
   const query = usePages(
     useInfiniteQuery({
-      ...useServices().queries.jobs(includeExpired),
+      ...useServices().queries.jobs(includeExpired, q || undefined),
       placeholderData: keepPreviousData,
     }),
   );
   const { items, total } = query;
+  const read = query.data?.pages[0]?.query;
   return (
     <CardList
       query={query}
@@ -59,17 +67,27 @@ export function JobsScreen(): ReactElement {
       title={<PageTitle title={t("tabs.jobs")} subtitle={t("jobs.subtitle")} />}
       controls={
         <>
-          <SwitchRow label={t("jobs.showExpired")} value={includeExpired} onChange={setIncludeExpired} />
+          <ListSearchBox name="jobs" list={filters} hasResults={total > 0} />
+          <HowItWasRead q={q} query={read} onChange={change} />
+          <SwitchRow
+            label={t("jobs.showExpired")}
+            value={includeExpired}
+            onChange={(shown) => change({ includeExpired: shown ? "true" : undefined })}
+          />
           {query.data && <Heading>{t("jobs.count", { count: total, total: number(total) })}</Heading>}
         </>
       }
       empty={
-        <MessageCard
-          icon="briefcase-outline"
-          title={t("jobs.none")}
-          message={t("jobs.noneHint")}
-          action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
-        />
+        q ? (
+          <NothingFound name="jobs" query={read} onClear={() => change({ q: undefined })} />
+        ) : (
+          <MessageCard
+            icon="briefcase-outline"
+            title={t("jobs.noneOpen")}
+            message={t("jobs.noneOpenHint")}
+            action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
+          />
+        )
       }
     />
   );

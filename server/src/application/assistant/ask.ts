@@ -1,29 +1,28 @@
+// One question, with its cost: it is reserved first, and given back unless rows were cited.
 import {
-  distinct,
   nextMadridMidnight,
   planAllows,
-  Refusal,
+  remembered,
   type Answer,
   type Language,
   type Plan,
+  type Reply,
   type Usage,
 } from "@destinos/core";
-import { assistantMessages } from "../../db/schema.ts";
-import { reasonOf } from "../../domain/errors.ts";
 import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
 import type { Context } from "../ports.ts";
-import { questionsLeft, reserveQuestion, type Asker } from "./allowance.ts";
-import type { AnswerModel } from "./ports.ts";
-import { retrieve } from "./retrieve.ts";
-import { Wording } from "./wording.ts";
+import { lastUnderstood, requestKeyOf, storedReply, storeExchange } from "./conversation.ts";
+import { questionsLeft, reserveQuestion, type Asker } from "./quota.ts";
+import { replyTo } from "./reply.ts";
 
-/** The model used when the operator hosts none: it lists the retrieved rows. */
-export const listingModel: AnswerModel = {
-  answer: async ({ lead, evidence }) => ({
-    text: [lead, ...evidence.map(({ text }) => `• ${text}`)].filter(Boolean).join("\n\n"),
-    cited: evidence.map((_, index) => index),
-  }),
-};
+export interface Asking {
+  question: string;
+  language: Language;
+  requestId?: string;
+}
+
+/** The requests that this server is answering. A retry waits for its first try, which may hold the last question. */
+const underWay = new Map<string, Promise<Reply>>();
 
 export async function usageOf(context: Context, asker: Asker, plan: Plan): Promise<Usage> {
   const now = context.clock.now();
@@ -36,41 +35,29 @@ export async function ask(
   snapshot: CatalogueSnapshot,
   asker: Asker,
   plan: Plan,
-  question: string,
-  language: Language,
+  { question, language, requestId }: Asking,
 ): Promise<Answer> {
-  const giveBack = planAllows(plan, "unlimitedQuestions") ? null : await reserveQuestion(context, asker);
-  const wording = new Wording(language);
-  let reply: Pick<Answer, "text" | "citations"> = { text: wording.noData, citations: [] };
-  let answered = false;
-  try {
-    const { lead, evidence } = await retrieve(context, snapshot, question, plan, wording);
-    if (evidence.length > 0) {
-      const { text, cited } = await context.model
-        .answer({ question, language, lead, evidence })
-        .catch((error: unknown) => {
-          context.log(`assistant: the model failed. ${reasonOf(error)}`);
-          throw new Refusal("unavailable", "The assistant could not answer. The question was not counted.");
-        });
-      const citations = distinct(cited)
-        .flatMap((index) => evidence[index] ?? [])
-        .map(({ type, id, label }) => ({ type, id, label }));
-      // An answer that rests on no retrieved row is not one that the platform can stand behind.
-      if (citations.length > 0) reply = { text, citations };
+  const requestKey = requestId ? requestKeyOf(asker, plan, requestId) : null;
+  const repeated = async (): Promise<Reply | null> => (requestKey ? storedReply(context, requestKey) : null);
+
+  async function answer(): Promise<Reply> {
+    const earlier = await repeated();
+    if (earlier) return earlier;
+    const giveBack = planAllows(plan, "unlimitedQuestions") ? null : await reserveQuestion(context, asker);
+    let isSpent = false;
+    try {
+      const previous = await lastUnderstood(context, asker);
+      const { reply, understood } = await replyTo(question, previous, { context, snapshot, plan, language });
+      const isFirst = await storeExchange(context, asker, { question, reply, understood, requestKey });
+      isSpent = isFirst && reply.citations.length > 0;
+      return isFirst ? reply : ((await repeated()) ?? reply);
+    } finally {
+      if (!isSpent) await giveBack?.();
     }
-    const stored = { userId: asker.userId, createdAt: context.clock.now() };
-    await context.db.insert(assistantMessages).values([
-      { ...stored, role: "user", text: question, citations: [] },
-      {
-        ...stored,
-        role: "assistant",
-        text: reply.text,
-        citations: reply.citations.map(({ type, id }) => ({ type, id })),
-      },
-    ]);
-    answered = reply.citations.length > 0;
-  } finally {
-    if (!answered) await giveBack?.();
   }
+
+  const answerOnce = (key: string): Promise<Reply> =>
+    remembered(underWay, key, () => answer().finally(() => underWay.delete(key)));
+  const reply = await (requestKey ? answerOnce(requestKey) : answer());
   return { ...reply, ...(await usageOf(context, asker, plan)) };
 }

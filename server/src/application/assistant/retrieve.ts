@@ -1,127 +1,115 @@
-import { distinct, newestFirst, planAllows, type GazetteItem, type Plan, type Posting } from "@destinos/core";
-import type { Place } from "../../domain/missions.ts";
-import { holdersAt } from "../catalogue/details.ts";
-import type { CatalogueSnapshot } from "../catalogue/snapshot.ts";
-import { cityAt } from "../cities.ts";
-import type { Context } from "../ports.ts";
+// Runs an understood question with the lists' own search.
+import {
+  compareText,
+  distinct,
+  groupBy,
+  isOpenCall,
+  newestFirst,
+  type AnswerLink,
+  type GazetteItem,
+} from "@destinos/core";
+import { implied, type Question, type Subject } from "../../domain/questions/question.ts";
+import { offerHeadings, offersOf, searchOfOffers } from "../jobOffers.ts";
+import { bestOf, distinctLabels, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
+import { findCities, findHolders, findPay, findPostings } from "./findPostings.ts";
+import { listPath, type Filter } from "./listLink.ts";
 import type { Evidence } from "./ports.ts";
-import { readQuestion, type Question } from "./question.ts";
-import type { Wording } from "./wording.ts";
+import { Wording } from "./wording.ts";
 
-const MAX_POSTINGS = 8;
-const MAX_ITEMS = 5;
-
-function narrows({ missionType, group, levelMin, levelMax, terms }: Question): boolean {
-  return Boolean(missionType ?? group ?? levelMin ?? levelMax) || terms.length > 0;
-}
-
-function isWhereAsked({ places, excluded }: Question, isAt: (place: Place) => boolean): boolean {
-  return (places.length === 0 || places.some(isAt)) && !excluded.some(isAt);
-}
-
-function findPostings(question: Question, snapshot: CatalogueSnapshot): Posting[] {
-  const { missionType, group, levelMin, levelMax, terms, bestPaid } = question;
-  const { items } = snapshot.postingSearch.search({
-    q: terms.join(" "),
-    missionType,
-    group,
-    levelMin,
-    levelMax,
-    sort: bestPaid ? "allowance" : "city",
-  });
-  return items.filter((posting) =>
-    isWhereAsked(
-      question,
-      ({ countryId, city }) => countryId === posting.countryId && (!city || city === posting.city),
-    ),
-  );
-}
-
-/** By place and posting, never by free words: those could be a holder's name in a decree's title. */
-function findItems(question: Question, postings: Posting[], snapshot: CatalogueSnapshot): GazetteItem[] {
-  const { gazetteRef, gazette, year } = question;
-  if (gazetteRef)
-    return snapshot.gazetteSearch
-      .search({ q: gazetteRef })
-      .items.filter((item) => item.gazetteRef === gazetteRef);
-  const candidates = narrows(question)
-    ? distinct(postings.flatMap(({ id }) => snapshot.itemsAbout(id))).sort(newestFirst)
-    : snapshot.gazetteSearch
-        .search({})
-        .items.filter((item) =>
-          isWhereAsked(question, ({ countryId, city }) =>
-            city ? item.places.includes(city) : item.countryIds.includes(countryId),
-          ),
-        );
-  return candidates.filter(
-    (item) =>
-      (gazette === "any" || !gazette || item.kind === gazette) &&
-      (!year || item.publishedOn.startsWith(`${year}`)),
-  );
-}
-
-/** The rows that bear on a question and that the plan may see. None means that the platform has no data on it. */
-export async function retrieve(
-  context: Context,
-  snapshot: CatalogueSnapshot,
-  text: string,
-  plan: Plan,
-  wording: Wording,
-): Promise<{ lead: string; evidence: Evidence[] }> {
-  const question = readQuestion(text, snapshot);
-  const specific = question.places.length > 0 || narrows(question) || question.bestPaid;
-  if (question.unknownPlace || !(specific || question.gazette || question.asksPostings))
-    return { lead: "", evidence: [] };
-
-  const postings = findPostings(question, snapshot);
-  if (question.gazette || (postings.length === 0 && !question.asksPostings && !question.asksCity)) {
-    const items = findItems(question, postings, snapshot);
-    const evidence = items.slice(0, MAX_ITEMS).map((item): Evidence => ({
-      type: "gazette",
-      id: item.id,
-      label: item.gazetteRef,
-      text: wording.item(item),
-    }));
-    return { lead: wording.lead("gazette", items.length, evidence.length), evidence };
-  }
-
-  const cite = (posting: Posting, sentence: string): Evidence => ({
-    type: "posting",
-    id: posting.id,
-    label: `${posting.postName} · ${posting.city}`,
-    text: sentence,
-  });
-  if (question.asksCity && planAllows(plan, "city")) {
-    const onePerCity =
-      question.places.length > 0
-        ? [...new Map(postings.map((posting) => [posting.cityId, posting])).values()].slice(0, MAX_POSTINGS)
-        : [];
-    const cities = await Promise.all(
-      onePerCity.map(async (posting) => ({ posting, city: await cityAt(context, posting) })),
+/** The Gazette shows calls and resolutions apart, so an answer with both has a link to each. */
+function linksTo(items: GazetteItem[], question: Question, scene: Scene): AnswerLink[] {
+  const { gazetteSearch, today } = scene.snapshot;
+  const listed = (filter: Filter): string[] => idsOf(gazetteSearch.search(filter, { today, go: true }).items);
+  const others = question.conditions.filter(({ type }) => type !== "kind");
+  const byKind = groupBy(items, ({ kind }) => kind);
+  return [...byKind].flatMap(([kind, ofKind]) => {
+    const path = listPath(
+      "gazette",
+      [implied({ type: "kind", anyOf: [kind] }), ...others],
+      idsOf(ofKind),
+      listed,
     );
-    const known = cities.some(({ city }) => city.figures.length > 0);
-    return {
-      lead: "",
-      evidence: known ? cities.map(({ posting, city }) => cite(posting, wording.city(city))) : [],
-    };
-  }
+    return seeAll(path, question, scene, byKind.size > 1 ? `${kind}s` : "list");
+  });
+}
 
-  const withHolders = question.asksHolders && planAllows(plan, "holders");
-  const evidence = await Promise.all(
-    postings
-      .slice(0, MAX_POSTINGS)
-      .map(async (posting) =>
-        cite(
-          posting,
-          withHolders
-            ? `${wording.posting(posting)} ${wording.holders(await holdersAt(context, posting.id))}`
-            : wording.posting(posting),
-        ),
-      ),
-  );
-  const gated = question.asksCity || (question.asksHolders && !withHolders);
+function findItems(question: Question, scene: Scene, wording: Wording): Finding {
+  const { conditions, order } = question;
+  const { gazetteSearch, postingSearch, today } = scene.snapshot;
+  const items = gazetteSearch.find(conditions, { today }).items.sort(newestFirst);
+  if (order?.by === "closing") items.sort((a, b) => compareText(a.closesOn ?? "", b.closesOn ?? ""));
+  else if (order && !order.highestFirst) items.reverse();
+  const best = bestOf(items, question);
+
+  // A call lists many places, and the one that was asked about must not be among the "and 20 more".
+  const places = conditions.filter(({ type }) => type === "place");
+  const asked = new Set([
+    ...places.flatMap((one) =>
+      one.type === "place" && !one.negated ? one.anyOf.map(({ city }) => city) : [],
+    ),
+    ...(places.length > 0 ? postingSearch.everyMeeting(places, today).map(({ city }) => city) : []),
+  ]);
+  const cite = (item: GazetteItem): Evidence => ({
+    type: "gazette",
+    id: item.id,
+    label: item.gazetteRef,
+    text: wording.item(item, distinct(item.places.filter((place) => asked.has(place)))),
+  });
   return {
-    lead: `${gated ? `${wording.gated} ` : ""}${wording.lead("postings", postings.length, evidence.length)}`,
-    evidence,
+    total: items.length,
+    evidence: best.map(cite),
+    notes: best.some((item) => isOpenCall(item, today)) ? [wording.t("assistant.call.holidays")] : [],
+    links: linksTo(items, question, scene),
+  };
+}
+
+async function findOffers(question: Question, scene: Scene, wording: Wording): Promise<Finding> {
+  const { context, snapshot } = scene;
+  const all = await offerHeadings(context);
+  const search = searchOfOffers(snapshot, all);
+  const openAmong = (ids: Set<string>): typeof all =>
+    all.filter(({ id, status }) => status === "open" && ids.has(id));
+  const found = openAmong(search.find(question.conditions));
+  const best = await offersOf(context, bestOf(found, question));
+  const labels = distinctLabels(
+    best.map(({ role, city, missionName }) => [`${role} · ${city}`, missionName]),
+  );
+  const path = listPath("jobs", question.conditions, idsOf(found), ({ q = "" }) =>
+    idsOf(openAmong(search.search(q, snapshot.today).ids)),
+  );
+  return {
+    total: found.length,
+    evidence: best.map((offer, at) => ({
+      type: "job",
+      id: offer.id,
+      label: labels[at] ?? "",
+      text: wording.offer(offer),
+    })),
+    notes: [],
+    links: seeAll(path, question, scene),
+  };
+}
+
+type Finder = (question: Question, scene: Scene, wording: Wording) => Finding | Promise<Finding>;
+
+const FINDERS: Record<Subject, [Finder, counts: "postings" | "items" | "offers" | "cities"]> = {
+  postings: [findPostings, "postings"],
+  pay: [findPay, "postings"],
+  holders: [findHolders, "postings"],
+  cities: [findCities, "cities"],
+  gazette: [findItems, "items"],
+  jobs: [findOffers, "offers"],
+};
+
+/** `count` is the sentence that leads to the rows. The caller has checked that the plan may see them. */
+export async function retrieve(question: Question, scene: Scene): Promise<Finding & { count: string }> {
+  const wording = new Wording(scene.language, scene.snapshot.today);
+  const [find, counts] = FINDERS[question.subject];
+  const finding = await find(question, scene, wording);
+  const found = wording.t(`assistant.found.${counts}`, { count: finding.total });
+  const shown = finding.evidence.length;
+  return {
+    ...finding,
+    count: shown < finding.total ? wording.t("assistant.shown", { found, count: shown }) : `${found}:`,
   };
 }

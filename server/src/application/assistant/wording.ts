@@ -1,139 +1,188 @@
+// Puts the platform's rows into sentences.
 import {
+  CITY_SOURCES,
+  distinct,
+  estimateAt,
+  FOREIGN_MINISTRY,
   formatDay,
   formatEuros,
   formatNumber,
+  isOpenCall,
+  ministryName,
+  SAMPLE_MULTIPLIERS,
+  toEuros,
   type City,
+  type CityMetric,
   type GazetteItem,
   type Holder,
+  type JobOffer,
+  type LabelledEstimate,
   type Language,
   type Posting,
+  type SalaryTable,
 } from "@destinos/core";
+import type { TFunction } from "i18next";
+import { countryName } from "../../domain/places.ts";
+import { translate } from "../../i18n/index.ts";
 
-const WORDS = {
-  es: {
-    noData: "No hay datos sobre eso en la plataforma",
-    found: { postings: ["puesto", "puestos"], gazette: ["publicación del BOE", "publicaciones del BOE"] },
-    lead: (count: number, noun: string, shown: number) =>
-      `He encontrado ${count} ${noun}${shown < count ? ` (muestro ${shown})` : ""}:`,
-    gated: "Los titulares y los datos de cada ciudad forman parte de GO.",
-    group: "grupo",
-    level: "nivel",
-    allowance: "complemento específico",
-    month: "al mes",
-    unknown: "no publicado",
-    asOf: "datos del",
-    holder: "Titular",
-    since: "publicado el",
-    former: "Antes",
-    until: "hasta el",
-    noHolder: "No consta titular, lo que no significa que esté vacante.",
-    noCity: "no hay datos de coste de vida",
-    withoutHousing: "sin vivienda",
-    metrics: {
-      colIndex: "coste de vida (Madrid = 100)",
-      housingIndex: "vivienda",
-      groceriesIndex: "alimentación",
-      qualityOfLife: "calidad de vida (0 a 100)",
-    },
-    kinds: { call: "Convocatoria", resolution: "Resolución" },
-    unread: "Su texto aún no se ha leído.",
-  },
-  en: {
-    noData: "No data on that in the platform",
-    found: { postings: ["posting", "postings"], gazette: ["gazette item", "gazette items"] },
-    lead: (count: number, noun: string, shown: number) =>
-      `I found ${count} ${noun}${shown < count ? ` (showing ${shown})` : ""}:`,
-    gated: "Holders and city data are part of GO.",
-    group: "group",
-    level: "level",
-    allowance: "specific allowance",
-    month: "a month",
-    unknown: "not published",
-    asOf: "figures of",
-    holder: "Holder",
-    since: "published on",
-    former: "Before",
-    until: "until",
-    noHolder: "No holder is on record, which does not mean it is vacant.",
-    noCity: "no cost-of-living data",
-    withoutHousing: "without housing",
-    metrics: {
-      colIndex: "cost of living (Madrid = 100)",
-      housingIndex: "housing",
-      groceriesIndex: "groceries",
-      qualityOfLife: "quality of life (0 to 100)",
-    },
-    kinds: { call: "Call", resolution: "Resolution" },
-    unread: "Its text has not been read yet.",
-  },
-};
+const MAX_PLACES = 3;
+const MAX_FORMER_HOLDERS = 3;
+const SOURCE_KEYS = Object.keys(CITY_SOURCES) as (keyof typeof CITY_SOURCES)[];
 
-/** Puts the platform's rows into sentences. */
+function sentences(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" ");
+}
+
 export class Wording {
-  private readonly words;
+  readonly t: TFunction;
 
-  constructor(private readonly language: Language) {
-    this.words = WORDS[language];
-  }
-
-  get noData(): string {
-    return this.words.noData;
-  }
-
-  get gated(): string {
-    return this.words.gated;
-  }
-
-  lead(what: "postings" | "gazette", count: number, shown: number): string {
-    return this.words.lead(count, this.words.found[what][count === 1 ? 0 : 1] ?? "", shown);
+  constructor(
+    private readonly language: Language,
+    private readonly today: string,
+  ) {
+    this.t = translate[language];
   }
 
   private day(day: string): string {
     return formatDay(day, this.language);
   }
 
-  posting({
-    postName,
-    missionName,
-    city,
-    groups,
-    level,
-    specificAllowanceEur,
-    figuresDate,
-  }: Posting): string {
-    const { words } = this;
-    const allowance =
-      specificAllowanceEur === null
-        ? words.unknown
-        : `${formatEuros(specificAllowanceEur, this.language)} ${words.month}`;
-    const place = missionName.endsWith(city) ? missionName : `${missionName}, ${city}`;
-    return `${postName} (${place}): ${words.group} ${groups.join("/") || words.unknown}, ${words.level} ${level ?? words.unknown}, ${words.allowance} ${allowance} (${words.asOf} ${this.day(figuresDate)}).`;
+  private cents(amount: number): string {
+    return formatEuros(toEuros(amount), this.language);
   }
 
-  holders(holders: Holder[]): string {
-    const { words } = this;
-    const current = holders.find((holder) => holder.toDate === null);
-    const former = holders
-      .flatMap(({ displayName, toDate }) =>
-        toDate ? `${displayName} (${words.until} ${this.day(toDate)})` : [],
-      )
-      .slice(0, 3);
-    const now = current
-      ? `${words.holder}: ${current.displayName}${current.fromDate ? ` (${words.since} ${this.day(current.fromDate)})` : ""}.`
-      : words.noHolder;
-    return former.length > 0 ? `${now} ${words.former}: ${former.join(", ")}.` : now;
+  private post({ postName, missionName, city }: Posting): string {
+    return `${postName} (${missionName.endsWith(city) ? missionName : `${missionName}, ${city}`})`;
   }
 
-  city({ name, figures }: City): string {
-    const parts = figures.map(
-      ({ metric, value, source, year, excludesHousing }) =>
-        `${this.words.metrics[metric]} ${formatNumber(value, this.language, 1)} (${[excludesHousing && this.words.withoutHousing, source, year].filter(Boolean).join(", ")})`,
+  /** Whether one can apply. */
+  private standing({ openUntil, vacant, vacantAsOf, provision, diplomatsOnly }: Posting): string {
+    const { t } = this;
+    return sentences(
+      openUntil && t("assistant.post.open", { day: this.day(openUntil) }),
+      vacant && vacantAsOf && t("assistant.post.vacant", { day: this.day(vacantAsOf) }),
+      provision === "decree" ? t("assistant.post.decree") : diplomatsOnly && t("assistant.post.diplomats"),
     );
-    return `${name}: ${parts.join("; ") || this.words.noCity}.`;
   }
 
-  /** Built from the summary and never the title, because a decree's title names the holder. */
-  item({ kind, gazetteRef, publishedOn, summary }: GazetteItem): string {
-    return `${this.words.kinds[kind]} ${gazetteRef}, ${this.day(publishedOn)}. ${summary.replaceAll("\n", " ") || this.words.unread}`;
+  posting(posting: Posting): string {
+    const { t } = this;
+    const { groups, level, specificAllowanceEur: euros, figuresDate } = posting;
+    const unknown = t("assistant.notPublished");
+    const figures = [
+      t("assistant.group", { group: groups.join("/") || unknown }),
+      t("assistant.level", { level: level ?? unknown }),
+      euros === null
+        ? t("assistant.noAllowance")
+        : t("assistant.allowance", { amount: formatEuros(euros, this.language) }),
+    ];
+    const dated = t("assistant.post.figuresOf", { day: this.day(figuresDate) });
+    return sentences(`${this.post(posting)}: ${figures.join(", ")} (${dated}).`, this.standing(posting));
+  }
+
+  pay(posting: Posting, table: SalaryTable | null, labelled: LabelledEstimate | null): string {
+    const { t } = this;
+    if (!table || !labelled) return sentences(this.posting(posting), t("assistant.pay.none"));
+    const { estimate, input, beforeIndemnity, withoutAllowance, allowanceRaisedFrom } = labelled;
+    const samples = (beforeIndemnity ? SAMPLE_MULTIPLIERS : []).flatMap((multiplier) => {
+      const net = estimateAt(table, input, multiplier)?.net;
+      return net
+        ? `×${formatNumber(multiplier, this.language, multiplier % 1 ? 1 : 0)}: ${this.cents(net)}`
+        : [];
+    });
+    const amounts = {
+      net: this.cents(estimate.net),
+      gross: this.cents(estimate.gross),
+      module: this.cents(estimate.module ?? 0),
+    };
+    return sentences(
+      `${this.post(posting)}, ${t("assistant.group", { group: input.group })}, ${t("assistant.level", { level: input.level })}:`,
+      t(beforeIndemnity ? "assistant.pay.beforeIndemnity" : "assistant.pay.withIndemnity", amounts),
+      samples.length > 0 && t("assistant.pay.samples", { samples: samples.join("; ") }),
+      withoutAllowance && t("assistant.pay.withoutAllowance"),
+      allowanceRaisedFrom !== null && t("assistant.pay.raised", { year: allowanceRaisedFrom }),
+      this.standing(posting),
+    );
+  }
+
+  holders(posting: Posting, holders: Holder[]): string {
+    const { t } = this;
+    const current = holders.find(({ toDate }) => toDate === null);
+    const former = holders.flatMap(({ displayName: name, toDate }) =>
+      toDate ? t("assistant.holder.until", { name, day: this.day(toDate) }) : [],
+    );
+    return sentences(
+      `${this.post(posting)}:`,
+      current ? `${current.displayName}.` : t("assistant.holder.none"),
+      current?.fromDate && t("assistant.holder.since", { day: this.day(current.fromDate) }),
+      former.length > 0 &&
+        t("assistant.holder.former", { names: former.slice(0, MAX_FORMER_HOLDERS).join(", ") }),
+    );
+  }
+
+  /** The figure that was asked for comes first. With `alone`, it is the only one. */
+  city({ name, figures }: City, asked: CityMetric, alone: boolean): string {
+    const { t } = this;
+    const shown = [
+      ...figures.filter(({ metric }) => metric === asked),
+      ...figures.filter(({ metric }) => !alone && metric !== asked),
+    ];
+    const parts = shown.map(({ metric, value, source, year, reach, station, excludesHousing }) => {
+      const known = SOURCE_KEYS.find((key) => CITY_SOURCES[key] === source);
+      const scope = [
+        reach !== "city" && t(`assistant.city.${reach}`, { station }),
+        excludesHousing && t("assistant.city.withoutHousing"),
+        known ? t(`assistant.city.sources.${known}`) : source,
+        year,
+      ];
+      return `${t(`assistant.metrics.${metric}`)} ${formatNumber(value, this.language, 1)} (${scope.filter(Boolean).join(", ")})`;
+    });
+    return `${name}: ${parts.join("; ")}.`;
+  }
+
+  private term(item: GazetteItem): string {
+    const { t } = this;
+    if (item.nature !== "call") return t(`assistant.natures.${item.nature}`);
+    if (item.annulled) return t("assistant.call.annulled");
+    if (!item.closesOn) return t("assistant.call.unknown");
+    const state = !isOpenCall(item, this.today) ? "closed" : item.closingDates.length > 1 ? "next" : "open";
+    return t(`assistant.call.${state}`, { day: this.day(item.closesOn) });
+  }
+
+  /** Leads with the places, those asked for first, and the closing date. A decree's title names the holder, so no title is used. */
+  item(item: GazetteItem, askedPlaces: string[]): string {
+    const { t, language } = this;
+    const named =
+      item.places.length > 0
+        ? distinct([...askedPlaces, ...item.places])
+        : item.countryIds.map((id) => countryName(id, language));
+    const more =
+      named.length > MAX_PLACES ? t("assistant.item.morePlaces", { count: named.length - MAX_PLACES }) : "";
+    const places = named.slice(0, MAX_PLACES).join(", ") + more;
+    const nowhere = t(
+      item.postsAbroad === 0 ? "assistant.item.noPostAbroad" : "assistant.item.placesUnknown",
+    );
+    const details = [
+      item.procedure && t(`assistant.values.${item.procedure}`),
+      item.ministry !== FOREIGN_MINISTRY && ministryName(item.ministry, language),
+      item.matchedPostingIds.length > 0 &&
+        t("assistant.item.posts", { count: item.matchedPostingIds.length }),
+    ].filter(Boolean);
+    const source = t("assistant.item.source", {
+      reference: item.gazetteRef,
+      day: this.day(item.publishedOn),
+    });
+    return sentences(
+      `${places || nowhere}: ${this.term(item)}.`,
+      `${source}${details.length > 0 ? ` (${details.join(", ")})` : ""}.`,
+      item.reading === "partial" && t("assistant.item.partial"),
+    );
+  }
+
+  offer({ role, missionName, city, deadline }: JobOffer): string {
+    const term = deadline
+      ? this.t("assistant.call.open", { day: this.day(deadline) })
+      : this.t("assistant.call.unknown");
+    return `${city}: ${term}. ${role} (${missionName}).`;
   }
 }

@@ -8,3 +8,8 @@ import type { Context } from "../ports.ts";
 export async function holdersAt({ db }: Context, postingId: string): Promise<Holder[]> {
   return (await db.select().from(holders).where(eq(holders.postingId, postingId))).sort(newestHolderFirst);
 }
+
+export async function postingsWithHolders({ db }: Context): Promise<Set<string>> {
+  const rows = await db.selectDistinct({ id: holders.postingId }).from(holders);
+  return new Set(rows.map(({ id }) => id));
+}

@@ -12,7 +12,6 @@ import {
   type Posting,
   type SalaryTable,
 } from "@destinos/core";
-import { MissionDirectory } from "../../domain/missions.ts";
 import { countryName } from "../../domain/places.ts";
 import { readDates } from "../../domain/typedDates.ts";
 
@@ -43,8 +42,6 @@ export class CatalogueSnapshot {
   readonly salaryTable: SalaryTable | null;
   readonly postingSearch: PostingSearch;
   readonly gazetteSearch: GazetteSearch;
-  /** For recognising places in questions. */
-  readonly directory: MissionDirectory;
   private day = "";
   private readonly itemById = new Map<string, GazetteItem>();
   private readonly itemsByPosting = new Map<string, GazetteItem[]>();
@@ -55,14 +52,6 @@ export class CatalogueSnapshot {
     this.salaryTable = content.salaryTable;
     this.postingSearch = new PostingSearch(this.postings);
     this.gazetteSearch = new GazetteSearch(this.postingSearch, readDates);
-    const cities = new Map(this.postings.map((posting) => [posting.cityId, posting]));
-    this.directory = new MissionDirectory(
-      [...cities].map(([unitCode, posting]) => ({
-        ...posting,
-        unitCode,
-        publishedName: posting.missionName,
-      })),
-    );
   }
 
   /** Items are added newest first, before the snapshot is used. */

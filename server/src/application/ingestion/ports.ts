@@ -31,9 +31,16 @@ export interface StaffingWorkbooks {
   faults: string[];
 }
 
+export interface WebDocument {
+  /** After any redirects. */
+  url: string;
+  bytes: Buffer;
+  contentType: string | null;
+}
+
 export interface Sources {
   gazette: GazetteSource;
   staffing(): Promise<StaffingWorkbooks>;
   /** Absent when working from a folder. */
-  missionPage?: (url: string) => Promise<Buffer | null>;
+  missionPage?: (url: string) => Promise<WebDocument | null>;
 }

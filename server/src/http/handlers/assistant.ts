@@ -1,6 +1,6 @@
 import { planAllows, type assistantEndpoints } from "@destinos/core";
-import { admitDevice, type Asker } from "../../application/assistant/allowance.ts";
 import { ask, usageOf } from "../../application/assistant/ask.ts";
+import { admitDevice, type Asker } from "../../application/assistant/quota.ts";
 import { addressOf, type Caller } from "../caller.ts";
 import { type AppParts, type HandlersOf } from "../handlers.ts";
 
@@ -18,7 +18,7 @@ export function assistantHandlers({
       const [asker, plan] = [await askerOf(caller), await caller.plan()];
       if (settings.RATE_LIMIT && !planAllows(plan, "unlimitedQuestions"))
         await admitDevice(context, asker.deviceKey, addressOf(caller.request));
-      return ask(context, catalogue.snapshot, asker, plan, body.question, body.language ?? "en");
+      return ask(context, catalogue.snapshot, asker, plan, { ...body, language: body.language ?? "en" });
     },
     usage: async (_, caller) => usageOf(context, await askerOf(caller), await caller.plan()),
   };

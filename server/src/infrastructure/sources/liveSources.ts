@@ -21,6 +21,6 @@ export function liveSources(settings: Settings): Sources {
       pdf: async (_, path) => (path ? bytes(boe + path, "application/pdf") : null),
     },
     staffing: () => findStaffingWorkbooks(client, settings.STAFFING_BASE_URL),
-    missionPage: (url) => bytes(url, "text/html, application/pdf"),
+    missionPage: (url) => client.get(url, "text/html, application/pdf"),
   };
 }

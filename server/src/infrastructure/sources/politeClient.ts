@@ -16,6 +16,7 @@ export interface Reply extends FileVersion {
   /** After any redirects. */
   url: string;
   bytes: Buffer;
+  contentType: string | null;
   /** The file is still the version that the request named, so `bytes` is empty. */
   isUnchanged: boolean;
 }
@@ -110,6 +111,7 @@ export class PoliteClient {
     return {
       url: response.url,
       bytes,
+      contentType: headers.get("content-type"),
       isUnchanged,
       etag: headers.get("etag"),
       lastModified: headers.get("last-modified"),

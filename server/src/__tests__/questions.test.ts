@@ -1,0 +1,77 @@
+import { gazetteFilterSchema, postingFilterSchema } from "@destinos/core";
+import fc from "fast-check";
+import { cleanUp } from "../../testing/harness.ts";
+import { FIRST_BATCH } from "../../testing/questions/firstBatch.ts";
+import { converse, judge, serverWithSandboxData, setAside } from "../../testing/questions/judge.ts";
+import { SECOND_BATCH } from "../../testing/questions/secondBatch.ts";
+import { CUES } from "../domain/questions/cues.ts";
+
+/** These have an answer, and are refused. A refusal is safe, so they stay as a measure of what is left. */
+const STILL_REFUSED = ["Hi, could you please list the embassy posts in Morroco? Thanks!"];
+const ALL = [...FIRST_BATCH, ...SECOND_BATCH];
+let server, subscriber;
+
+beforeAll(async () => {
+  server = await serverWithSandboxData();
+  subscriber = await server.subscriber();
+});
+afterAll(cleanUp);
+
+const { aside, rest } = setAside(FIRST_BATCH);
+describe.each([
+  ["the first batch", rest],
+  ["the third that was set aside", aside],
+  ["the second batch", SECOND_BATCH],
+])("%s", (_, questions) => {
+  test.each(questions)("%s", async (question, expected) => {
+    const { verdict, reply } = await judge(server, [question, expected]);
+    expect([verdict, reply.text]).toEqual([STILL_REFUSED.includes(question) ? "miss" : "right", reply.text]);
+    expect(new Set(reply.citations.map(({ label }) => label)).size).toBe(reply.citations.length);
+  });
+});
+
+test("See all opens lists that hold exactly the rows that were counted", async () => {
+  for (const [question, { subject }] of ALL) {
+    const { reply } = await converse(server, question, "go");
+    if (!["postings", "gazette", "jobs"].includes(subject) || reply.total === 0) continue;
+    const ids = [];
+    for (const { path } of reply.links) {
+      const { pathname, searchParams } = new URL(path, "http://app");
+      const schema = { "/": postingFilterSchema, "/gazette": gazetteFilterSchema }[pathname];
+      schema?.strict().parse(Object.fromEntries(searchParams));
+      const list = `${pathname === "/" ? "/postings" : pathname}?${searchParams}&limit=200`;
+      for (let offset = 0, total = 1; offset < total; offset += 200) {
+        const page = await subscriber.get(`${list}&offset=${offset}`);
+        total = page.total;
+        ids.push(...page.items.map(({ id }) => id));
+      }
+    }
+    expect([question, ids.length]).toEqual([question, reply.total]);
+    expect(ids).toEqual(expect.arrayContaining(reply.citations.map(({ id }) => id)));
+  }
+});
+
+test("no free answer holds a holder's name or a city's figure, whatever was asked before", async () => {
+  const secret = /Ejemplo|71,5|66,2|121,1|147,1|= 100/i;
+  const paid = ALL.filter(([, { subject }]) => subject === "holders" || subject === "cities").map(([question]) => [question].flat());
+  const withGo = await Promise.all(paid.map(async (question) => (await converse(server, question, "go")).reply.text));
+  expect(withGo.filter((text) => secret.test(text)).length).toBeGreaterThan(10);
+
+  const telling = ["Rabat", "París", "Marruecos", "embajadora", "agregado cultural", "nombramientos", "adjudicaciones", "quién", "coste de vida", "BOE-A-2026-990004", "y"];
+  const word = fc.oneof(fc.constantFrom(...telling), fc.constantFrom(...telling), fc.constantFrom(...CUES.words));
+  const question = fc.oneof(
+    fc.constantFrom(...ALL.flatMap(([text]) => text)),
+    fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(" ")),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(question, { minLength: 1, maxLength: 3 }), async (questions) => {
+      expect(JSON.stringify((await converse(server, questions, "free")).reply)).not.toMatch(secret);
+    }),
+    { numRuns: 400, examples: paid.map((questions) => [questions]) },
+  );
+});
+
+test("a person's name finds nothing, so an answer cannot tie it to a post", async () => {
+  const { reply } = await converse(server, "nombramiento de Persona Ejemplo Designada", "free");
+  expect([reply.citations, reply.text.includes("Rabat")]).toEqual([[], false]);
+});

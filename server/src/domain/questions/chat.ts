@@ -1,0 +1,64 @@
+// What people say around a question. None of it may narrow the rows: a word that could is left out, so that a
+// question which has it is refused rather than answered without it. Model-labelled.
+
+const PHRASES = `
+  buen{os días,as tardes,as noches,as,o}|qué tal|un saludo|de antemano|a ver|es que|o sea|a ser posible|ahora mismo|a día de hoy
+  en este momento|en estos momentos|en la actualidad|de momento|por ahora|en total|al mes|a fin de mes|más o menos|lo que sea
+  {,más} {información,info,detalles,datos} {sobre,de,del,acerca}|no {sé,se} {si,qué,cuál,cuáles,dónde}|no tengo claro
+  no {encuentro,veo}|no me importa|me da igual|no estoy segur{o,a}|cambiar de aires|cambio de aires|dar el salto|por ahí
+  {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera|si fuera|si me fuera
+  servicio exterior|administración {,pública,del estado,general del estado}|del estado|función pública|empleado público
+  {vivo,vivimos,estoy,trabajo,destinado,destinada,que,con,a,de,desde,en} madrid|{than,to,with,in} madrid|servicios centrales
+  {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
+  quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
+  régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
+  qué {día,fecha}|en qué fecha|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
+  good {morning,afternoon,evening}|thank you|in advance|right now|at the moment|at present|{a,per,each} month|in total
+  {,more} {information,info,details} {on,about}|not sure|let me know|how {many,much,about}|sorted by|the world
+  my {wife,husband,partner,family}|{foreign,civil} service|out there|what {date,day}`;
+
+const WORDS = `
+  hey oye mira perdona perdone perdón disculpa disculpe saludos muchas mil porfa porfavor favor pf vale pues entonces
+  bien ok q k xq pa ay tb sí si ya aún todavía también además igual igualmente así aquí acá tan tanto muy bastante algo
+  cuánto cuánta cuántos cuántas cuándo adónde cual porque aunque mientras según hacia dentro acerca respecto tras
+  este esto ese esa eso esos esas aquel ello él ella nos te tu tus usted ustedes nosotros nosotras nuestro nuestra mí conmigo
+  uno cada cualquier cualquiera ningún ninguna ninguno varios varias demás misma mismos únicamente solamente sólo exactamente
+  aproximadamente aprox concretamente preferiblemente preferentemente especialmente realmente simplemente
+  ser sería serían siendo sido somos eres era fue fueron estar estoy estamos estás estaba estaría estado haber he has ha hemos han
+  había habría hubo hayan habido tener tenemos tienes tenéis tenía tendría tenga tengan teniendo llevo llevamos
+  quería querría queremos quiere quieren quisiéramos gustaría gusta gustan encantaría encanta apetece apetecería deseo desearía
+  interesa interesan interesaría interesado interesada interesados prefiero preferiría preferimos necesito necesitaría necesitamos
+  buscando buscamos busca buscaba encontrar mirar mirando pensando pienso pensamos planteando planteo valorando considerando
+  saber sabes sabéis sabe sabrías conocer conoces consultar comprobar preguntar pregunta duda consulta curiosidad ayuda ayudar
+  ayudarme ayudas ayúdame puedes puede pueden podéis podría podrías podríais podrían podemos pueda posible
+  decir decirme dices dígame di dar darme das dan da indicar indicarme indícame indica enseñar enseñarme enséñame enseñas
+  mostrar mostrarme muestras listar lístame pasar pasarme pásame pasas sacar sácame búscame buscarme cuéntame háblame
+  explícame informarme infórmame calcula calcúlame calcular calcularme estimar estimación compara comparar compárame comparado
+  comparada comparación frente dice pone resumen resume
+  voy vamos va van iría vaya fuese salir pedir pido solicitar solicitarlo solicitarla presentar presentarme presentación
+  solicitud solicitudes instancia instancias optar acceder concursar participar apuntarme echar conseguir obtener ocupar cubrir
+  ofrece ofrecen ofrecéis aparece aparecen figura figuran consta constan sale salen queda quedan quedado quedaron quedó
+  sigue siguen encuentra encuentran corresponde corresponden encaja encajan adscritos adscritas adscrito admiten admite
+  aptos aptas ubicados ubicadas situados situadas incluye incluyen cuenta dispone hace hacen hecho
+  dieron dado dio llevó cubierto cubiertos cubiertas cubre provisión sistema procedimiento vía
+  actual actuales existentes consolidado consolidada antigüedad age muface aprobé oposición recién acabo aprobar
+  casado casada soltero soltera familia alguien persona gente caso tipo tipos cosa cosas vez número cantidad importe cuantía
+  mensual mensuales dinero euros total país países ciudad ciudades zona región área continente sitio sitios lugar lugares
+  español española españoles españolas fecha código referencia datos detalle detalles ficha plataforma app vida
+  hi hello thanks cheers okay so well just also too still yet already really very quite maybe perhaps exactly roughly approximately
+  m s d ve ll re you your me our they their he she his her its this these those them one ones something anything each every
+  if when how whether because about around into within across regarding per like such here
+  been being had having did doing can could would will should might get got getting give tell see know need wanted wants wish
+  love hoping hope thinking considering planning interested wondering wonder curious look search searching seeking help check
+  apply applying application applications submit take calculate estimate compare compared say says going went
+  exist exists offered listed located based suitable eligible qualify fit left remain remaining filled
+  current existing overseas country countries city cities place places region area number amount monthly money kind type
+  someone person official officer married single seniority date code reference details life living`;
+
+export const CHAT = [PHRASES, ...WORDS.trim().split(/\s+/)].join("\n");
+
+/** Everyday words that are one slip away from a word of ours, and are no slip. */
+export const EVERYDAY_WORDS =
+  `playa clima médico medicina seguro seguridad colegio comercio cocina comida concierto
+  cultura carrera consumo visitar visita viaje viajar turista piscina partido cuarto portero cantante contrato
+  sanitario guerra centro perro visas beach school safety secure police polite salad plant`.split(/\s+/);

@@ -1,0 +1,113 @@
+// The phrases that say what a question wants, rather than which rows. Search reads the rows' conditions.
+// Braces hold alternatives: "{paga,cobra} más" is two phrases. Case and accents are ignored. Model-labelled.
+import { Lexicon } from "@destinos/core";
+import { CHAT } from "./chat.ts";
+
+const EARN =
+  "{paga,pagan,pagaría,pagarían,cobra,cobran,cobro,cobrar,cobraría,cobraré,gana,ganan,ganar,ganaría,pay,pays,paid,paying,earn,earns}";
+const SALARY =
+  "{sueldo,sueldos,salario,salarios,retribución,retribuciones,remuneración,nómina,salary,salaries}";
+const ALLOWANCE =
+  "{complemento,complementos,específico,específicos,complemento específico,allowance,allowances}";
+const CLOSES =
+  "{cierra,cierran,cierre,cierren,vence,vencen,termina,terminan,acaba,acaban,finaliza,finalizan}";
+const OAS = "{o,a,os,as}";
+
+/** By the names of their cues. */
+const PHRASES = {
+  // What is asked about.
+  postings: `{puesto,puestos} {,de trabajo}|plaza|plazas|destino|destinos|cargo|cargos|rpt|relación de puestos de trabajo
+    post|posts|posting|postings|position|positions|role|roles|assignment|assignments|destination|destinations`,
+  "postings plain":
+    "hay algo|algo {en,para,por}|anything {in,for}|opciones|options|oportunidades|opportunities|openings",
+  ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|working
+    traslado|trasladarme|destinad${OAS}|posted|transfer|disponible|disponibles|available`,
+  gazette: `boe|boletín {,oficial,oficial del estado}|gazette|publicad${OAS}|publicación|publicaciones|publicó
+    publicaron|published|publications|{ha,han} salido|salió|salieron|{came,come} out|novedades`,
+  "gazette call": `convocó|convocaron|convocan|convoca|{han,ha} sacado|sacaron|ofertad${OAS}|advertised`,
+  deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|cuándo {,se} ${CLOSES}|último día
+    cuánt{o tiempo,os días} {queda,quedan,tengo,me queda,me quedan}|deadline|deadlines|closing {date,dates}|until when
+    last day|how long do i have|close`,
+  pay: `${EARN}|${SALARY}|neto|netos|bruto|limpio|limpios|net|gross|take home|wage|wages|income|earnings
+    {cuánto,qué} {me,} {quedaría,llevaría}|would i make|how much {,money} {would,will,do,could} i {get,make}`,
+  allowance: `${ALLOWANCE}|specific {allowance,allowances}`,
+  level: "nivel|niveles|level|levels|complemento de destino|rango|rank",
+  jobs: `{oferta,ofertas,bolsa} de {empleo,trabajo}|ofertas laborales|personal {laboral,local}|laborales|contratación local
+    {contratado,contratados,contratada,empleado,empleados} {local,locales}|job {offer,offers,ads}
+    local {staff,jobs,job,hires}|locally {hired,engaged} {,staff}`,
+  work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando",
+  holders: `quién|quiénes|titular|titulares|ocupa|ocupan|ocupaba|ocupó|ocupado|ocupante|ocupantes|desempeña|desde cuándo
+    {cómo,} se llama|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
+    cuánto {,tiempo} lleva|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
+  cost: `{coste,costo,costes,nivel,carestía,precio} de {,la} vida|cuesta {vivir,la vida}|costaría vivir|precios
+    cost of living|living {cost,costs}|cost to live|prices`,
+  "cost low": `{,más} barat${OAS}|más {económica,económicas,asequible,asequibles}|asequible|asequibles|menos car${OAS}
+    cheap|cheaper|cheapest|{,most,more} affordable|{least,less} expensive`,
+  "cost high": `{,más} car${OAS}|{,most,more} expensive|priciest`,
+  "cost housing": `alquiler|alquileres|{precio,coste,cuesta} {del,el,un,de los} {alquiler,alquileres}|cuesta alquilar
+    {precio,coste,cuesta} {de,} la vivienda|rent|rents|housing {cost,costs,prices}|cost of housing`,
+  "cost food": `cesta de la compra|{precio,coste,cuesta} {de,} {la comida,los alimentos,la compra}|groceries
+    food {prices,costs}|cost of food`,
+  housing: "vivienda|housing",
+  food: "alimentación|alimentos|food",
+  quality: "calidad de vida|cómo se vive|se vive bien|quality of life",
+  "quality high": "se vive mejor|mejor se vive|mejor ciudad para vivir|best {city,place} to live",
+  "quality low": "se vive peor|peor se vive",
+
+  // In which order. `more` and `less` need something to measure, which `high` and `low` take to be the allowance.
+  high: `más {alt,elevad}${OAS}|mayor|mayores|máxim{o,a}|highest|largest|biggest|top|higher|de mayor a menor`,
+  low: `más baj${OAS}|más pequeño|menor|menores|mínim{o,a}|lowest|smallest|lower|de menor a mayor`,
+  more: "más|mejor|mejores|most|more|best|better",
+  less: "peor|peores|least|less|worst",
+  "allowance high": `{mejor,mejores,más,bien} {pagad,remunerad,retribuid}${OAS}|más dinero|most money`,
+  "allowance low": `{peor,menos} {pagad,remunerad,retribuid}${OAS}|${EARN} menos|menos {,se} ${EARN}|menos ${ALLOWANCE}
+    menos ${SALARY}`,
+  "level low": "menos nivel",
+  newest: `últimos|últimas|lo último|{,más} recientes|recientemente|últimamente|latest|newest|{,most} recent|recently`,
+  "newest one": "último|última|última vez|{,más} reciente|last|last time",
+  oldest: `más antigu${OAS}|oldest|earliest`,
+  soonest: `${CLOSES} {antes,primero,pronto,ya}|antes ${CLOSES}|a punto de {cerrar,cerrarse,vencer}|más {urgente,urgentes}
+    próxim${OAS} {a,en} {cerrar,vencer}|{close,closes,closing} {first,soon,soonest,next}|about to close`,
+
+  // What leans on the question before.
+  followUp: `de {esos,esas,estos,estas,ellos,ellas}|entre {esos,esas,ellos,ellas}|{ese,este} {puesto,destino}|{esa,esta} plaza
+    esos puestos|esas plazas|lo mismo|{of,among} {those,these,them}|that {one,post,posting}|the same`,
+  "followUp one": "el primero|la primera|the first {,one}",
+  there: "allí|ahí|allá|esa ciudad|ese país|that {city,country}",
+
+  // What people say of themselves. After an `aside` comes a place or a procedure that is not a condition.
+  aside: `de cara {a,al} {,próximo,la próxima}|{para,pensando en} el próximo|{vivo,vivimos,resido,estoy,estamos} en
+    {estoy,estuve,he estado,llevo años} destinad{o,a} en|estuve en|he estado en|mi destino actual es|trabajo ahora en
+    i {live,work,am,m} in|we live in|{am,m,was} {,currently} {based,posted} in|ahead of`,
+  moving: `vivir|mudar{me,nos,se}|ir{me,nos}|marchar{me,nos}|move|moving|live|relocate`,
+  triennia: "trienio|trienios|triennium|triennia|trienniums",
+  children: `hij${OAS}|niñ${OAS}|child|children|kid|kids`,
+  service: "años de {antigüedad,servicio,servicios}|years of {service,seniority}",
+  years: "años|years",
+  pasivos: "clases pasivas",
+
+  // Questions made of small words that we still cannot answer.
+  foreign: `dónde {está,queda} {la embajada,el consulado}|where {is,s} the {,spanish} {embassy,consulate}
+    qué {es,son} {el,la,los,las,un,una}|qué {ver,hacer}|que {ver,hacer} en|por qué|cómo {es,ir,puedo,se pide,se solicita}
+    cuánt{os,as} {embajadas,consulados,países,ciudades,personas}|how many {embassies,consulates,countries,cities,people}
+    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|why|how {to,do i,can i}
+    {qué,which,what} {país,ciudad,country,city} {tiene,has} {más,the most,most} {puestos,plazas,vacantes,posts,postings}`,
+  chat: CHAT,
+} as const;
+
+type Split<Names> = Names extends `${infer First} ${infer Rest}` ? First | Split<Rest> : Names;
+export type CueName = Split<keyof typeof PHRASES>;
+
+/** Every phrase that a pattern's braces allow. */
+function expand(pattern: string): string[] {
+  const [braces, choices = ""] = /\{([^{}]*)\}/.exec(pattern) ?? [];
+  if (!braces) return [pattern];
+  return choices.split(",").flatMap((choice) => expand(pattern.replace(braces, choice)));
+}
+
+export const CUES = new Lexicon<CueName[]>();
+for (const [names, patterns] of Object.entries(PHRASES)) {
+  const meaning = names.split(" ") as CueName[];
+  for (const phrase of patterns.split(/[|\n]/).flatMap(expand))
+    if (phrase.trim()) CUES.addExactly(phrase, meaning);
+}

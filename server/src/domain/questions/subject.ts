@@ -1,0 +1,93 @@
+// What a question is about, and in which order it wants its rows.
+import { fold, stemOf, type CityMetric, type Condition } from "@destinos/core";
+import { asksState, isAboutItems, type Order, type Subject } from "./question.ts";
+import { cuesNamed, hasCue, type Cue, type Reading } from "./reading.ts";
+
+export function metricOf(reading: Reading): CityMetric | undefined {
+  if (hasCue(reading, "quality")) return "qualityOfLife";
+  if (!hasCue(reading, "cost")) return undefined;
+  if (hasCue(reading, "housing")) return "housingIndex";
+  return hasCue(reading, "food") ? "groceriesIndex" : "colIndex";
+}
+
+/** "Más", "highest" and the like, each with the nearest thing that it could measure. */
+function comparison(reading: Reading): { degree: Cue; measure?: Cue } | undefined {
+  const degrees = cuesNamed(reading, "high", "low", "more", "less");
+  // In "calidad de vida más alta y más barata" the first decides, and the answer says so.
+  const degree = degrees.find(({ names }) => names.length === 1) ?? degrees[0];
+  if (!degree) return undefined;
+  const distance = ({ start, end }: Cue): number => Math.max(start - degree.end, degree.start - end);
+  const measures = cuesNamed(reading, "pay", "allowance", "level", "cost", "quality");
+  return { degree, measure: measures.sort((a, b) => distance(a) - distance(b))[0] };
+}
+
+/** A cue in the result was not understood: "los mejores destinos" does not say best at what. */
+export function orderOf(reading: Reading): Order | Cue | undefined {
+  if (hasCue(reading, "soonest")) return { by: "closing", highestFirst: false };
+  const { degree, measure } = comparison(reading) ?? {};
+  if (!degree)
+    return hasCue(reading, "newest", "oldest")
+      ? { by: "published", highestFirst: !hasCue(reading, "oldest") }
+      : undefined;
+  if (!measure && !degree.names.some((name) => name === "high" || name === "low")) return degree;
+  const highestFirst = degree.names.some((name) => name === "high" || name === "more");
+  if (
+    measure?.names.includes("cost") &&
+    /mejor|peor|best|worst/.test(fold(reading.text.slice(degree.start, degree.end)))
+  )
+    return { by: "figure", highestFirst: !highestFirst };
+  if (measure?.names.some((name) => name === "cost" || name === "quality"))
+    return { by: "figure", highestFirst };
+  return { by: measure?.names.includes("level") ? "level" : "allowance", highestFirst };
+}
+
+/** Offers for local staff. "Trabajo" and "job" also mean a civil servant's post, where the rest says so. */
+export function asksForJobs(reading: Reading): boolean {
+  if (hasCue(reading, "jobs")) return true;
+  const isCivilService = ({ type }: Condition): boolean =>
+    !["place", "missionType", "words", "state"].includes(type);
+  const namesPosts = cuesNamed(reading, "postings").some(({ names }) => !names.includes("plain"));
+  return (
+    hasCue(reading, "work") &&
+    !namesPosts &&
+    !hasCue(reading, "pay", "allowance", "level", "holders") &&
+    !/funcionari|civil servant/.test(fold(reading.text)) &&
+    !reading.conditions.some(isCivilService)
+  );
+}
+
+function asksForGazette(reading: Reading): boolean {
+  const { conditions } = reading;
+  if (conditions.some(isAboutItems) || hasCue(reading, "gazette", "deadline", "newest", "oldest"))
+    return true;
+  // "Convocatorias abiertas para puestos C1" asks for calls, and "puestos con convocatoria abierta" for posts.
+  const spelled = (text: string): string =>
+    reading.corrections.reduce((so, { typed, read }) => so.replace(typed, read), text);
+  const namesCall = ({ type, text, negated }: Condition): boolean =>
+    !negated &&
+    ((type === "state" && /convocatoria|call/i.test(spelled(text))) ||
+      (type === "procedure" && !/^libre|^free/i.test(text)));
+  const posts = cuesNamed(reading, "postings").find(({ names }) => !names.includes("plain"));
+  const firstPost = posts?.start ?? conditions.find((one) => asksState(one, "vacant"))?.start ?? Infinity;
+  if (conditions.some((condition) => namesCall(condition) && condition.start < firstPost)) return true;
+  return !posts && (hasCue(reading, "soonest") || conditions.some(({ type }) => type === "closes"));
+}
+
+/** Nobody applies for an ambassador's post, so "embajadora en Perú" asks who she is. */
+function namesAmbassador({ type, anyOf }: Condition): boolean {
+  return type === "words" && anyOf.flat().some((word) => ["embajador", "ambassador"].includes(stemOf(word)));
+}
+
+/** Undefined where the question does not say, as a follow-up need not. */
+export function subjectOf(reading: Reading): Subject | undefined {
+  if (asksForJobs(reading)) return "jobs";
+  if (metricOf(reading)) return "cities";
+  // "¿Dónde pagan más?" asks for a ranking, and not for an estimate.
+  const ranksBy = comparison(reading)?.measure;
+  if (cuesNamed(reading, "pay").some((cue) => cue !== ranksBy)) return "pay";
+  if (hasCue(reading, "holders") && !ranksBy) return "holders";
+  if (asksForGazette(reading)) return "gazette";
+  if (hasCue(reading, "postings", "work")) return "postings";
+  const asksFigure = hasCue(reading, "allowance", "level", "ours");
+  return reading.conditions.some(namesAmbassador) && !asksFigure ? "holders" : undefined;
+}
