@@ -1,6 +1,9 @@
 import { expect, test } from "./app.ts";
 
-test("See all shows the rows that were counted, and the conversation survives a restart", async ({ app, page }) => {
+test("See all shows the rows that were counted, and the conversation survives a restart", async ({
+  app,
+  page,
+}) => {
   await page.goto("/assistant");
   await app.ask("vacantes en Europa excepto Francia");
   const answer = page.getByText(/^I understood: postings · vacant · Europe · except: France/);
@@ -28,7 +31,9 @@ test("a lost reply to the last question is fetched again at no cost", async ({ a
   await expect(app.text("0 of 5 left today")).toBeVisible();
   await page.reload();
   await app.button(/Retry|Try again/).click();
-  const [net] = /€[\d,.]+(?= net a month)/.exec(await page.getByText(/^I understood: estimated pay/).innerText());
+  const [net] = /€[\d,.]+(?= net a month)/.exec(
+    await page.getByText(/^I understood: estimated pay/).innerText(),
+  );
   await app.button("Open in the calculator").click();
   await expect(page.getByText(net, { exact: true }).first()).toBeVisible();
 });

@@ -41,6 +41,9 @@ const ACRONYMS = new Set(["UN", "US"]);
 /** "afri" is on its way to Africa, although a row of South Africa has a word that starts so. */
 const START_OF_CONTINENT = /^(afri|afric|amer|ameri|americ|euro|europ)$/;
 
+/** People leave the word "nivel" out: "un 26", "puestos de 24". */
+const BARE_LEVEL = /^(un|de) (1[4-9]|2\d|30)$/;
+
 interface Phrase {
   length: number;
   meaning: Term;
@@ -167,9 +170,10 @@ export class Reader {
       let meaning: Piece["meaning"];
       // Many posts have their level in their name, as in "Auxiliar N14", and a search box finds them by it.
       if (/^n\d\d$/.test(word) && (whole || !this.isRowWord(word))) meaning = levelOf(Number(word.slice(1)));
+      else if (options.whole && BARE_LEVEL.test(`${words[at - 2]} ${word}`)) meaning = levelOf(Number(word));
       else if (NEGATIONS.has(word) && !mayBeStart) meaning = "not";
       else if (isSmall(token) && !(mayBeStart && isAllTyped)) meaning = "idle";
-      else if (options.whole && this.isHalfAPlace(word, pieces)) meaning = "unknown";
+      else if (options.whole && this.isFalseFriend(word, pieces)) meaning = "unknown";
       else if (this.isRowWord(word, whole)) meaning = { type: "words", anyOf: [[word]], whole };
       else meaning = "unknown";
       pieces.push({ start, end: token.end, meaning });
@@ -178,8 +182,10 @@ export class Reader {
   }
 
   /** "Plazas nuevas" are not the posts in Nueva York, but "Naciones Unidas" is an office's name. */
-  private isHalfAPlace(word: string, before: Piece[]): boolean {
+  private isFalseFriend(word: string, before: Piece[]): boolean {
     const { places, words } = this.subject;
+    // Nor is "antes" the plural of "ante".
+    if (word.endsWith("s") && LINKING_WORDS.has(word.slice(0, -1))) return true;
     const previous = before.at(-1)?.meaning;
     if (typeof previous === "object" && previous.type === "words") return false;
     return places.hasWord(word) && (words.match(word).tiers[0]?.isEmpty() ?? true);
@@ -202,7 +208,7 @@ export class Reader {
   }
 
   private accepts(term: Term): boolean {
-    return term === "idle" || this.subject.accepts(term);
+    return typeof term === "string" || this.subject.accepts(term);
   }
 
   private placeAt(words: string[], at: number, whole: boolean): Phrase | undefined {
@@ -226,6 +232,6 @@ export class Reader {
     if (words.length > 1 && words.every((word) => this.isRowWord(word))) return undefined;
     return this.subject.terms
       .startingWith(words)
-      .find((term): term is Criterion => term !== "idle" && this.subject.accepts(term));
+      .find((term): term is Criterion => typeof term !== "string" && this.subject.accepts(term));
   }
 }

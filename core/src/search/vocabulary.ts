@@ -101,7 +101,12 @@ const IDLE_PHRASES =
   "puesto de trabajo|funcionario de carrera|fuera de españa|outside spain|outside of spain|no sé|no hay|" +
   "se usa|por favor|civil servant|career civil servant|administración general del estado|boletín oficial del estado";
 
-export type Term = Criterion | "idle";
+/** They negate what follows, as the single words of NEGATIONS do. */
+const NEGATING_PHRASES =
+  "other than|apart from|anywhere but|everywhere but|anything but|all but|instead of|rather than|" +
+  "aparte de|distinto de|distinto a|en vez de|en lugar de|a excepción de";
+
+export type Term = Criterion | "idle" | "not";
 
 /** The trade's terms, with the names of the given ministries. */
 export function tradeTerms(ministries: readonly string[]): Lexicon<Term> {
@@ -110,6 +115,7 @@ export function tradeTerms(ministries: readonly string[]): Lexicon<Term> {
   for (const [phrases, criterion] of PHRASES) add(phrases.split("|"), criterion);
   for (const id of ministries) add(ministryPhrases(id), { type: "ministry", anyOf: [id] });
   add(IDLE_PHRASES.split("|"), "idle");
+  add(NEGATING_PHRASES.split("|"), "not");
   return lexicon;
 }
 
@@ -118,7 +124,8 @@ function wordSet(text: string): ReadonlySet<string> {
 }
 
 export const NEGATIONS = wordSet(`
-  no ni sin excepto salvo menos fuera excluyendo not nor non except excluding without outside dont`);
+  no ni sin excepto salvo menos fuera excluyendo exceptuando quita quitando descarta descartando
+  exclude not nor non except excluding without outside dont`);
 
 /** Words that narrow nothing, in a search or in a question. */
 export const SMALL_WORDS = wordSet(`

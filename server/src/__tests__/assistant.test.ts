@@ -7,7 +7,8 @@ import { forgetOldMessages } from "../application/assistant/conversation.ts";
 
 const QUESTION = "¿Qué puestos hay en Rabat?";
 const BOTH_IN_RABAT = ["Canciller · Rabat · Consulado en Rabat", "Canciller · Rabat · Embajada en Marruecos"];
-const ask = (client, question = QUESTION, rest = {}) => client.send("POST", "/assistant", { question, ...rest });
+const ask = (client, question = QUESTION, rest = {}) =>
+  client.send("POST", "/assistant", { question, ...rest });
 const left = async (client) => (await client.get("/assistant/usage")).remaining;
 let server, hosted, model, reply;
 
@@ -31,7 +32,10 @@ beforeAll(async () => {
 });
 afterEach(() => Promise.all([server, hosted].map(({ guest }) => guest.setClock(null))));
 afterAll(cleanUp);
-const completion = (content, finish_reason = "stop") => [200, { choices: [{ message: { content }, finish_reason }] }];
+const completion = (content, finish_reason = "stop") => [
+  200,
+  { choices: [{ message: { content }, finish_reason }] },
+];
 
 test.each([
   [QUESTION, BOTH_IN_RABAT],
@@ -113,7 +117,9 @@ test("a hosted model gets only the retrieved rows, and citations outside them ar
   reply = () => completion("Hay un puesto [1] y otro inventado [7].");
   const { body } = await ask(hosted.client(), "puestos en Lima");
   expect(body).toMatchObject({
-    text: expect.stringMatching(/^I understood: postings · Lima\.\n\nI found 1 posting:\n\nHay un puesto y otro inventado\./),
+    text: expect.stringMatching(
+      /^I understood: postings · Lima\.\n\nI found 1 posting:\n\nHay un puesto y otro inventado\./,
+    ),
     citations: [{ type: "posting", id: (await server.posting(LIMA.code)).id }],
   });
   const { url, body: sent } = model.received.at(-1);
@@ -151,11 +157,18 @@ test("a question that fails after midnight is given back to its own day", async 
   expect(await left(client)).toBe(4);
 });
 
-test.each(["<think>Miro [2].</think>Hay uno [1].", "Miro [2].</think>\nHay uno [1]."])("a model's thoughts are left out: %j", async (content) => {
-  reply = () => completion(content);
-  const { body } = await ask(hosted.client());
-  expect([body.text.includes("Miro"), body.text.includes("Hay uno."), body.citations.length]).toEqual([false, true, 1]);
-});
+test.each(["<think>Miro [2].</think>Hay uno [1].", "Miro [2].</think>\nHay uno [1]."])(
+  "a model's thoughts are left out: %j",
+  async (content) => {
+    reply = () => completion(content);
+    const { body } = await ask(hosted.client());
+    expect([body.text.includes("Miro"), body.text.includes("Hay uno."), body.citations.length]).toEqual([
+      false,
+      true,
+      1,
+    ]);
+  },
+);
 
 test("a model that writes a figure of its own is replaced by the rows", async () => {
   reply = () => completion("Pagan 9.999 € [1].");
@@ -170,27 +183,49 @@ test("an answer says what was understood and the count, and a call leads with it
     "He encontrado 1 publicación:",
     "• Lima: el plazo terminó el 22 mar 2024. BOE-A-2024-1, del 1 mar 2024 (libre designación, 1 puesto).",
   ]);
-  expect(body.links).toEqual([{ type: "list", path: "/gazette?kind=call&from=2024-03-01&to=2024-03-31&country=PE", needs: null }]);
+  expect(body.links).toEqual([
+    { type: "list", path: "/gazette?kind=call&from=2024-03-01&to=2024-03-31&country=PE", needs: null },
+  ]);
 });
 
 test("a refusal names the words in the way, and neither it nor an offer of GO costs a question", async () => {
   const client = server.client();
-  expect((await ask(client, "puestos en Rabat con piscina")).body.text).toContain("I did not understand “piscina”.");
-  for (const [question, needs] of [["¿Quién es el canciller de Rabat?", "holders"], ["ciudad más barata", "city"]])
-    expect((await ask(client, question)).body).toMatchObject({ citations: [], remaining: 5, links: [{ type: "go", needs }] });
+  expect((await ask(client, "puestos en Rabat con piscina")).body.text).toContain(
+    "I did not understand “piscina”.",
+  );
+  for (const [question, needs] of [
+    ["¿Quién es el canciller de Rabat?", "holders"],
+    ["ciudad más barata", "city"],
+  ])
+    expect((await ask(client, question)).body).toMatchObject({
+      citations: [],
+      remaining: 5,
+      links: [{ type: "go", needs }],
+    });
 });
 
 test("a free user's question may name a group, and its list then needs GO", async () => {
-  expect((await ask(server.client(), "puestos C1")).body.links).toEqual([{ type: "list", path: "/?group=C1", needs: "advancedFilters" }]);
+  expect((await ask(server.client(), "puestos C1")).body.links).toEqual([
+    { type: "list", path: "/?group=C1", needs: "advancedFilters" },
+  ]);
   expect((await ask(await server.subscriber(), "puestos C1")).body.links[0].needs).toBeNull();
 });
 
 test("pay is the calculator's estimate, with its labels and a link", async () => {
-  const { body } = await ask(server.client(), "How much would a C1 with 4 triennia and two children earn in Lima?");
+  const { body } = await ask(
+    server.client(),
+    "How much would a C1 with 4 triennia and two children earn in Lima?",
+  );
   const posting = await server.posting(LIMA.code);
   const situation = { ...UNKNOWN_SITUATION, group: "C1", triennia: { C1: 4 }, children: 2 };
-  const { estimate } = estimatePosting((await server.guest.get("/catalogue")).salaryTable, posting, situation);
-  expect(body.text).toContain(`${formatEuros(estimate.net / 100, "en")} net a month before the abroad indemnity`);
+  const { estimate } = estimatePosting(
+    (await server.guest.get("/catalogue")).salaryTable,
+    posting,
+    situation,
+  );
+  expect(body.text).toContain(
+    `${formatEuros(estimate.net / 100, "en")} net a month before the abroad indemnity`,
+  );
   expect(body.text).toMatch(/×1\.5.*not a payslip.*Triennia: 4\. Children: 2\./s);
   expect(body.links[0].path).toBe(`/calculator?postingId=${posting.id}&group=C1&triennia=4&children=2`);
 });
@@ -200,25 +235,34 @@ test("a follow-up builds on its own asker's last question, on any server", async
   const client = server.client();
   await ask(client, "puestos C1 en Rabat");
   expect((await ask(server.client(), "¿y en Lima?")).body.citations).toEqual([]);
-  expect((await ask(hosted.client(client.device), "¿y en Lima?")).body.text).toMatch(/^I understood: postings · group C1 · Lima\./);
+  expect((await ask(hosted.client(client.device), "¿y en Lima?")).body.text).toMatch(
+    /^I understood: postings · group C1 · Lima\./,
+  );
 });
 
 test("a repeated requestId gives the same answer at no cost: at once, on another server and at the limit", async () => {
   reply = () => completion("Uno [1].");
   const client = server.client();
   const again = (on, requestId) => ask(on.client(client.device), QUESTION, { requestId });
-  const texts = (await Promise.all([server, server, hosted].map((on) => again(on, "a")))).map(({ body }) => body.text);
+  const texts = (await Promise.all([server, server, hosted].map((on) => again(on, "a")))).map(
+    ({ body }) => body.text,
+  );
   expect([new Set(texts).size, await left(client)]).toEqual([1, 4]);
   for (const requestId of ["b", "c", "d"]) await again(server, requestId);
   const last = await Promise.all([again(server, "e"), again(server, "e")]);
   expect(last.map(({ status }) => status)).toEqual([200, 200]);
-  expect((await again(hosted, "e")).body).toMatchObject({ text: last[0].body.text, citations: last[0].body.citations, remaining: 0 });
+  expect((await again(hosted, "e")).body).toMatchObject({
+    text: last[0].body.text,
+    citations: last[0].body.citations,
+    remaining: 0,
+  });
   expect((await again(server, "f")).status).toBe(429);
 });
 
 test("an answer given to GO is not given again to anyone else, or once GO has ended", async () => {
   const client = await server.subscriber();
-  const holders = async (asker) => (await ask(asker, "¿Quién es el canciller de Rabat?", { requestId: "a" })).body.citations.length;
+  const holders = async (asker) =>
+    (await ask(asker, "¿Quién es el canciller de Rabat?", { requestId: "a" })).body.citations.length;
   expect([await holders(client), await holders(server.client(client.device))]).toEqual([2, 0]);
   await client.storeEvent("refund");
   expect(await holders(client)).toBe(0);

@@ -17,16 +17,24 @@ let directory, server, site, pages;
 beforeAll(async () => {
   directory = new MissionDirectory(await realMissions());
   server = await TestServer.start();
-  site = later(await serveOnLoopback(({ url }) => pages[url] ?? [404, ""]), (loopback) => loopback.close());
+  site = later(
+    await serveOnLoopback(({ url }, response) => {
+      const [status, body, type = "text/html"] = pages[url] ?? [404, ""];
+      response.setHeader("content-type", type);
+      return [status, body];
+    }),
+    (loopback) => loopback.close(),
+  );
   await server.context.db.insert(jobPages).values({ url: `${site.url}/inicio` });
 });
 beforeEach(() => server.context.db.delete(jobOffers));
 afterAll(cleanUp);
 
-const html = (body) => [200, `<html><body>${body}</body></html>`, { "content-type": "text/html" }];
+const html = (body) => [200, `<html><body>${body}</body></html>`];
 const notice = (role) => html(`<h1>${title(role)}</h1><p>Bases de la convocatoria.</p>`);
 const ingest = () => ingestJobs(server.context, liveSources(readSettings(server.env)).missionPage);
-const roles = async (query = "") => (await server.guest.get(`/jobs${query}`)).items.map(({ role }) => role).sort();
+const roles = async (query = "") =>
+  (await server.guest.get(`/jobs${query}`)).items.map(({ role }) => role).sort();
 
 async function pdf(role) {
   const document = await PDFDocument.create();
@@ -35,14 +43,38 @@ async function pdf(role) {
 }
 
 test.each([
-  [`EMBAJADA DE ESPAÑA OSLO ${title("CHÓFER. Teniendo en cuenta lo previsto", "EL EMBAJADA DE ESPAÑA EN OSLO (NORUEGA)")}`, "Embajada en Noruega|Oslo|Chófer"],
-  [`${title("OFICIAL Teniendo en cuenta", "LA CONSEJERÍA DE TURISMO EN CHICAGO (EE.UU.)")} lo previsto`, "Consejería de Turismo en Chicago|Chicago|Oficial"],
-  [`${title("AUXILIAR.", "LA DELEGACIÓN PERMANENTE DE ESPAÑA EN LA OCDE (PARÍS)")} Se anunciará en la Embajada de España en París.`, "Representación Permanente ante la OCDE|París|Auxiliar"],
-  [`${title("PORTERO.", "EL COLEGIO ESPAÑOL EN RABAT (MARRUECOS)")} Se anunciará en la Embajada de España en Rabat.`, "Colegio Español en Rabat|Rabat|Portero"],
-  ["CONVOCATORIA PARA CUBRIR UNA PLAZA DE PERSONAL\nLABORAL FIJO POR ACCESO LIBRE EN EL CONSULADO\nGENERAL DE ESPAÑA EN MIAMI (ESTADOS UNIDOS)\n1.- PLAZAS\nUna plaza de la categoría:\n• SUBALTERNO (UNA PLAZA).", "Consulado en Miami|Miami|Subalterno"],
-  ["PROCESO SELECTIVO PARA LA ELABORACIÓN DE UNA RELACIÓN DE CANDIDATOS PARA PERSONAL LABORAL TEMPORAL, EN LA CONSEJERÍA DE EDUCACIÓN DE PORTUGAL, CON LAS CATEGORÍAS PROFESIONALES DE OFICIAL Y ORDENANZA", "Consejería de Educación de Portugal|Lisboa|Oficial y Ordenanza"],
-  ["A selection process is called for ONE position for COOK in open access.\nSee the board of the Embassy of Spain in Dublin.", "Embajada en Irlanda|Dublín|Cook"],
-  ["El Consulado General de España en Tánger convoca una plaza de limpiador/a por concurso.", "Consulado en Tánger|Tánger|Limpiador/a"],
+  [
+    `EMBAJADA DE ESPAÑA OSLO ${title("CHÓFER. Teniendo en cuenta lo previsto", "EL EMBAJADA DE ESPAÑA EN OSLO (NORUEGA)")}`,
+    "Embajada en Noruega|Oslo|Chófer",
+  ],
+  [
+    `${title("OFICIAL Teniendo en cuenta", "LA CONSEJERÍA DE TURISMO EN CHICAGO (EE.UU.)")} lo previsto`,
+    "Consejería de Turismo en Chicago|Chicago|Oficial",
+  ],
+  [
+    `${title("AUXILIAR.", "LA DELEGACIÓN PERMANENTE DE ESPAÑA EN LA OCDE (PARÍS)")} Se anunciará en la Embajada de España en París.`,
+    "Representación Permanente ante la OCDE|París|Auxiliar",
+  ],
+  [
+    `${title("PORTERO.", "EL COLEGIO ESPAÑOL EN RABAT (MARRUECOS)")} Se anunciará en la Embajada de España en Rabat.`,
+    "Colegio Español en Rabat|Rabat|Portero",
+  ],
+  [
+    "CONVOCATORIA PARA CUBRIR UNA PLAZA DE PERSONAL\nLABORAL FIJO POR ACCESO LIBRE EN EL CONSULADO\nGENERAL DE ESPAÑA EN MIAMI (ESTADOS UNIDOS)\n1.- PLAZAS\nUna plaza de la categoría:\n• SUBALTERNO (UNA PLAZA).",
+    "Consulado en Miami|Miami|Subalterno",
+  ],
+  [
+    "PROCESO SELECTIVO PARA LA ELABORACIÓN DE UNA RELACIÓN DE CANDIDATOS PARA PERSONAL LABORAL TEMPORAL, EN LA CONSEJERÍA DE EDUCACIÓN DE PORTUGAL, CON LAS CATEGORÍAS PROFESIONALES DE OFICIAL Y ORDENANZA",
+    "Consejería de Educación de Portugal|Lisboa|Oficial y Ordenanza",
+  ],
+  [
+    "A selection process is called for ONE position for COOK in open access.\nSee the board of the Embassy of Spain in Dublin.",
+    "Embajada en Irlanda|Dublín|Cook",
+  ],
+  [
+    "El Consulado General de España en Tánger convoca una plaza de limpiador/a por concurso.",
+    "Consulado en Tánger|Tánger|Limpiador/a",
+  ],
   [`RELACIÓN PROVISIONAL DE ADMITIDOS\n${title("OFICIAL")}\nPersona Ejemplo`, undefined],
   [`${title("OFICIAL")}\nLista definitiva de aprobados\nPersona Ejemplo`, undefined],
   ["En la Embajada de España en Viena trabaja personal laboral, que supera un proceso selectivo.", undefined],
@@ -78,7 +110,12 @@ test("each offer on one page has its own deadline", () => {
 
 test("a broken PDF costs no offer, and one that is taken down closes", async () => {
   const links = ["a.pdf", "b.pdf", "c"].map((name) => `<a href="/${name}">Convocatoria ${name}</a>`);
-  pages = { "/inicio": html(links.join("")), "/a.pdf": await pdf("CHÓFER"), "/b.pdf": [200, "%PDF-broken"], "/c": notice("OFICIAL") };
+  pages = {
+    "/inicio": html(links.join("")),
+    "/a.pdf": await pdf("CHÓFER"),
+    "/b.pdf": [200, "%PDF-broken"],
+    "/c": notice("OFICIAL"),
+  };
   await ingest();
   expect(await roles()).toEqual(["Chófer", "Oficial"]);
   expect(server.logs.at(-1)).toContain(`not read: ${site.url}/b.pdf`);
@@ -93,7 +130,7 @@ test.each([
   ["in the page", '<meta charset="ISO-8859-1">', "text/html"],
   ["in the header", "", "text/html; charset=ISO-8859-1"],
 ])("ISO-8859-1 is read when declared %s", async (_, meta, type) => {
-  pages = { "/inicio": [200, Buffer.from(`${meta}<h1>${title("CHÓFER")}</h1>`, "latin1"), { "content-type": type }] };
+  pages = { "/inicio": [200, Buffer.from(`${meta}<h1>${title("CHÓFER")}</h1>`, "latin1"), type] };
   await ingest();
   expect(await roles()).toEqual(["Chófer"]);
 });
@@ -116,7 +153,9 @@ test("a maintenance page changes nothing, and a page that says it has no offers 
 
 test("links are followed by their words or by their sentence's, and the offers can be searched", async () => {
   pages = {
-    "/inicio": html('<nav><a href="/1">Ofertas de empleo</a><a href="/no">Visados</a></nav><p>Bienvenidos.</p>'),
+    "/inicio": html(
+      '<nav><a href="/1">Ofertas de empleo</a><a href="/no">Visados</a></nav><p>Bienvenidos.</p>',
+    ),
     "/1": html(`<p>Para el horario, pinche <a href="/no">aquí</a>. Para las plazas de personal laboral, pinche <a href="/2">aquí</a>.</p>
       <a href="/3">Proceso selectivo</a>`),
     "/2": notice("CHÓFER"),

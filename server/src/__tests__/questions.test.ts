@@ -53,12 +53,32 @@ test("See all opens lists that hold exactly the rows that were counted", async (
 
 test("no free answer holds a holder's name or a city's figure, whatever was asked before", async () => {
   const secret = /Ejemplo|71,5|66,2|121,1|147,1|= 100/i;
-  const paid = ALL.filter(([, { subject }]) => subject === "holders" || subject === "cities").map(([question]) => [question].flat());
-  const withGo = await Promise.all(paid.map(async (question) => (await converse(server, question, "go")).reply.text));
+  const paid = ALL.filter(([, { subject }]) => subject === "holders" || subject === "cities").map(
+    ([question]) => [question].flat(),
+  );
+  const withGo = await Promise.all(
+    paid.map(async (question) => (await converse(server, question, "go")).reply.text),
+  );
   expect(withGo.filter((text) => secret.test(text)).length).toBeGreaterThan(10);
 
-  const telling = ["Rabat", "París", "Marruecos", "embajadora", "agregado cultural", "nombramientos", "adjudicaciones", "quién", "coste de vida", "BOE-A-2026-990004", "y"];
-  const word = fc.oneof(fc.constantFrom(...telling), fc.constantFrom(...telling), fc.constantFrom(...CUES.words));
+  const telling = [
+    "Rabat",
+    "París",
+    "Marruecos",
+    "embajadora",
+    "agregado cultural",
+    "nombramientos",
+    "adjudicaciones",
+    "quién",
+    "coste de vida",
+    "BOE-A-2026-990004",
+    "y",
+  ];
+  const word = fc.oneof(
+    fc.constantFrom(...telling),
+    fc.constantFrom(...telling),
+    fc.constantFrom(...CUES.words),
+  );
   const question = fc.oneof(
     fc.constantFrom(...ALL.flatMap(([text]) => text)),
     fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(" ")),

@@ -37,6 +37,8 @@ const IN_ENGLISH = new Map([
     proximos: "next",
     proximas: "next",
     viene: "next",
+    un: "one",
+    una: "one",
     dos: "two",
     tres: "three",
     cuatro: "four",
@@ -57,6 +59,7 @@ const DATE = [
   `\\d\\d?[/.-]\\d\\d?[/.-]${YEAR}`,
   `(?:\\d\\d?(?:st|nd|rd|th)? (?:de |of )?)?${MONTH}(?: \\d\\d?(?:st|nd|rd|th)?\\b)?(?:,? (?:del? |of )?${YEAR})?`,
   `(?:est[ea]|pasad[oa]|ultim[oa]s?|proxim[oa]s?|this|last|past|next) (?:${COUNT} )?${UNIT}`,
+  `hace (?:una?|${COUNT}) ${UNIT}|(?:a|one|${COUNT}) ${UNIT} ago`,
   `${UNIT} (?:pasad[oa]|que viene)`,
   "hoy|ayer|manana|today|yesterday|tomorrow",
   `(?<!/)${YEAR}(?![-/]\\d)`,
@@ -96,6 +99,7 @@ function daysOf(text: string, today: string, forward: boolean): Days | null {
   if (/^\d{4}$/.test(text)) return periodOf(`${text}-01-01`, "year");
   const english = text
     .replace(/[a-z]+/g, (word) => IN_ENGLISH.get(word) ?? word)
+    .replace(/^hace (.*)/, "$1 ago")
     .replace(/^(\w+) +(last|next)$/, "$2 $1");
   const unit = /\b(day|week|month|year)(s?)\b/.exec(english);
   if (unit && english.startsWith("this")) return periodOf(today, unit[1] ?? "");
@@ -109,7 +113,7 @@ function daysOf(text: string, today: string, forward: boolean): Days | null {
   const day = dayIn(year);
   if (unit) {
     // "The past three months" run up to today, but "last month" is the calendar's.
-    const runsFromToday = unit[2] || english.startsWith("past");
+    const runsFromToday = (unit[2] && !english.endsWith("ago")) || english.startsWith("past");
     if (!runsFromToday) return periodOf(day, unit[1] ?? "");
     return day < today ? { min: day, max: today } : { min: today, max: day };
   }

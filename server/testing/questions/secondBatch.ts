@@ -1,6 +1,26 @@
 // More invented, model-labelled questions, written after the first batch was answered and in other words than it.
 import * as is from "./expected.ts";
-import { about, at, call, cities, city, country, group, holders, items, jobs, level, named, open, pay, posts, published, REFUSAL, region, type Labelled } from "./expected.ts";
+import {
+  about,
+  at,
+  call,
+  cities,
+  city,
+  country,
+  group,
+  holders,
+  items,
+  jobs,
+  level,
+  named,
+  open,
+  pay,
+  posts,
+  published,
+  REFUSAL,
+  region,
+  type Labelled,
+} from "./expected.ts";
 
 // prettier-ignore
 export const SECOND_BATCH: Labelled[] = [

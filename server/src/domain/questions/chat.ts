@@ -13,6 +13,12 @@ const PHRASES = `
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
   régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
   qué {día,fecha}|en qué fecha|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
+  {no tengo,tengo,} ni idea|tom{ar,é,ado} posesión|{se me,} acaba el tiempo|{un,algún,mucho,poco de,hace} tiempo|por fin|por cierto
+  {unos,muchos,varios,un par de} años|hace poco|de nuevo|otra vez|a lo mejor|tal vez|en principio|en concreto|en realidad|la verdad
+  por casualidad|lo antes posible|cuanto antes|sobre todo|por lo menos|nada más|{algo,alguno,alguna} más|no estoy al día
+  {soy,es} nuev{o,a}|primera vez|mi {primer,próximo,siguiente} {destino,puesto}|a {mi,nuestro} alcance|para mi {perfil,categoría}
+  no {me aclaro,lo encuentro,lo sé,recuerdo,me acuerdo,conozco}|no {idea,clue}|not know|by {any chance,the way}|a {bit,while}
+  {a few,some,many} years|my {first,next} {post,posting}|first time|{m,am} new|tired of|fed up|find out|look up
   good {morning,afternoon,evening}|thank you|in advance|right now|at the moment|at present|{a,per,each} month|in total
   {,more} {information,info,details} {on,about}|not sure|let me know|how {many,much,about}|sorted by|the world
   my {wife,husband,partner,family}|{foreign,civil} service|out there|what {date,day}`;
@@ -45,6 +51,23 @@ const WORDS = `
   casado casada soltero soltera familia alguien persona gente caso tipo tipos cosa cosas vez número cantidad importe cuantía
   mensual mensuales dinero euros total país países ciudad ciudades zona región área continente sitio sitios lugar lugares
   español española españoles españolas fecha código referencia datos detalle detalles ficha plataforma app vida
+  harto harta cansado cansada ilusión ganas idea verdad cierto vistazo ojo ojeada temporada etapa experiencia aventura cambio
+  compañero compañera compañeros amigo amiga colega rumor rumores veces ranking clasificación relación tabla orden panorama
+  situación tema asunto cuestión respuesta noticia noticias interés perfil posibilidad alternativas ejemplo ejemplos
+  estimado estimados estimada señores saludo abrazo cordial atentamente amable agradecido agradecida encantado genial perfecto
+  estupendo guay vaya venga anda ah eh uf jaja claro obviamente básicamente sinceramente finalmente quizá quizás ojalá acaso
+  justo casi apenas siempre luego después incluso encima tampoco rápido rápidamente breve exacto exacta concreto concreta
+  aproximado aproximada completa completo entera entero distintos distintas diferentes posibles totales tantos unas pocos muchos
+  dicho dijo dijeron dicen digo digas dirías oído oí leído leí visto vi veo ve vemos viendo sé sepa sabía sabido supongo entiendo
+  creo parece parecen quiera quisiese pudiera pudieras pudiese podido tuviera tuviese tuve hubiera estuviera haría hago haces
+  encuentro encuentras cuentas muestre muestran asciende ascienden supone suponen sirve sirven viene vienen pida pidiendo
+  trying try tried heard told think thought believe guess curiosity colleague friend rumour true idea ideas overview summary
+  ranking sort order ordered anywhere everywhere somewhere worldwide times ever always actually basically honestly finally
+  quick quickly exact approximate full complete whole different possible kindly appreciate appreciated grateful great cool
+  sorry excuse dear regards question questions query example examples keen eager hope hoped plan plans planned decided
+  consider explore exploring browse checking finding found seen read saw asking ask answer explain share provide
+  display showing needed needs wanting loved prefer preferably ideally suit suits match matches matching fits covering cover
+  includes include including comes come goes gets gives mention mentions mentioning involving concerning related
   hi hello thanks cheers okay so well just also too still yet already really very quite maybe perhaps exactly roughly approximately
   m s d ve ll re you your me our they their he she his her its this these those them one ones something anything each every
   if when how whether because about around into within across regarding per like such here
@@ -54,6 +77,26 @@ const WORDS = `
   exist exists offered listed located based suitable eligible qualify fit left remain remaining filled
   current existing overseas country countries city cities place places region area number amount monthly money kind type
   someone person official officer married single seniority date code reference details life living`;
+
+/** Regular verbs of asking, wishing and telling. */
+const VERBS = `
+  buscar mirar preguntar consultar comentar interesar gustar encantar necesitar desear plantear valorar considerar pensar
+  ayudar indicar enseñar informar explicar detallar enumerar listar ordenar filtrar comparar calcular estimar revisar verificar
+  confirmar averiguar enterar orientar facilitar proporcionar enviar mandar pasar echar acabar llevar intentar dudar animar
+  solicitar presentar optar concursar participar apuntar aspirar encajar figurar constar localizar esperar imaginar soñar
+  agradecer apetecer pretender deber ofrecer corresponder responder existir decidir permitir admitir resumir añadir`;
+/** The future is left out: a question about what will happen has no answer here. */
+const ENDINGS = {
+  ar: "ar o as a amos áis an e es en é aste ó aron aba abas ábamos aban aría arías aríamos arían ado ando arme arte arnos ame anos",
+  er: "er o es e emos éis en a í ió ieron ía ías ían ería erías eríamos erían ido iendo erme",
+  ir: "ir o es e imos en a í ió ieron ía ían iría irías irían ido iendo irme eme",
+};
+
+export const VERB_FORMS = VERBS.trim()
+  .split(/\s+/)
+  .flatMap((verb) =>
+    ENDINGS[verb.slice(-2) as keyof typeof ENDINGS].split(" ").map((ending) => verb.slice(0, -2) + ending),
+  );
 
 export const CHAT = [PHRASES, ...WORDS.trim().split(/\s+/)].join("\n");
 

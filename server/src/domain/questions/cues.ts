@@ -1,10 +1,10 @@
 // The phrases that say what a question wants, rather than which rows. Search reads the rows' conditions.
 // Braces hold alternatives: "{paga,cobra} más" is two phrases. Case and accents are ignored. Model-labelled.
 import { Lexicon } from "@destinos/core";
-import { CHAT } from "./chat.ts";
+import { CHAT, VERB_FORMS } from "./chat.ts";
 
 const EARN =
-  "{paga,pagan,pagaría,pagarían,cobra,cobran,cobro,cobrar,cobraría,cobraré,gana,ganan,ganar,ganaría,pay,pays,paid,paying,earn,earns}";
+  "{paga,pagan,pague,paguen,cobre,cobren,gane,cobrarías,cobraríamos,percibe,percibiría,pagaría,pagarían,cobra,cobran,cobro,cobrar,cobraría,cobraré,gana,ganan,ganar,ganaría,pay,pays,paid,paying,earn,earns}";
 const SALARY =
   "{sueldo,sueldos,salario,salarios,retribución,retribuciones,remuneración,nómina,salary,salaries}";
 const ALLOWANCE =
@@ -19,30 +19,30 @@ const PHRASES = {
   postings: `{puesto,puestos} {,de trabajo}|plaza|plazas|destino|destinos|cargo|cargos|rpt|relación de puestos de trabajo
     post|posts|posting|postings|position|positions|role|roles|assignment|assignments|destination|destinations`,
   "postings plain":
-    "hay algo|algo {en,para,por}|anything {in,for}|opciones|options|oportunidades|opportunities|openings",
+    "hay algo|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
   ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|working
     traslado|trasladarme|destinad${OAS}|posted|transfer|disponible|disponibles|available`,
   gazette: `boe|boletín {,oficial,oficial del estado}|gazette|publicad${OAS}|publicación|publicaciones|publicó
-    publicaron|published|publications|{ha,han} salido|salió|salieron|{came,come} out|novedades`,
-  "gazette call": `convocó|convocaron|convocan|convoca|{han,ha} sacado|sacaron|ofertad${OAS}|advertised`,
+    publicaron|published|publications|{ha,han} salido|salió|salieron|{came,come} out|novedades|ha sacado|what {s,is} new|{algo,hay de} nuevo`,
+  "gazette call": `convocó|convocaron|convocan|convoca|han sacado|sacaron|ofertad${OAS}|advertised`,
   deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|cuándo {,se} ${CLOSES}|último día
     cuánt{o tiempo,os días} {queda,quedan,tengo,me queda,me quedan}|deadline|deadlines|closing {date,dates}|until when
-    last day|how long do i have|close`,
+    last day|how long do i have|close|closes|a tiempo|in time to|too late|due|expire|expires`,
   pay: `${EARN}|${SALARY}|neto|netos|bruto|limpio|limpios|net|gross|take home|wage|wages|income|earnings
-    {cuánto,qué} {me,} {quedaría,llevaría}|would i make|how much {,money} {would,will,do,could} i {get,make}`,
+    {cuánto,qué} {me,} {quedaría,llevaría}|would i make|{make,makes} {in,at,a month,per month}|ingresos|emolumentos|nóminas|paycheck|how much {,money} {would,will,do,could} i {get,make}`,
   allowance: `${ALLOWANCE}|specific {allowance,allowances}`,
   level: "nivel|niveles|level|levels|complemento de destino|rango|rank",
   jobs: `{oferta,ofertas,bolsa} de {empleo,trabajo}|ofertas laborales|personal {laboral,local}|laborales|contratación local
     {contratado,contratados,contratada,empleado,empleados} {local,locales}|job {offer,offers,ads}
-    local {staff,jobs,job,hires}|locally {hired,engaged} {,staff}`,
-  work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando",
+    {no es,no soy,sin ser} funcionari{o,a}|local {staff,jobs,job,hires}|locally {hired,engaged} {,staff}`,
+  work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando|buscan|necesitan|recruiting|recruit",
   holders: `quién|quiénes|titular|titulares|ocupa|ocupan|ocupaba|ocupó|ocupado|ocupante|ocupantes|desempeña|desde cuándo
     {cómo,} se llama|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
-    cuánto {,tiempo} lleva|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
+    cuánto {,tiempo} lleva|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
   cost: `{coste,costo,costes,nivel,carestía,precio} de {,la} vida|cuesta {vivir,la vida}|costaría vivir|precios
     cost of living|living {cost,costs}|cost to live|prices`,
   "cost low": `{,más} barat${OAS}|más {económica,económicas,asequible,asequibles}|asequible|asequibles|menos car${OAS}
-    cheap|cheaper|cheapest|{,most,more} affordable|{least,less} expensive`,
+    {vive,vivir} con menos dinero|cheap|cheaper|cheapest|{,most,more} affordable|{least,less} expensive`,
   "cost high": `{,más} car${OAS}|{,most,more} expensive|priciest`,
   "cost housing": `alquiler|alquileres|{precio,coste,cuesta} {del,el,un,de los} {alquiler,alquileres}|cuesta alquilar
     {precio,coste,cuesta} {de,} la vivienda|rent|rents|housing {cost,costs,prices}|cost of housing`,
@@ -90,7 +90,7 @@ const PHRASES = {
   foreign: `dónde {está,queda} {la embajada,el consulado}|where {is,s} the {,spanish} {embassy,consulate}
     qué {es,son} {el,la,los,las,un,una}|qué {ver,hacer}|que {ver,hacer} en|por qué|cómo {es,ir,puedo,se pide,se solicita}
     cuánt{os,as} {embajadas,consulados,países,ciudades,personas}|how many {embassies,consulates,countries,cities,people}
-    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|why|how {to,do i,can i}
+    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|{hay,tengo} que hacer|cuánto {tiempo,} {dura,se está}|cuánta gente|qué tiempo|what time|qué hora|why|how {to,do i,can i}
     {qué,which,what} {país,ciudad,country,city} {tiene,has} {más,the most,most} {puestos,plazas,vacantes,posts,postings}`,
   chat: CHAT,
 } as const;
@@ -111,3 +111,10 @@ for (const [names, patterns] of Object.entries(PHRASES)) {
   for (const phrase of patterns.split(/[|\n]/).flatMap(expand))
     if (phrase.trim()) CUES.addExactly(phrase, meaning);
 }
+
+/** The words that a slip may be corrected to. Short chat is left out: too many real words are one slip from it. */
+export const CORRECTABLE = [...CUES.words].filter(
+  (word) => word.length > 6 || CUES.longestAt([word], 0)?.meanings[0]?.[0] !== "chat",
+);
+
+for (const form of VERB_FORMS) CUES.addExactly(form, ["chat"]);

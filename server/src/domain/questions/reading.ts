@@ -15,7 +15,7 @@ import {
 } from "@destinos/core";
 import { readDates } from "../typedDates.ts";
 import { EVERYDAY_WORDS } from "./chat.ts";
-import { CUES, type CueName } from "./cues.ts";
+import { CORRECTABLE, CUES, type CueName } from "./cues.ts";
 
 export interface Cue extends Span {
   names: CueName[];
@@ -30,7 +30,7 @@ export interface Reading extends Omit<Query, "locked"> {
   top?: number;
 }
 
-const cueSpeller = new Speller(CUES.words);
+const cueSpeller = new Speller(CORRECTABLE);
 const EVERYDAY_STEMS = new Set(EVERYDAY_WORDS.map((word) => stemOf(foldInPlace(word))));
 const NUMBER_WORDS = [
   "cero un dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince".split(" "),

@@ -78,6 +78,19 @@ function namesAmbassador({ type, anyOf }: Condition): boolean {
   return type === "words" && anyOf.flat().some((word) => ["embajador", "ambassador"].includes(stemOf(word)));
 }
 
+/** Words of posts' names that by themselves ask about something else: "visado para China", "turismo en Lisboa". */
+const TOPICS = new Set(
+  `visado visa turismo tourism educacion education cultura cultural comercio trade economia economy defensa defence
+  agricultura comunicaciones communications informatica informacion seguridad sanidad transporte finanzas prensa`
+    .split(/\s+/)
+    .map(stemOf),
+);
+
+/** Whether a condition by itself shows that a question is about posts. A place does not. */
+export function isTelling({ type, anyOf }: Condition): boolean {
+  return type === "words" ? anyOf.flat().some((word) => !TOPICS.has(stemOf(word))) : type !== "place";
+}
+
 /** Undefined where the question does not say, as a follow-up need not. */
 export function subjectOf(reading: Reading): Subject | undefined {
   if (asksForJobs(reading)) return "jobs";

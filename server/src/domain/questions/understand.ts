@@ -10,7 +10,7 @@ import {
   type Subject,
 } from "./question.ts";
 import { cuesNamed, hasCue, type Reading } from "./reading.ts";
-import { metricOf, orderOf, subjectOf } from "./subject.ts";
+import { isTelling, metricOf, orderOf, subjectOf } from "./subject.ts";
 
 /** With no `unknown` words, it was the subject that was not understood. */
 export type Understanding = { question: Question } | { unknown: string[]; isFollowUp: boolean };
@@ -27,6 +27,8 @@ function isFollowUp(reading: Reading, subject: Subject | undefined): boolean {
   if (!hasPlace && hasCue(reading, "there")) return true;
   if (conditions.length === 1 && hasPlace) return /^\W*(en|in) $/.test(text.slice(0, conditions[0]?.start));
   if (hasCue(reading, "postings", "jobs", "work", "gazette")) return false;
+  // "Quita China" only takes rows away.
+  if (conditions.length > 0 && conditions.every(({ negated }) => negated) && !subject) return true;
   if (/^\W*(cual(es)?|cuant[oa]s|which( ones?)?|how many)\b/.test(text) && !subject) return true;
   if (conditions.length > 0) return false;
   return subject === "pay" || subject === "holders" || hasCue(reading, "deadline") || !orderOf(reading);
@@ -149,7 +151,7 @@ export function understand(words: Reading, previous: Question | null, today: str
   // A city's name alone does not make a question ours.
   const isOurs =
     Boolean(order) ||
-    reading.conditions.some(({ type }) => type !== "place") ||
+    reading.conditions.some(isTelling) ||
     (reading.conditions.length > 0 && hasCue(reading, "ours", "level", "allowance"));
   const inherited = before && (!order || canOrder(before.subject, order)) ? before.subject : undefined;
   const subject = stated ?? inherited ?? (isOurs ? "postings" : undefined);

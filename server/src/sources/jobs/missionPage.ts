@@ -20,6 +20,8 @@ const BARE_LINK =
   /^((pinche|pulse|haga|clic|click|ver|descargar?|download|consultar?|leer|read|en|el|este|siguiente|aqui|here|enlace|link|documento|pdf|mas|more|informacion|anuncio)( |$))*$/;
 const OUTAGE =
   /\b((en|por|de) mantenimiento|no (esta |se encuentra )?disponible|fuera de servicio|maintenance|unavailable|access denied|request rejected)\b/;
+/** Stands for a link in its paragraph, whose other links may have the same words. */
+const MARK = "thislink";
 /** A real page that has no offer still has more to say than this. */
 const SHORT_PAGE = 400;
 
@@ -31,11 +33,11 @@ function leadsToOffers(text: string): boolean {
 function sentenceAround(link: Cheerio<Element>): string {
   const block = link.closest(`${BLOCKS}, body`);
   const own = link.text();
-  link.text("\u2063");
+  link.text(MARK);
   const sentences = sentencesIn(collapseSpace(block.text()));
   link.text(own);
-  const at = sentences.findIndex((sentence) => sentence.includes("\u2063"));
-  const sentence = sentences[at] ?? "";
+  const at = sentences.findIndex((sentence) => sentence.includes(MARK));
+  const sentence = sentences[at]?.replace(MARK, "") ?? "";
   return BARE_LINK.test(phraseOf(sentence)) ? (sentences[at - 1] ?? block.prev().text()) : sentence;
 }
 

@@ -29,7 +29,8 @@ const OFFICE =
 const OFFICE_END =
   /,? (?:con|en|para) las? categor|,? (?:convoca|anuncia|ha|busca|ofrece|teniendo|bases|por el|mediante|para)\b|\.\s|\.$|\s\d\.|\n/i;
 /** Another ministry's office keeps its own name. */
-const IS_MISSION = /^(embajada|consulado|representacion|delegacion|mision|oficina consular|embassy|consulate)/;
+const IS_MISSION =
+  /^(embajada|consulado|representacion|delegacion|mision|oficina consular|embassy|consulate)/;
 
 /** Lists of candidates, marks and results carry the offer's title too, and they name people. */
 export function isAboutCandidates(heading: string): boolean {
@@ -94,7 +95,7 @@ type Heading = Pick<OfferFacts, "missionName" | "city" | "role">;
 function headingOf(opening: string, directory: MissionDirectory): (Heading & { at: number }) | undefined {
   const found = SELECTION.test(phraseOf(opening)) ? roleIn(opening) : undefined;
   const office = found && officeIn(opening, directory);
-  return office && { ...office, role: titleCase(found.role), at: found.at };
+  return office && { ...office, role: titleCase(found.role.toUpperCase()), at: found.at };
 }
 
 export function offerKey({ missionName, role }: Pick<OfferFacts, "missionName" | "role">): string {
