@@ -47,7 +47,8 @@ function statesOf(posting: Posting, today: string): State[] {
   if (openUntil(posting, today)) states.push("open");
   else if (posting.closingDays.length > 0) states.push("closed");
   if (posting.vacant) states.push("vacant");
-  if (posting.diplomatsOnly) states.push("diplomatsOnly");
+  // Nobody applies for a head of mission's post, so it is of no use to those who leave out the diplomats' posts.
+  if (posting.diplomatsOnly || posting.provision === "decree") states.push("diplomatsOnly");
   return states;
 }
 

@@ -92,7 +92,7 @@ export const consulate: Test<Posting> = (post) => post.missionType === "consulat
 export const reper: Test<Posting> = (post) => post.missionType === "permanent_representation";
 export const open: Test<Posting> = (post) => post.openUntil !== null;
 export const vacant: Test<Posting> = (post) => post.vacant === true;
-export const diplomats: Test<Posting> = (post) => post.diplomatsOnly === true;
+export const diplomats: Test<Posting> = (post) => post.diplomatsOnly === true || post.provision === "decree";
 export const discretionary: Test<Posting> = (post) => post.provision === "libre_designacion";
 
 export const call: Test<GazetteItem> = (item) => item.kind === "call";

@@ -97,7 +97,8 @@ export function subjectOf(reading: Reading): Subject | undefined {
   if (metricOf(reading)) return "cities";
   // "¿Dónde pagan más?" asks for a ranking, and not for an estimate.
   const ranksBy = comparison(reading)?.measure;
-  if (cuesNamed(reading, "pay").some((cue) => cue !== ranksBy)) return "pay";
+  const comparesSum = reading.conditions.some(({ type }) => type === "allowance");
+  if (!comparesSum && cuesNamed(reading, "pay").some((cue) => cue !== ranksBy)) return "pay";
   if (hasCue(reading, "holders") && !ranksBy) return "holders";
   if (asksForGazette(reading)) return "gazette";
   if (hasCue(reading, "postings", "work")) return "postings";

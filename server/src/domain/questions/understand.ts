@@ -25,7 +25,8 @@ function isFollowUp(reading: Reading, subject: Subject | undefined): boolean {
   if (OPENS_FOLLOW_UP.test(text) || hasCue(reading, "followUp")) return true;
   const hasPlace = conditions.some(({ type }) => type === "place");
   if (!hasPlace && hasCue(reading, "there")) return true;
-  if (conditions.length === 1 && hasPlace) return /^\W*(en|in) $/.test(text.slice(0, conditions[0]?.start));
+  if (conditions.length === 1 && hasPlace && !conditions[0]?.negated)
+    return /^\W*(en|in) $/.test(text.slice(0, conditions[0]?.start));
   if (hasCue(reading, "postings", "jobs", "work", "gazette")) return false;
   // "Quita China" only takes rows away.
   if (conditions.length > 0 && conditions.every(({ negated }) => negated) && !subject) return true;
@@ -122,6 +123,11 @@ function personIn(reading: Reading): Question["person"] {
 function strayCues(reading: Reading, subject: Subject): Span[] {
   if (subject === "cities") return cuesNamed(reading, "pay", "holders", "deadline");
   const stray = cuesNamed(reading, "housing", "food");
+  // A sum is compared with the specific allowance, which "un sueldo de más de 3.000 €" does not mean.
+  const isWholePay = ({ start, end }: Span): boolean =>
+    /sueldo|salar|net|limpio|brut|gross|nomina|take/.test(fold(reading.text.slice(start, end)));
+  if (reading.conditions.some(({ type }) => type === "allowance"))
+    stray.push(...cuesNamed(reading, "pay").filter(isWholePay));
   if (subject === "jobs") stray.push(...cuesNamed(reading, "pay", "holders", "cost", "quality"));
   const triennia = cuesNamed(reading, "triennia", "service")[0];
   if (subject === "pay" && triennia && (personIn(reading).triennia ?? 0) > MAX_TRIENNIA) stray.push(triennia);
