@@ -118,7 +118,7 @@ export async function buildApp(parts: AppParts, log: Log): Promise<FastifyInstan
   });
   await app.register(swagger, {
     openapi: {
-      info: { title: "Destinos API", version: "1.0.0" },
+      info: { title: "Destinos API", version: "2.0.0" },
       components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     },
     transform: jsonSchemaTransform,
