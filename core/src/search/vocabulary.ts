@@ -33,13 +33,13 @@ const PHRASES: [string, Criterion][] = [
   [
     "abierto|convocatoria abierta|plazo abierto|en plazo|vigente|puedo solicitar|puedo pedir|" +
       "puedo presentarme|me puedo presentar|puede solicitar|puede pedir|pueden pedir|pueden solicitar|" +
-      "puedo optar|puedo echar|plazo de solicitud abierto|en curso|" +
+      "puedo optar|puedo echar|plazo de solicitud abierto|en curso|están ofertando|se ofertan|están convocados|" +
       "open|open call|can i apply|i can apply|accepting applications",
     { type: "state", anyOf: ["open"] },
   ],
   ["cerrado|plazo cerrado|fuera de plazo|closed", { type: "state", anyOf: ["closed"] }],
   [
-    "vacante|plaza libre|puesto libre|destino libre|están libres|sin cubrir|sin ocupar|sin titular|" +
+    "vacante|plaza libre|puesto libre|destino libre|está libre|están libres|sin cubrir|sin ocupar|sin titular|" +
       "vacant|vacancy|vacancies",
     { type: "state", anyOf: ["vacant"] },
   ],

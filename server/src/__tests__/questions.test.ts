@@ -4,11 +4,16 @@ import { cleanUp } from "../../testing/harness.ts";
 import { FIRST_BATCH } from "../../testing/questions/firstBatch.ts";
 import { converse, judge, serverWithSandboxData, setAside } from "../../testing/questions/judge.ts";
 import { SECOND_BATCH } from "../../testing/questions/secondBatch.ts";
+import { THIRD_BATCH } from "../../testing/questions/thirdBatch.ts";
 import { CUES } from "../domain/questions/cues.ts";
 
 /** These have an answer, and are refused. A refusal is safe, so they stay as a measure of what is left. */
-const STILL_REFUSED = ["Hi, could you please list the embassy posts in Morroco? Thanks!"];
-const ALL = [...FIRST_BATCH, ...SECOND_BATCH];
+const STILL_REFUSED = [
+  "Hi, could you please list the embassy posts in Morroco? Thanks!",
+  "plazas para auxiliares C2 en iberoamérica",
+  "convocatorias del primer trimestre de 2026",
+];
+const ALL = [...FIRST_BATCH, ...SECOND_BATCH, ...THIRD_BATCH];
 let server, subscriber;
 
 beforeAll(async () => {
@@ -22,6 +27,7 @@ describe.each([
   ["the first batch", rest],
   ["the third that was set aside", aside],
   ["the second batch", SECOND_BATCH],
+  ["the third batch", THIRD_BATCH],
 ])("%s", (_, questions) => {
   test.each(questions)("%s", async (question, expected) => {
     const { verdict, reply } = await judge(server, [question, expected]);

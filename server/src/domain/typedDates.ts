@@ -70,7 +70,7 @@ const DATES = new RegExp(
   "\\b(?:(?<closes>(?:cierra|vence|termina|acaba|finaliza)n?|clos(?:es?|ing)) |(?:publicad[oa]s?|published) )?" +
     "(?:(?<since>desde|a partir del?|since|from)|(?<until>hasta|until|by)|(?<before>antes del?|before)|" +
     "(?<after>despues del?|after)|(?<between>entre|between)|(?<during>en|del?|durante|in|on|during))? ?" +
-    `${ARTICLE}\\b(?<first>${DATE})\\b(?: (?<link>al?|hasta|to|until|y|and) ${ARTICLE}(?<last>${DATE})\\b)?`,
+    `${ARTICLE}\\b(?<first>${DATE})\\b(?: (?<link>al?|hasta|to|until|y|and) ${ARTICLE}(?<last>${DATE})\\b)?(?<onwards> onwards?| en adelante)?`,
   "g",
 );
 /** Most searches have no date, and this is much quicker to fail. */
@@ -134,7 +134,9 @@ function rangesOf(parts: Record<string, string | undefined>, today: string): Ran
   }
   // What "closes before March" has not closed yet.
   const min = closes && first.max >= today ? today : undefined;
-  if (since) return [{ min: first.min }];
+  // "Calls from March" are that month's, but "from 5 March" is a start.
+  if (since === "from" && first.min !== first.max && !parts.onwards) return [first];
+  if (since ?? parts.onwards) return [{ min: first.min }];
   if (after) return [{ min: shiftDay(first.max, 1) }];
   if (until) return [{ min, max: first.max }];
   if (before) return [{ min, max: shiftDay(first.min, -1) }];

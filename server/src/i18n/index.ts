@@ -1,6 +1,7 @@
 import { translators } from "@destinos/core";
 import { alertsEn, alertsEs } from "./alerts.ts";
-import { assistantEn, assistantEs } from "./assistant.ts";
+import { assistantEn } from "./assistant.ts";
+import { assistantEs } from "./assistantEs.ts";
 
 export const en = { ...alertsEn, ...assistantEn };
 export const es: typeof en = { ...alertsEs, ...assistantEs };

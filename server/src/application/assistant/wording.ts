@@ -98,6 +98,8 @@ export class Wording {
     return sentences(
       `${this.post(posting)}, ${t("assistant.group", { group: input.group })}, ${t("assistant.level", { level: input.level })}:`,
       t(beforeIndemnity ? "assistant.pay.beforeIndemnity" : "assistant.pay.withIndemnity", amounts),
+      t("assistant.pay.deductions", { irpf: this.cents(estimate.irpf), social: this.cents(estimate.social) }),
+      estimate.yearly && t("assistant.pay.year", { net: this.cents(estimate.yearly.total.net) }),
       samples.length > 0 && t("assistant.pay.samples", { samples: samples.join("; ") }),
       withoutAllowance && t("assistant.pay.withoutAllowance"),
       allowanceRaisedFrom !== null && t("assistant.pay.raised", { year: allowanceRaisedFrom }),

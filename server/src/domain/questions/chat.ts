@@ -12,7 +12,7 @@ const PHRASES = `
   {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
   régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
-  qué {día,fecha}|en qué fecha|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
+  al año|por año|este verano|{el,en} verano|{a,per} year|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
   {no tengo,tengo,} ni idea|tom{ar,é,ado} posesión|{se me,} acaba el tiempo|{un,algún,mucho,poco de,hace} tiempo|por fin|por cierto
   {unos,muchos,varios,un par de} años|hace poco|de nuevo|otra vez|a lo mejor|tal vez|en principio|en concreto|en realidad|la verdad
   por casualidad|lo antes posible|cuanto antes|sobre todo|por lo menos|nada más|{algo,alguno,alguna} más|no estoy al día
@@ -21,12 +21,12 @@ const PHRASES = `
   {a few,some,many} years|my {first,next} {post,posting}|first time|{m,am} new|tired of|fed up|find out|look up
   good {morning,afternoon,evening}|thank you|in advance|right now|at the moment|at present|{a,per,each} month|in total
   {,more} {information,info,details} {on,about}|not sure|let me know|how {many,much,about}|sorted by|the world
-  my {wife,husband,partner,family}|{foreign,civil} service|out there|what {date,day}`;
+  my {wife,husband,partner,family}|{foreign,civil} service|out there`;
 
 const WORDS = `
   hey oye mira perdona perdone perdón disculpa disculpe saludos muchas mil porfa porfavor favor pf vale pues entonces
   bien ok q k xq pa ay tb sí si ya aún todavía también además igual igualmente así aquí acá tan tanto muy bastante algo
-  cuánto cuánta cuántos cuántas cuándo adónde cual porque aunque mientras según hacia dentro acerca respecto tras
+  cuánto cuánta cuántos cuántas adónde cual porque aunque mientras según hacia dentro acerca respecto tras
   este esto ese esa eso esos esas aquel ello él ella nos te tu tus usted ustedes nosotros nosotras nuestro nuestra mí conmigo
   uno cada cualquier cualquiera ningún ninguna ninguno varios varias demás misma mismos únicamente solamente sólo exactamente
   aproximadamente aprox concretamente preferiblemente preferentemente especialmente realmente simplemente
@@ -49,7 +49,7 @@ const WORDS = `
   dieron dado dio llevó cubierto cubiertos cubiertas cubre provisión sistema procedimiento vía
   actual actuales existentes consolidado consolidada antigüedad age muface aprobé oposición recién acabo aprobar
   casado casada soltero soltera familia alguien persona gente caso tipo tipos cosa cosas vez número cantidad importe cuantía
-  mensual mensuales dinero euros total país países ciudad ciudades zona región área continente sitio sitios lugar lugares
+  mensual mensuales anual anuales dinero euros total país países ciudad ciudades zona región área continente sitio sitios lugar lugares
   español española españoles españolas fecha código referencia datos detalle detalles ficha plataforma app vida
   harto harta cansado cansada ilusión ganas idea verdad cierto vistazo ojo ojeada temporada etapa experiencia aventura cambio
   compañero compañera compañeros amigo amiga colega rumor rumores veces ranking clasificación relación tabla orden panorama
@@ -70,7 +70,7 @@ const WORDS = `
   includes include including comes come goes gets gives mention mentions mentioning involving concerning related
   hi hello thanks cheers okay so well just also too still yet already really very quite maybe perhaps exactly roughly approximately
   m s d ve ll re you your me our they their he she his her its this these those them one ones something anything each every
-  if when how whether because about around into within across regarding per like such here
+  if expect expecting yearly annual how whether because about around into within across regarding per like such here
   been being had having did doing can could would will should might get got getting give tell see know need wanted wants wish
   love hoping hope thinking considering planning interested wondering wonder curious look search searching seeking help check
   apply applying application applications submit take calculate estimate compare compared say says going went
@@ -81,7 +81,7 @@ const WORDS = `
 /** Regular verbs of asking, wishing and telling. */
 const VERBS = `
   buscar mirar preguntar consultar comentar interesar gustar encantar necesitar desear plantear valorar considerar pensar
-  ayudar indicar enseñar informar explicar detallar enumerar listar ordenar filtrar comparar calcular estimar revisar verificar
+  preparar ayudar indicar enseñar informar explicar detallar enumerar listar ordenar filtrar comparar calcular estimar revisar verificar
   confirmar averiguar enterar orientar facilitar proporcionar enviar mandar pasar echar acabar llevar intentar dudar animar
   solicitar presentar optar concursar participar apuntar aspirar encajar figurar constar localizar esperar imaginar soñar
   agradecer apetecer pretender deber ofrecer corresponder responder existir decidir permitir admitir resumir añadir`;

@@ -29,7 +29,7 @@ const PHRASES = {
     cuánt{o tiempo,os días} {queda,quedan,tengo,me queda,me quedan}|deadline|deadlines|closing {date,dates}|until when
     last day|how long do i have|close|closes|a tiempo|in time to|too late|due|expire|expires`,
   pay: `${EARN}|${SALARY}|neto|netos|bruto|limpio|limpios|net|gross|take home|wage|wages|income|earnings
-    {cuánto,qué} {me,} {quedaría,llevaría}|would i make|{make,makes} {in,at,a month,per month}|ingresos|emolumentos|nóminas|paycheck|how much {,money} {would,will,do,could} i {get,make}`,
+    {cuánto,qué} {me,} {quedaría,llevaría}|would i make|{make,makes} {in,at,a month,per month}|ingresos|pago|indemnización {,por destino,por residencia}|módulo|irpf|retención|indemnity|income tax|emolumentos|nóminas|paycheck|how much {,money} {would,will,do,could} i {get,make}`,
   allowance: `${ALLOWANCE}|specific {allowance,allowances}`,
   level: "nivel|niveles|level|levels|complemento de destino|rango|rank",
   jobs: `{oferta,ofertas,bolsa} de {empleo,trabajo}|ofertas laborales|personal {laboral,local}|laborales|contratación local
@@ -38,13 +38,13 @@ const PHRASES = {
   work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando|buscan|necesitan|recruiting|recruit",
   holders: `quién|quiénes|titular|titulares|ocupa|ocupan|ocupaba|ocupó|ocupado|ocupante|ocupantes|desempeña|desde cuándo
     {cómo,} se llama|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
-    cuánto {,tiempo} lleva|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
+    {cuánto,cuánto tiempo,cuántos años} {lleva,llevan}|how long has|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
   cost: `{coste,costo,costes,nivel,carestía,precio} de {,la} vida|cuesta {vivir,la vida}|costaría vivir|precios
     cost of living|living {cost,costs}|cost to live|prices`,
   "cost low": `{,más} barat${OAS}|más {económica,económicas,asequible,asequibles}|asequible|asequibles|menos car${OAS}
     {vive,vivir} con menos dinero|cheap|cheaper|cheapest|{,most,more} affordable|{least,less} expensive`,
   "cost high": `{,más} car${OAS}|{,most,more} expensive|priciest`,
-  "cost housing": `alquiler|alquileres|{precio,coste,cuesta} {del,el,un,de los} {alquiler,alquileres}|cuesta alquilar
+  "cost housing": `alquiler|alquileres|{precio,coste,cuesta} {del,el,un,de los} {alquiler,alquileres}|cuesta alquilar|{cuesta,vale,precio de} {un piso,una casa,un apartamento}
     {precio,coste,cuesta} {de,} la vivienda|rent|rents|housing {cost,costs,prices}|cost of housing`,
   "cost food": `cesta de la compra|{precio,coste,cuesta} {de,} {la comida,los alimentos,la compra}|groceries
     food {prices,costs}|cost of food`,
@@ -59,7 +59,7 @@ const PHRASES = {
   low: `más baj${OAS}|más pequeño|menor|menores|mínim{o,a}|lowest|smallest|lower|de menor a mayor`,
   more: "más|mejor|mejores|most|more|best|better",
   less: "peor|peores|least|less|worst",
-  "allowance high": `{mejor,mejores,más,bien} {pagad,remunerad,retribuid}${OAS}|más dinero|most money`,
+  "allowance high": `{mejor,mejores,más,bien} {pagad,remunerad,retribuid}${OAS}|más dinero|well paid|buen sueldo|good {pay,salary}|most money`,
   "allowance low": `{peor,menos} {pagad,remunerad,retribuid}${OAS}|${EARN} menos|menos {,se} ${EARN}|menos ${ALLOWANCE}
     menos ${SALARY}`,
   "level low": "menos nivel",
@@ -84,13 +84,16 @@ const PHRASES = {
   children: `hij${OAS}|niñ${OAS}|child|children|kid|kids`,
   service: "años de {antigüedad,servicio,servicios}|years of {service,seniority}",
   years: "años|years",
+  // Only a call, an appointment or an offer has a date.
+  when: "cuándo|qué {día,fecha}|when|what {date,day}",
   pasivos: "clases pasivas",
 
   // Questions made of small words that we still cannot answer.
   foreign: `dónde {está,queda} {la embajada,el consulado}|where {is,s} the {,spanish} {embassy,consulate}
     qué {es,son} {el,la,los,las,un,una}|qué {ver,hacer}|que {ver,hacer} en|por qué|cómo {es,ir,puedo,se pide,se solicita}
     cuánt{os,as} {embajadas,consulados,países,ciudades,personas}|how many {embassies,consulates,countries,cities,people}
-    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|{hay,tengo} que hacer|cuánto {tiempo,} {dura,se está}|cuánta gente|qué tiempo|what time|qué hora|why|how {to,do i,can i}
+    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|cada cuánto|con qué frecuencia|how often|ocupados|ocupadas|quién es de|cuándo {sale,salen,sacan,convocan,se convoca,se convocan}
+    {hay,tengo} que hacer|cuánto {tiempo,} {dura,se está}|cuánta gente|qué tiempo|what time|qué hora|why|how {to,do i,can i}
     {qué,which,what} {país,ciudad,country,city} {tiene,has} {más,the most,most} {puestos,plazas,vacantes,posts,postings}`,
   chat: CHAT,
 } as const;

@@ -58,7 +58,11 @@ export function asksForJobs(reading: Reading): boolean {
 
 function asksForGazette(reading: Reading): boolean {
   const { conditions } = reading;
-  if (conditions.some(isAboutItems) || hasCue(reading, "gazette", "deadline", "newest", "oldest"))
+  if (conditions.some(isAboutItems) || hasCue(reading, "gazette", "newest", "oldest")) return true;
+  // In "plazas con el plazo aún abierto", the term only says which posts.
+  const isOpenTerm = (cue: Cue): boolean =>
+    /^plazo\w* (\w+ ){0,2}abiert/.test(fold(reading.text.slice(cue.start)));
+  if (cuesNamed(reading, "deadline").some((cue) => !isOpenTerm(cue) || !hasCue(reading, "postings")))
     return true;
   // "Convocatorias abiertas para puestos C1" asks for calls, and "puestos con convocatoria abierta" for posts.
   const spelled = (text: string): string =>
@@ -87,7 +91,9 @@ const TOPICS = new Set(
 );
 
 /** Whether a condition by itself shows that a question is about posts. A place does not. */
-export function isTelling({ type, anyOf }: Condition): boolean {
+export function isTelling({ type, anyOf }: Condition, reading: Reading): boolean {
+  // "¿Hay consulado en Miami?" is ours, and "necesito el número del consulado" is not.
+  if (type === "missionType") return !hasCue(reading, "chat") || /\b(hay|there)\b/i.test(reading.text);
   return type === "words" ? anyOf.flat().some((word) => !TOPICS.has(stemOf(word))) : type !== "place";
 }
 

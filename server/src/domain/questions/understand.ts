@@ -123,6 +123,8 @@ function personIn(reading: Reading): Question["person"] {
 function strayCues(reading: Reading, subject: Subject): Span[] {
   if (subject === "cities") return cuesNamed(reading, "pay", "holders", "deadline");
   const stray = cuesNamed(reading, "housing", "food");
+  const asksWhen = ({ start }: Span): boolean => /(^|[¿.,?!] ?|\by )$/.test(reading.text.slice(0, start));
+  if (subject === "postings" || subject === "pay") stray.push(...cuesNamed(reading, "when").filter(asksWhen));
   // A sum is compared with the specific allowance, which "un sueldo de más de 3.000 €" does not mean.
   const isWholePay = ({ start, end }: Span): boolean =>
     /sueldo|salar|net|limpio|brut|gross|nomina|take/.test(fold(reading.text.slice(start, end)));
@@ -157,7 +159,7 @@ export function understand(words: Reading, previous: Question | null, today: str
   // A city's name alone does not make a question ours.
   const isOurs =
     Boolean(order) ||
-    reading.conditions.some(isTelling) ||
+    reading.conditions.some((one) => isTelling(one, reading)) ||
     (reading.conditions.length > 0 && hasCue(reading, "ours", "level", "allowance"));
   const inherited = before && (!order || canOrder(before.subject, order)) ? before.subject : undefined;
   const subject = stated ?? inherited ?? (isOurs ? "postings" : undefined);
