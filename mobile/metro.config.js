@@ -1,13 +1,16 @@
+const { readFileSync } = require("node:fs");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// The build's settings are compiled into the code, so files compiled under other settings must not be reused.
-config.cacheVersion = JSON.stringify(
+// The build's settings and the app's configuration are compiled into the code, so files compiled under others
+// must not be reused.
+config.cacheVersion = JSON.stringify([
   Object.entries(process.env)
     .filter(([name]) => /^(EXPO_PUBLIC_|APP_|LOCAL_MODE)/.test(name))
     .sort(),
-);
+  ["./app.json", "./app.config.ts"].map((file) => readFileSync(require.resolve(file), "utf8")),
+]);
 
 // Every bundle passes through here, whether `expo export`, Gradle or Xcode asked for it.
 const { getTransformOptions } = config.transformer;
