@@ -27,14 +27,14 @@ function goodFriday(year: number): string {
   return shiftDay(`${year}-03-20`, toFullMoon + toSunday - (weekTooLate ? 7 : 0));
 }
 
-function isWorkingDay(day: string): boolean {
-  const weekday = new Date(day).getUTCDay();
-  if (weekday === 0 || weekday === 6 || HOLIDAYS_OF_ALL_SPAIN.includes(day.slice(5))) return false;
-  return weekday !== 5 || day !== goodFriday(yearOf(day));
-}
+/** Saturdays were working days in the terms that started before Ley 39/2015 came into force. */
+const SATURDAYS_OFF_SINCE = "2016-10-02";
 
-function workingDayFrom(day: string): string {
-  return isWorkingDay(day) ? day : workingDayFrom(shiftDay(day, 1));
+function isWorkingDay(day: string, publishedOn: string): boolean {
+  const weekday = new Date(day).getUTCDay();
+  if (weekday === 0 || HOLIDAYS_OF_ALL_SPAIN.includes(day.slice(5))) return false;
+  if (weekday === 6) return publishedOn < SATURDAYS_OFF_SINCE;
+  return weekday !== 5 || day !== goodFriday(yearOf(day));
 }
 
 /** The same day of a later month, or that month's last day if it is shorter. */
@@ -47,6 +47,8 @@ function monthsLater(day: string, months: number): string {
 
 /** The last day of a term that starts on the day after `publishedOn`. */
 export function lastDayOf({ count, unit }: Term, publishedOn: string): string {
+  const workingDayFrom = (day: string): string =>
+    isWorkingDay(day, publishedOn) ? day : workingDayFrom(shiftDay(day, 1));
   if (unit === "months") return workingDayFrom(monthsLater(publishedOn, count));
   if (unit === "calendarDays") return workingDayFrom(shiftDay(publishedOn, count));
   let day = publishedOn;
@@ -66,17 +68,43 @@ const NUMBER_WORDS = new Map([
 ]);
 const NUMBER = `\\d{1,3}|(?:(?:${TENS.join("|")}) y )?(?:${[...NUMBER_WORDS.keys()].join("|")})`;
 // The number may be written twice, as in "quince (15) días".
-const TERM = new RegExp(
-  `\\b(${NUMBER})(?: (?:${NUMBER}))? (dias?|mes(?:es)?)\\b( naturale?s?| de calendario)?`,
-);
+const TERM = new RegExp(`\\b(${NUMBER})(?: (?:${NUMBER}))? (dias?|semanas?|mes(?:es)?)\\b`, "g");
+const CALENDAR_DAYS = /^( (?!habil)\w+){0,2} (naturale?s?|de calendario)\b/;
+const TERM_WORDS_BEFORE = /\b((plazo|termino)( \w+)?|sera|dentro) de(l| los)? $/;
+const TERM_WORDS_AFTER = /^ (habil|natural|contad|a contar|a partir|desde|siguientes)/;
 
-/** The first term that a text spells out in Spanish: "quince días hábiles", "20 días naturales", "un mes". */
-export function termIn(text: string): Term | null {
-  const [, number, unit = "", calendar] = TERM.exec(phraseOf(text)) ?? [];
-  const count = (number?.split(" y ") ?? []).reduce(
-    (sum, word) => sum + (NUMBER_WORDS.get(word) ?? Number(word)),
-    0,
+/** A term, with the words on each side of it in lower case and without accents. */
+export interface SpelledTerm {
+  term: Term;
+  before: string;
+  after: string;
+}
+
+function termOf(number: string, unit: string, after: string): Term {
+  const count = number.split(" y ").reduce((sum, word) => sum + (NUMBER_WORDS.get(word) ?? Number(word)), 0);
+  if (unit.startsWith("mes")) return { count, unit: "months" };
+  if (unit.startsWith("semana")) return { count: count * 7, unit: "calendarDays" };
+  return { count, unit: CALENDAR_DAYS.test(after) ? "calendarDays" : "workingDays" };
+}
+
+/**
+ * The terms that a text spells out in Spanish: "quince días hábiles", "20 días naturales", "un mes".
+ * A mere length of time, as in "seis meses de antigüedad", counts only where nothing is worded as a term.
+ */
+export function termsIn(text: string): SpelledTerm[] {
+  const phrase = phraseOf(text);
+  const all = [...phrase.matchAll(TERM)]
+    .map(({ 0: words, 1: number = "", 2: unit = "", index }) => {
+      const [before, after] = [phrase.slice(0, index), phrase.slice(index + words.length)];
+      return { term: termOf(number, unit, after), before, after };
+    })
+    .filter(({ term }) => term.count > 0);
+  const worded = all.filter(
+    ({ before, after }) => TERM_WORDS_BEFORE.test(before.slice(-40)) || TERM_WORDS_AFTER.test(after),
   );
-  if (count === 0) return null;
-  return { count, unit: unit.startsWith("mes") ? "months" : calendar ? "calendarDays" : "workingDays" };
+  return worded.length > 0 ? worded : all;
+}
+
+export function termIn(text: string): Term | null {
+  return termsIn(text)[0]?.term ?? null;
 }

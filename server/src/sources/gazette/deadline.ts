@@ -1,9 +1,17 @@
 // Finds the term for applying. A concurso also sets terms for unions, certificates, amendments, taking up the
 // post and appeals, and its bases mention the end of the term long before they give it.
-import { distinct, phraseOf, shiftDay, yearOf } from "@destinos/core";
-import { spelledDays } from "../../domain/calendar.ts";
-import { lastDayOf, termIn, type Term } from "../../domain/deadlines.ts";
+import { distinct, phraseOf } from "@destinos/core";
+import { termsIn } from "../../domain/deadlines.ts";
 import type { ClosingDate } from "../../domain/gazetteFacts.ts";
+import {
+  closingOf,
+  DATE,
+  inOrder,
+  lastDaysIn,
+  PUBLICATION,
+  SEVERAL_TERMS,
+  type TermSentence,
+} from "./closingDates.ts";
 import { isGrid, isText, textOf, type Block } from "./layout.ts";
 import { sentencesIn } from "./sentences.ts";
 
@@ -13,26 +21,26 @@ export interface Deadline {
   problems: string[];
 }
 
-interface Candidate {
-  text: string;
-  term: Term | null;
-  dates: ClosingDate[];
+interface Candidate extends TermSentence {
   score: number;
 }
 
 const MAX_TEXT_LENGTH = 1200;
-const MONTH = "enero|febrero|marzo|abril|mayo|junio|julio|agosto|sep?tiembre|octubre|noviembre|diciembre";
-const DATE = new RegExp(String.raw`\b(\d{1,2})(?: de (${MONTH})(?: del? (\d{4}))?|/(\d\d?)/(\d{4}))\b`, "gi");
-/** The words before a date that make it a last day, and not a law's date or a first day. */
-const ENDS_ON =
-  /(?:\b(?:hasta|al|y el|antes del?|no m[aá]s tarde del|l[ií]mite(?: es| será)?|(?:finaliz|termin|conclu|expir|venc)\p{L}*|será el)|[:,] el|:)(?: (?:el|del|d[ií]a|próximo|las|horas|de|a|\d\d?[:.]\d\d|\d\d|h\.?|\p{L}+es,?|sábado,?))* $/iu;
-const STARTS_ON = /\b(?:desde|a partir de|comenzará|empezará)l?(?: (?:el|d[ií]a|próximo))* $/i;
-const MIGHT_SET_TERM = /d[ií]as|\bmes\b|plazo|hasta (el|las)|antes de|fecha l[ií]mite/i;
+const MIGHT_SET_TERM = /d[ií]as|\bmes\b|semanas|plazo|hasta (el|las)|antes de|fecha l[ií]mite/i;
 
-const APPLICATIONS = "solicitud(es)?|instancias?|peticion(es)?|candidaturas?|solicitar(l[oa]s?)?";
+const APPLICATIONS =
+  "solicitud(es)?|instancias?|peticion(es)?|candidaturas?|inscripcion(es)?|solicitar(l[oa]s?)?";
 const APPLYING = new RegExp(`\\b(${APPLICATIONS}|plazo de presentacion)\\b`);
 const TERM_IS_SUBJECT =
-  /\b(plazos?|fecha limite) (\w+ ){0,2}(de|para) (la )?(presenta|admision|recepcion|solicit)/;
+  /\b(plazos?|fecha limite) (\w+ ){0,2}(de|para) (la )?(presenta|admision|recepcion|solicit|inscripcion)/;
+/** The plainest wording, which needs no word about publication to be believed. */
+const STATES_TERM =
+  /^(\w+ ){0,2}el plazo (de|para) (la )?presenta\w+ (\w+ ){0,2}(solicitudes|instancias) (sera|es|finalizara|terminara|concluira)\b/;
+const BARE_TERM = /^(\w+ ){0,2}el plazo (\w+ ){0,2}sera/;
+/** The next sentence may say when the term starts. */
+const GOES_ON = /^(dicho|este|el) (citado )?plazo (comenzará|empezará|se (iniciará|contará|computará))/i;
+/** Unions ask for a seat on the board with a "solicitud" of their own, a sentence after they are named. */
+const UNIONS = /\bsindica(l|les|tos?)\b/;
 const SENDING =
   /\b(presenta(r|ran?|rse|rl[ao]s?|das?)|dirigi\w+|remiti\w+|cursa\w+|envia\w+|formula\w+|tener entrada|recibi\w+)\b/;
 const OTHER_TERM =
@@ -43,42 +51,10 @@ const END_OF_TERM =
 const OTHER_PAPER = /\b(certifica\w+|informes?|documentacion|memoria|adaptacion(es)?)\b/;
 const AFTER_SOMETHING_ELSE =
   /^(\w+ ){0,16}?(finaliza\w+|terminacion|conclusion|fin del|expiracion|antelacion|anteriores|antes de|notificacion|requerimiento)\b/;
-
-/** The next such date from the day of publication on, where the text gives no year. */
-function dayIn(
-  [text, date, , year, month, slashedYear]: RegExpExecArray,
-  publishedOn: string | null,
-): string | undefined {
-  if (month)
-    return spelledDays(`${date} ${MONTH.split("|")[Number(month) - 1]?.replace("?", "")} ${slashedYear}`)[0];
-  if (year) return spelledDays(text)[0];
-  if (!publishedOn) return undefined;
-  const years = [yearOf(publishedOn), yearOf(publishedOn) + 1];
-  return years.flatMap((next) => spelledDays(`${text} ${next}`)).find((day) => day >= publishedOn);
-}
-
-const RANK =
-  /\b(?:embajador|ministr[oa]s?(?: y ministras)? (?:pleni|de (?:prim|seg|terc))|(?:consejer|secretari)[oa](?:s| de (?:embajada|prim|seg|terc)))[^:;]{0,160}?(?=,? (?:hasta|antes|el|podrán|deberán|y el)\b|[:;]|\.?$)/i;
-
-/** The last days that a text gives. In a list each item has one, whatever its words. */
-function lastDaysIn(text: string, publishedOn: string | null, isItem = false): ClosingDate[] {
-  const all = [...text.matchAll(DATE)];
-  const ends = all.filter((match) => ENDS_ON.test(text.slice(Math.max(0, match.index - 60), match.index)));
-  const dates = ends.length === 0 && isItem && !/\b(ley|decreto|madrid,)/i.test(text) ? all.slice(-1) : ends;
-  const rankComesFirst = RANK.test(text.slice(0, dates[0]?.index));
-  return dates.flatMap((match, at) => {
-    const day = dayIn(match, publishedOn);
-    if (!day || (publishedOn && day < publishedOn)) return [];
-    const [previous, end] = [dates[at - 1], match.index + match[0].length];
-    const words = rankComesFirst
-      ? text.slice(previous ? previous.index + previous[0].length : 0, match.index)
-      : text.slice(end, dates[at + 1]?.index);
-    const label =
-      isItem || dates.length > 1 || rankComesFirst ? (RANK.exec(words.trim())?.[0] ?? null) : null;
-    const isDayAfter = /antes del (día )?$/i.test(text.slice(0, match.index));
-    return { day: isDayAfter ? shiftDay(day, -1) : day, label: label?.replace(/[,.]$/, "") ?? null };
-  });
-}
+const AFTER_LATER_LIST =
+  /\bpublica\w+ (de )?(la|las|el|del|los) (listas?|listados?|valoraciones|relacion(es)? (provisional|definitiva)\w*)\b/;
+const AUGUST_OFF =
+  /\bagosto\b[^.]{0,80}(inhábil|no (se )?(comput|cont|consider))|(inhábil|exclu[iy])[^.]{0,80}\bagosto\b(?!,? de)/i;
 
 /** The items of the list, or the rows of the table, that a sentence announces. */
 function itemsAfter(blocks: readonly Block[]): string[] {
@@ -101,47 +77,58 @@ function isAboutAnother(lead: string): boolean {
   );
 }
 
-/** How surely a sentence sets the term for applying. Zero if it sets another. */
-function scoreOf(sentence: string, before: string): number {
+/** How surely a sentence sets the term for applying. Zero if it sets another. `earlier` is the text before it. */
+function scoreOf(sentence: string, earlier: string[]): number {
   const phrase = phraseOf(sentence).replace(END_OF_TERM, "finalizacion");
-  const [lead = "", tail = ""] = phrase.split(/ (?:dias?|mes(?:es)?) (.*)/);
+  const { before: lead = phrase.split(/ dia /, 1)[0] ?? "", after: tail = "" } = termsIn(phrase)[0] ?? {};
   if (isAboutAnother(lead) || /^(una vez )?finalizacion/.test(lead)) return 0;
-  const fromPublication = /\bpublica(cion|da|do)\b|\bpublique/.exec(tail);
+  const fromPublication = PUBLICATION.exec(tail);
   if (AFTER_SOMETHING_ELSE.test(tail.slice(0, fromPublication?.index))) return 0;
-  // "Se presentarán en el plazo de…" may leave its subject in the sentence before.
-  const applies = APPLYING.test(phrase) ? 2 : Number(APPLYING.test(phraseOf(before)));
-  const acts = TERM_IS_SUBJECT.test(phrase) || SENDING.test(phrase) || /^el plazo sera/.test(phrase);
-  return applies && (acts || fromPublication) ? applies + Number(acts) + (fromPublication ? 2 : 0) : 0;
+  if (AFTER_LATER_LIST.test(`${lead} ${tail.slice(0, (fromPublication?.index ?? 0) + 50)}`)) return 0;
+  const previous = phraseOf(earlier.at(-1) ?? "");
+  if (UNIONS.test(previous) && !/\b(solicitudes|instancias)\b/.test(phrase)) return 0;
+
+  // "Se presentarán en…" may leave its subject in the sentence before, and "El plazo será…" in a heading further up.
+  const isBare = BARE_TERM.test(phrase);
+  const applies = APPLYING.test(phrase)
+    ? 2
+    : Number(APPLYING.test(isBare ? phraseOf(earlier.join(" ")) : previous));
+  const acts = TERM_IS_SUBJECT.test(phrase) || SENDING.test(phrase) || isBare;
+  const isPlain = fromPublication !== null || STATES_TERM.test(phrase);
+  return applies && (acts || isPlain) ? applies + Number(acts) + (isPlain ? 2 : 0) : 0;
 }
 
 function candidatesIn(blocks: readonly Block[], publishedOn: string | null): Candidate[] {
   return blocks.flatMap((block, at) => {
     if (!isText(block) || !MIGHT_SET_TERM.test(block)) return [];
     const sentences = sentencesIn(block);
-    return sentences.flatMap((text, part) => {
-      if (!MIGHT_SET_TERM.test(text)) return [];
+    return sentences.flatMap((sentence, part) => {
+      if (!MIGHT_SET_TERM.test(sentence)) return [];
+      const next = sentences[part + 1] ?? "";
+      const text = GOES_ON.test(next) ? `${sentence} ${next}` : sentence;
       const items = text.endsWith(":") ? itemsAfter(blocks.slice(at + 1, at + 13)) : [];
       const dates = [
         ...lastDaysIn(text, publishedOn),
         ...items.flatMap((item) => lastDaysIn(item, publishedOn, true)),
       ];
-      const term = termIn(text);
-      if (!term && dates.length === 0) return [];
-      const previous = blocks[at - 1];
-      const score = scoreOf(text, sentences[part - 1] ?? (isText(previous) ? previous.slice(-600) : ""));
-      return score > 0 ? { text: [text, ...items].join(" "), term, dates, score } : [];
+      const terms = termsIn(text);
+      if (terms.length + dates.length === 0) return [];
+      const paragraphsAbove = blocks.slice(Math.max(0, at - 3), at).filter(isText);
+      const earlier = [
+        ...paragraphsAbove.map((above) => above.slice(-600)),
+        ...sentences.slice(0, part).slice(-3),
+      ];
+      const score = scoreOf(text, earlier);
+      return score > 0 ? { text: [text, ...items].join(" "), terms, dates, score } : [];
     });
   });
 }
 
-const inOrder = (dates: ClosingDate[]): ClosingDate[] => dates.toSorted((a, b) => a.day.localeCompare(b.day));
-
-function closingDatesOf({ text, term, dates }: Candidate, publishedOn: string | null): ClosingDate[] {
-  if (dates.length > 0 || !term) return inOrder(dates);
-  const start = [...text.matchAll(DATE)].find((match) => STARTS_ON.test(text.slice(0, match.index)));
-  const firstDay = start && dayIn(start, publishedOn);
-  const dayBefore = firstDay ? shiftDay(firstDay, -1) : publishedOn;
-  return dayBefore ? [{ day: lastDayOf(term, dayBefore), label: null }] : [];
+/** Some summer calls leave August out of their terms, and ours would then end too soon. */
+function maySkipAugust(blocks: readonly Block[], publishedOn: string, lastDay: string): boolean {
+  const august = `${lastDay.slice(0, 4)}-08`;
+  const reachesAugust = publishedOn.slice(0, 7) <= august && august <= lastDay.slice(0, 7);
+  return reachesAugust && blocks.some((block) => isText(block) && AUGUST_OFF.test(block));
 }
 
 /** Where equally likely sentences disagree, the earliest date is taken, and the doubt is reported. */
@@ -150,16 +137,20 @@ export function readDeadline(blocks: readonly Block[], publishedOn: string | nul
   const top = candidates.reduce((most, { score }) => Math.max(most, score), 0);
   const best = candidates
     .filter(({ score }) => score === top)
-    .map((candidate) => ({ text: candidate.text, dates: closingDatesOf(candidate, publishedOn) }));
+    .map((candidate) => ({ text: candidate.text, ...closingOf(candidate, publishedOn) }));
   const dates = best.flatMap((candidate) => candidate.dates);
   // Each rank of diplomats may have a sentence of its own.
   if (best.length > 1 && dates.length > 0 && dates.every(({ label }) => label))
     best.splice(0, Infinity, { text: best.map(({ text }) => text).join(" "), dates: inOrder(dates) });
   const lastDay = ({ dates }: (typeof best)[number]): string => dates.at(-1)?.day ?? "";
   const [chosen] = best.toSorted((a, b) => lastDay(a).localeCompare(lastDay(b)));
+  const problems = chosen?.doubt ? [chosen.doubt] : [];
+  if (distinct(best.map(lastDay)).length > 1) problems.push(SEVERAL_TERMS);
+  if (chosen && publishedOn && maySkipAugust(blocks, publishedOn, lastDay(chosen)))
+    problems.push("August may not count towards the term for applying");
   return {
     deadlineText: chosen?.text.slice(0, MAX_TEXT_LENGTH) ?? null,
     closingDates: chosen?.dates ?? [],
-    problems: distinct(best.map(lastDay)).length > 1 ? ["the text gives several terms for applying"] : [],
+    problems,
   };
 }

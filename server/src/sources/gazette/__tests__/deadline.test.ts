@@ -14,6 +14,7 @@ test.each([
   ["2027-01-02", { count: 15, unit: "workingDays" }, "2027-01-25"],
   ["2027-03-19", { count: 5, unit: "workingDays" }, "2027-03-29"],
   ["2027-01-04", { count: 20, unit: "calendarDays" }, "2027-01-25"],
+  ["2015-03-03", { count: 15, unit: "workingDays" }, "2015-03-20"],
   ["2028-01-31", { count: 1, unit: "months" }, "2028-02-29"],
 ])("published on %s, %o ends on %s", (publishedOn, term, lastDay) => {
   expect(lastDayOf(term, publishedOn)).toBe(lastDay);
@@ -29,6 +30,8 @@ const OTHER_TERMS = [
   "Finalizado el plazo de presentación de solicitudes, habrá cinco días hábiles para subsanar desde la publicación de la lista.",
   "Las solicitudes podrán retirarse en los diez días siguientes a la finalización del plazo de presentación.",
   "Se admitirán renuncias a las solicitudes presentadas hasta diez días después de la publicación de la lista.",
+  "Las organizaciones sindicales tendrán un vocal. La solicitud se presentará en diez días hábiles desde la publicación.",
+  "La solicitud de revisión se presentará en cinco días hábiles desde la publicación de las valoraciones.",
   "El concurso se resolverá en el plazo de dos meses desde el fin de la presentación de solicitudes.",
   "El plazo de toma de posesión será de tres días hábiles desde la publicación, si así se solicita.",
   "Contra esta resolución podrá presentarse recurso de reposición en el plazo de un mes desde su publicación.",
@@ -69,12 +72,62 @@ test.each([
     "Las solicitudes se presentarán en el plazo de cinco días hábiles a partir del 15 de septiembre.",
     "2025-09-19",
   ],
+  ["El plazo de presentación de instancias será de quince días hábiles.", "2025-09-29"],
+  ["El plazo de inscripción será de dos semanas desde la publicación.", "2025-09-22"],
+  [
+    "Quienes tengan seis meses de antigüedad presentarán su solicitud en el plazo de diez días.",
+    "2025-09-22",
+  ],
+  ["Las solicitudes se presentarán en los 15 días siguientes naturales a la publicación.", "2025-09-23"],
+  ["Las solicitudes se presentarán en diez días hábiles desde el mismo día de la publicación.", "2025-09-19"],
+  [
+    "Las solicitudes se presentarán en diez días hábiles desde la publicación, hasta el 23-09-2025.",
+    "2025-09-23",
+  ],
+  ["Las solicitudes se presentarán entre los días 10 y 24 de septiembre de 2025.", "2025-09-24"],
+  [
+    "El plazo para presentar solicitudes comenzará el día 10 de septiembre y finalizará el día 3 de octubre.",
+    "2025-10-03",
+  ],
+  [
+    "Las solicitudes se presentarán en cinco días hábiles desde el siguiente al 15 de septiembre.",
+    "2025-09-22",
+  ],
+  [
+    "Las solicitudes se presentarán en cinco días hábiles. Dicho plazo comenzará a contar el 15 de septiembre.",
+    "2025-09-19",
+  ],
 ])("among a concurso's other terms: %s", async (sentence, day) => {
   const facts = await read([...OTHER_TERMS, sentence, ...OTHER_TERMS], "2025-09-08");
   expect(days(facts)).toEqual([day]);
   expect(sentence).toContain(facts.deadlineText);
-  expect(facts.problems).not.toContain("the text gives several terms for applying");
+  expect(facts.problems.join()).not.toContain("applying");
 });
+
+test("a term takes its subject from the heading of its base", async () => {
+  const bases = [
+    "Tercera. Presentación de solicitudes.",
+    "1. Se usará el anexo II.",
+    "2. El plazo será de diez días.",
+  ];
+  expect(days(await read(bases, "2025-09-08"))).toEqual(["2025-09-22"]);
+});
+
+test.each([
+  ["desde la publicación en el «Diario Oficial de la Unión Europea»", "does not start with this publication"],
+  ["desde la fecha de esta resolución", "does not start with this publication"],
+  ["a partir del quinto día siguiente a la publicación", "does not start with this publication"],
+  ["para el anexo I y de veinte días hábiles para el anexo II", "several terms"],
+  ["desde la publicación, para las vacantes que haya hasta el 31 de octubre", "several terms"],
+  ["desde la publicación. El mes de agosto será inhábil", "August may not count"],
+])(
+  "a term that may end on another day is counted from publication and reported: %s",
+  async (words, problem) => {
+    const facts = await read([`Las solicitudes se presentarán en diez días hábiles ${words}.`], "2025-07-24");
+    expect(days(facts)).toEqual(["2025-08-07"]);
+    expect(facts.problems.join()).toContain(problem);
+  },
+);
 
 test("with only other terms, the date is unknown and the operator is told", async () => {
   const facts = await read(OTHER_TERMS, "2025-09-08");
