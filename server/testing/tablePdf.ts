@@ -106,3 +106,23 @@ export async function tablePdf([header = [], ...body]: string[][], style: PdfSty
   }
   return Buffer.from(await pdf.save());
 }
+
+/** Pages of bare text. Each line gives its texts by how far from the left they start, in points. */
+export async function linesPdf(pagesOfLines: Record<number, string>[][], turned = false): Promise<Buffer> {
+  const pdf = await PDFDocument.create();
+  const font = await pdf.embedFont(StandardFonts.Helvetica);
+  for (const lines of pagesOfLines) {
+    const page = pdf.addPage([840, 840]);
+    lines.forEach((line, row) =>
+      Object.entries(line).forEach(([x, text]) => {
+        const [along, down] = [Number(x), 60 + row * 12];
+        page.drawText(text, {
+          font,
+          size: 8,
+          ...(turned ? { x: down, y: along, rotate: degrees(90) } : { x: along, y: 840 - down }),
+        });
+      }),
+    );
+  }
+  return Buffer.from(await pdf.save());
+}

@@ -16,9 +16,11 @@ export type Grid = Row[];
 export const PICTURE = Symbol("picture");
 /** A PDF's page with no text, as a scanned one is. */
 export const BLANK_PAGE = Symbol("blank page");
+/** Follows a PDF's table that has no column lines, and whose cells stand too close to be told apart. */
+export const CROWDED_TABLE = Symbol("crowded table");
 
 /** A document's paragraphs, tables and pictures, in order. */
-export type Block = string | Grid | typeof PICTURE | typeof BLANK_PAGE;
+export type Block = string | Grid | typeof PICTURE | typeof BLANK_PAGE | typeof CROWDED_TABLE;
 
 export interface Layout {
   blocks: Block[];

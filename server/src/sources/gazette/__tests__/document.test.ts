@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { formatNumber } from "@destinos/core";
 import fc from "fast-check";
-import { degrees, PDFDocument, StandardFonts } from "pdf-lib";
 import { call, pageOf } from "../../../../testing/inventedPages.ts";
+import { linesPdf } from "../../../../testing/tablePdf.ts";
 import { readDocument } from "../document.ts";
 
 const folder = new URL("pages/", import.meta.url);
@@ -28,29 +28,10 @@ test("a page that is cut short or has no text is refused", async () => {
   );
 });
 
-async function pdfOf(pagesOfLines, turned) {
-  const pdf = await PDFDocument.create();
-  const font = await pdf.embedFont(StandardFonts.Helvetica);
-  for (const lines of pagesOfLines) {
-    const page = pdf.addPage([840, 840]);
-    lines.forEach((line, row) =>
-      Object.entries(line).forEach(([x, text]) => {
-        const [along, down] = [Number(x), 60 + row * 12];
-        page.drawText(text, {
-          font,
-          size: 8,
-          ...(turned ? { x: down, y: along, rotate: degrees(90) } : { x: along, y: 840 - down }),
-        });
-      }),
-    );
-  }
-  return Buffer.from(await pdf.save());
-}
-
 test.each([false, true])(
   "an annex that is only an image is read from the PDF (turned: %s)",
   async (turned) => {
-    const pdf = await pdfOf(
+    const pdf = await linesPdf(
       [
         [
           { 300: "ANEXO I" },
@@ -110,7 +91,7 @@ test.each([false, true])(
 );
 
 test("an award in a PDF does not take the previous post's figures", async () => {
-  const pdf = await pdfOf([
+  const pdf = await linesPdf([
     [
       { 100: "Puesto adjudicado", 340: "Puesto de procedencia", 600: "Datos personales" },
       {

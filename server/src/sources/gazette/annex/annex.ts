@@ -2,6 +2,7 @@
 import { distinct } from "@destinos/core";
 import {
   BLANK_PAGE,
+  CROWDED_TABLE,
   isAnnexTitle,
   isFilled,
   isGrid,
@@ -85,6 +86,8 @@ class AnnexReader {
   read(block: Block): void {
     if (isGrid(block)) for (const part of partsOf(block)) this.readPart(part);
     else if (isText(block)) this.readParagraph(block);
+    else if (block === CROWDED_TABLE && this.table)
+      this.problems.push("the columns of a table run into each other");
     else if (block === BLANK_PAGE && this.drafts.all.slice(this.postsBeforeAnnex).some(isPost))
       this.problems.push("a page of the annex is a picture with no text");
     else if (

@@ -9,6 +9,7 @@ import { amountsIn, codesIn, MIN_YEARLY_ALLOWANCE_EUR, readLevel, readOrders } f
 export type AnnexKind = "call" | "award" | "excerpt";
 
 const FIGURES = ["level", "groups", "yearlyAllowanceCents"] as const;
+const MONTHLY_NOTE = /^(\(?(\*+|\d\))|nota)[^.]{0,60}\b(importes?|cuantías?|específico|euros) mensual/i;
 const isKnown = (value: unknown): boolean => (Array.isArray(value) ? value.length > 0 : value !== null);
 
 /** True for the cells of a row with a level beside an amount or a code. */
@@ -23,13 +24,19 @@ export function looksLikePost(texts: string[]): boolean {
   );
 }
 
+/** Whether a row with no code only points back at the post of the same order number, by saying less about it. */
+function recalls(row: NamedRow, first: NamedRow): boolean {
+  const lacksAllowance = row.yearlyAllowanceCents === null && first.yearlyAllowanceCents !== null;
+  return !row.postCode && (row.level === null || (lacksAllowance && row.postName === first.postName));
+}
+
 /** A later annex may list the posts again, with their merits. Each post keeps one row. */
 export function withoutRepeats({ rows, problems }: Annex): Annex {
   const firsts = new Map<string, NamedRow>();
   const conflicts: string[] = [];
   const kept = rows.filter((row) => {
-    const byOrder = row.level === null && !row.postCode ? firsts.get(`order ${row.order}`) : undefined;
-    const first = byOrder ?? firsts.get(`code ${row.postCode}`);
+    const sameOrder = firsts.get(`order ${row.order}`);
+    const first = sameOrder && recalls(row, sameOrder) ? sameOrder : firsts.get(`code ${row.postCode}`);
     if (!first) {
       if (row.postCode) firsts.set(`code ${row.postCode}`, row);
       if (row.order) firsts.set(`order ${row.order}`, row);
@@ -89,7 +96,11 @@ function strayFigures(rows: NamedRow[], drafts: Draft[], blocks: readonly Block[
   );
   const lacksGroups =
     rows.every(({ groups }) => groups.length === 0) && texts.some((text) => /\b(A1|A2|C1|C2)/.test(text));
+  const isNotedMonthly =
+    texts.some((note) => MONTHLY_NOTE.test(note)) &&
+    !drafts.some(({ allowanceLabel }) => /mensual/i.test(allowanceLabel));
   return [
+    ...(isNotedMonthly ? ["a note says that the amounts are monthly"] : []),
     ...(lacksGroups ? ["the annex names groups that are in no row"] : []),
     ...(codes.length > 0 ? [`the annex has post codes that are in no row: ${listed(codes)}`] : []),
     ...(amounts.length > 0 ? [`the annex has amounts that are in no row: ${listed(amounts)}`] : []),

@@ -89,7 +89,10 @@ function groupsOf({ groups, administration, merits }: Draft["fields"]): Group[] 
   const read = readGroups(textOf(groups));
   // In a cell that also gives the administration, "A2/C1 A1" may name two groups or three.
   const unclear =
-    administration && !namesAdministration(textOf(groups)) && /\S A[12]\b|\bA[12] \S/.test(textOf(groups));
+    administration &&
+    !textOf(groups).includes(":") &&
+    !namesAdministration(textOf(groups)) &&
+    /\S A[12]\b|\bA[12] \S/.test(textOf(groups));
   return unclear ? null : read;
 }
 
@@ -129,12 +132,14 @@ export function rowsOf(draft: Draft, headings: Headings, position: number): Anne
     person: readPerson(lineOf([person])),
   };
   figure("code", codes[0] ?? null, (other) => codesIn(other).length);
+  if (codes.length === 0 && /\(\d{3,}\)/.test(postName)) faults.push("the code cannot be read");
   if (!postName) faults.push("it names no post");
   else if (postName.length > MAX_UNKNOWN_NAME_LENGTH && !namesPost(postName))
     faults.push("its name is not that of a post");
   if (post.hasMissionAfter && post.headings.filter(missionTypeIn).length > 1)
     faults.push("it stands between two missions");
-  if (post.rest.some(namesPost)) faults.push("it names several posts");
+  const hasNameForEachCode = codes.length > 1 && distinct(fields.post ?? []).filter(namesPost).length > 1;
+  if (post.rest.some(namesPost) || hasNameForEachCode) faults.push("it names several posts");
   if (row.person && codes.length > 1) faults.push("it has one awardee for several posts");
 
   const count = postName ? Math.max(codes.length, 1) : 0;

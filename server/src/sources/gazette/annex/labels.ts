@@ -39,7 +39,7 @@ const WORDS: Record<Role, string> = {
   person: "apellidos funcionario funcionaria adjudicatario adjudicataria",
   givenName: "nombre",
   other: `plazas vacantes dotacion cursos materias formacion titulacion observaciones tipo puntuacion puntos maxima fecha
-    situacion provision idiomas sueldo categoria grado nrp dni nif registro memoria entrevista`,
+    situacion provision idiomas ingles frances sueldo categoria grado nrp dni nif registro memoria entrevista`,
 };
 /** Words that occur in labels and decide nothing alone. */
 const COMPANIONS = `numero complemento adscripcion trabajo anual mensual mes euros directivo subdireccion general adjudicado

@@ -1,6 +1,6 @@
 // Tells a unit's name from a post's, and puts text that was cut into lines together again.
 import { phraseOf } from "@destinos/core";
-import { missionTypeIn } from "../../../domain/missions.ts";
+import { missionTypeIn, organisationIn } from "../../../domain/missions.ts";
 import { countryIn } from "../../../domain/places.ts";
 import { cached } from "./cached.ts";
 
@@ -71,7 +71,8 @@ export function continues(above: string, line: string): boolean {
 function keepsHyphen(above: string, line: string): boolean {
   if (/(?:mico|nico|dico|vo)-$/i.test(above) && line.length > 5) return true;
   if (/^\p{Ll}/u.test(line)) return false;
-  return /\p{Ll}-$/u.test(above) || countryIn(above.slice(-60)) !== null || countryIn(line) !== null;
+  const end = above.slice(-60);
+  return /\p{Ll}-$/u.test(above) || Boolean(countryIn(end) ?? organisationIn(end) ?? countryIn(line));
 }
 
 /** Joins lines, mending the words that were split between them. */

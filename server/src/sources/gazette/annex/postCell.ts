@@ -1,6 +1,7 @@
 // A post's cell may hold its units, its name and its code, cut into lines anywhere.
 import { collapseSpace } from "@destinos/core";
 import { missionTypeIn } from "../../../domain/missions.ts";
+import { countryIn } from "../../../domain/places.ts";
 import { MAX_CELL_LENGTH } from "../layout.ts";
 import { BOTH_GENDERS, continues, isUnfinished, joinLines, namesPost, namesUnit } from "./phrases.ts";
 import { CODE, codesIn, withoutFootnoteMarks } from "./values.ts";
@@ -32,11 +33,19 @@ const ADJECTIVE = /^((t[eé]cnica|administrativa|delegada|adjunta|oficial del)(?
 const MAYBE_SECRETARIAT = /^secretaria (?!\/)/i;
 /** An office abroad, whose name ends with its place however many paragraphs it takes. */
 const OFFICE = /^(embajada|consulado|oficina|consejer[ií]a|agregadur[ií]a|representaci[oó]n|misi[oó]n)\b/i;
+/** What may stand under a post's name and is no part of it: a sentence about its work, "Perú-Lima" or "Lima (Perú)". */
+const DESCRIPTION = /^\p{Lu}\p{Ll}+(,? \p{Ll}+){6}/u;
+const PLACE = /^[\p{L} ]+(-| - | \()[\p{L} ]+\)?\.?$/u;
 const AWARDEE = /,? (?:(?:se )?adjudicad?[oa] )?a (?:don|doña|D\.ª?|Dña\.) .*/i;
 const MISSION_AFTER_POST =
   /^(.{3,200}?)(?:[.,:] | [-–] | (?:en|de) (?:la|el) | del | en )((?:embajada (?:de españa|en|ante)|consulado|oficina (?:consular|económica y comercial|española de turismo|técnica de cooperación) (?:de españa )?en|misi[oó]n (?:permanente|diplomática en)|representaci[oó]n permanente|delegaci[oó]n permanente)\b.+)$/i;
 
 const opensName = (text: string): boolean => namesPost(text) || namesUnit(text);
+
+/** True for the two halves of "Cons. Técnico/a" or "Ayte. Administrativo", which are one name. */
+function qualifiesAbbreviation(before: string, piece: string): boolean {
+  return /^(t[eé]cnic|adjunt|administrativ)/i.test(piece) && !FULL_STOP.test(before) && !namesUnit(before);
+}
 
 /** Cuts a line where a second name starts in it. */
 function piecesOf(line: string): string[] {
@@ -46,7 +55,7 @@ function piecesOf(line: string): string[] {
     if (
       last === undefined ||
       last.endsWith(CODE_MARK) ||
-      opensName(piece) ||
+      (opensName(piece) && !qualifiesAbbreviation(last, piece)) ||
       (namesPost(last) && FULL_STOP.test(last))
     )
       pieces.push(piece);
@@ -93,6 +102,7 @@ function joins(last: string, line: string, wrapped: boolean): boolean {
   // A name with no known first word ends at a stop, or where a known one starts.
   if (!namesPost(last)) return !isNewName && (wrapped || (line.includes(CODE_MARK) && !last.endsWith(".")));
   if (MAYBE_SECRETARIAT.test(last) && isNewName) return false;
+  if (!wrapped && (DESCRIPTION.test(line) || (PLACE.test(line) && countryIn(line)))) return false;
   // "Jefe de Servicio / Inspección" is one name, and "Canciller / Embajada en Perú" is two.
   if (namesUnit(line)) return wrapped && !last.endsWith(".") && !missionTypeIn(line) && !/ en /i.test(line);
   return wrapped || !last.endsWith(".") || namesPost(line);

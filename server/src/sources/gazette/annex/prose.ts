@@ -15,7 +15,7 @@ interface Field {
 /** A stop that ends a sentence, unlike those of "N.º", "C. específico" or "Núm. orden". */
 const STOP = /(?<!\b(?:[cnr]|n[úu]m|comp\w{0,2}|c[oó]d|ads\w?|niv))[.;] /gi;
 const UNSTOPPED_FIGURE =
-  /(?<=^|[.;,] )(?:(?:y|con)(?: un)? )?(nivel(?: c\.? ?d\.?)?(?= \d)|(?:sub)?grupo|complemento específico(?: anual)?)(?: de)? (?=[AC]?\d)/gi;
+  /(?<=^|[.;,] )(?:(?:y|con)(?: un)? )?(nivel(?: c\.? ?d\.?)?(?= \d)|(?:sub)?grupos?|complemento específico(?: anual)?)(?: de)? (?=[AC]?\d)/gi;
 const MAX_LABEL_WORDS = 7;
 
 /** The label at the end of the text before a colon. */

@@ -11,6 +11,7 @@ import { namesIn, readPostCell } from "./postCell.ts";
 import { amountsIn, codesIn, holdsFigure, readLevel, readOrders, readPerson } from "./values.ts";
 
 const NOTE = /^(\(?\*|\(\d\)|notas?\b|claves?\b|leyenda)|: ./i;
+const DITTO = /^([ií]d(em)?\.?|["“”«»〃])$/i;
 const MAX_HEADING_LENGTH = 400;
 const SAMPLE_ROWS = 60;
 
@@ -152,6 +153,15 @@ export interface Table {
 
 const labelsOf = (columns: Column[]): string => columns.map(({ label }) => label).join();
 
+/** Gives each cell that says "Ídem", or has ditto marks, the text of the last filled one above it. */
+function fillDittos(body: Row[]): void {
+  const above = new Map<number, string[]>();
+  for (const cell of body.flat().filter(isFilled)) {
+    if (DITTO.test(textOf(cell.paragraphs))) cell.paragraphs = above.get(cell.left) ?? cell.paragraphs;
+    above.set(cell.left, cell.paragraphs);
+  }
+}
+
 /** Adds a table's posts to `drafts`. Null if it lists none. With the labels of the table `before`, it is more of it. */
 export function readTable(
   columns: Column[],
@@ -159,6 +169,7 @@ export function readTable(
   drafts: Drafts,
   before: Table | null,
 ): Table | null {
+  fillDittos(body);
   const rows = body.map((row) => cellsByColumn(row, columns));
   const goesOn = before && labelsOf(before.columns) === labelsOf(columns);
   const sample = [...(goesOn ? before.sample : []), ...rows].slice(0, SAMPLE_ROWS);

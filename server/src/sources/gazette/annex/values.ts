@@ -24,6 +24,8 @@ const BARE_AMOUNT = /^(\d{1,3}[. ]\d{3}|\d{3,6}) ?(€|euros?|$)/i;
 const GROUP = /\b(?:[AC][ -]?[12]|B|E)+\b/g;
 /** The administration and corps codes that share a cell with a group: AE, A3, EX11, 0001. */
 const OTHER_ASSIGNMENT = /\b(?:A[ACEM3-9]|EX ?\d\d|\d{4})\b/g;
+/** The groups in a cell that labels each of its codes: "AD: A1. GR: A2/C1. Cuerpo: EX11". */
+const LABELLED_GROUPS = /\b(?:gr|sb|(?:sub)?grupos?)\.?:\s?([^:]{1,30}?)(?:\s\S+:|$)/i;
 const FOOTNOTE_MARK = /\(\s?(?:\*{1,3}|\d|[a-z])\s?\)|\*+|[¹²³]/g;
 /** No specific allowance is this low in a year, so such an amount is monthly or misread. */
 export const MIN_YEARLY_ALLOWANCE_EUR = 1500;
@@ -75,11 +77,14 @@ export function readAllowance(text: string, label = ""): number | null {
 
 /** The groups in "A2/C1", "Subgrupos A1 y A2" or "C1 C2 AE EX11". */
 export const readGroups = cached((text): Group[] | null => {
-  const bare = withoutFootnoteMarks(text)
+  const bare = withoutFootnoteMarks(LABELLED_GROUPS.exec(text)?.[1] ?? text)
     .toUpperCase()
     .replace(OTHER_ASSIGNMENT, "")
     .replace(/\b(SUB)?GRUPOS?\b|\b(GR|SB)\b|[:()]/g, "");
-  return parseGroups(bare);
+  const groups = parseGroups(bare);
+  // A post's groups are neighbours, so in "A1/C1" the first is the code of an administration.
+  const skipsA2 = groups?.includes("A1") && groups.length > 1 && !groups.includes("A2");
+  return skipsA2 ? null : groups;
 });
 
 /** The groups that a sentence names. */
@@ -110,7 +115,7 @@ export function readPerson(text: string): string | null {
     text
       .slice(0, 200)
       .replace(/^[\d*\s.-]*(?:[A-Z]?\d+[A-Z]?\s)?/, "")
-      .replace(/[.,;]? \(?(?:N\.? ?R\.? ?P\b|D\.?N\.?I\b|NIF\b|\S*[\d*]).*$/, ""),
+      .replace(/[.,;]? (?:con )?\(?(?:N\.? ?R\.? ?P\b|D\.?N\.?I\b|NIF\b|\S*[\d*]).*$/, ""),
   );
   const unfilled = /\b(desiert[oa]|vacante|sin adjudicar|no adjudicad[oa]|anulad[oa])\b/.test(phraseOf(name));
   return name.includes(" ") && !unfilled ? name : null;

@@ -1,5 +1,5 @@
 // Some annexes draw no lines between their rows, and a few draw none at all. This works out where they would be.
-import { phraseOf } from "@destinos/core";
+import { distinct, LINKING_WORDS, phraseOf } from "@destinos/core";
 import { joinRuns, linesOf, type TextRun } from "../../pdfText.ts";
 import { isHeaderRow, isLabel } from "../annex/labels.ts";
 import { isUnfinished, namesPost, namesUnit } from "../annex/phrases.ts";
@@ -117,13 +117,26 @@ function headerLines(lines: TextRun[][]): [first: number, end: number] | null {
   const joins = (at: number, neighbour: number): boolean => {
     const [line, near] = [lines[at], lines[neighbour]?.[0]];
     if (!line?.[0] || !near || Math.abs(line[0].y - near.y) > near.size * 1.7) return false;
-    return line.some(({ text }) => isLabel(text)) && !line.some(({ text }) => holdsFigure(text));
+    // A narrow label may have a line that says only "de".
+    const hasLabel = line.some(({ text }) => isLabel(text) || LINKING_WORDS.has(phraseOf(text)));
+    return hasLabel && !line.some(({ text }) => holdsFigure(text));
   };
   if (main < 0) return null;
   let [first, last] = [main, main];
   while (joins(first - 1, first)) first--;
   while (joins(last + 1, last)) last++;
   return [first, last + 1];
+}
+
+const crosses = ({ left, right }: TextRun, columns: number[]): boolean =>
+  columns.some((x) => left < x && x < right);
+
+/** The top and bottom of each unit's name that has a line to itself and runs across columns. */
+function headingBands(lines: TextRun[][], columns: number[]): [top: number, bottom: number][] {
+  return lines.flatMap(([run, other]) => {
+    if (!run || other || !namesUnit(run.text) || !crosses(run, columns)) return [];
+    return [[run.y - run.size * 0.9, run.y + run.size * 0.3]];
+  });
 }
 
 /**
@@ -134,7 +147,7 @@ export function unruledTable(
   words: Word[],
   across: Rule[],
   before: Frame | undefined,
-): { frame: Frame; runs: TextRun[] } | null {
+): { frame: Frame; runs: TextRun[]; isCrowded: boolean } | null {
   const lines = linesOf(words).map((line) => joinRuns(line));
   const [first, bodyStart] = headerLines(lines) ?? [0, 0];
   const header = lines.slice(first, bodyStart).flat();
@@ -150,14 +163,22 @@ export function unruledTable(
   const end = rest.findIndex(
     ([run, other]) => run && !other && (isAnnexTitle(run.text) || run.text.length > 100),
   );
-  const body = rest.slice(0, end < 0 ? undefined : end).flat();
-  const columns = labels.length > 0 ? guttersUnder(labels, body) : before?.down.map(({ at }) => at);
-  if (!columns || !body[0] || (labels.length === 0 && !body.some(({ text }) => readLevel(text)))) return null;
+  const bodyLines = rest.slice(0, end < 0 ? undefined : end);
+  const body = bodyLines.flat();
+  const columns =
+    labels.length > 0 ? guttersUnder(labels, body) : distinct(before?.down.map(({ at }) => at) ?? []);
+  if (columns.length === 0 || !body[0] || (labels.length === 0 && !body.some(({ text }) => readLevel(text))))
+    return null;
 
   const heights = [...header, ...body].map(middleOf);
   const [top, bottom] = [Math.min(...heights) - 3, Math.max(...heights) + 3];
   const underHeader = Math.max(top, ...header.map(({ y }) => y));
-  const rowLines = [underHeader, ...across.map(({ at }) => at).filter((y) => y > underHeader && y < bottom)];
+  const bands = headingBands(bodyLines, columns);
+  const drawn = across.map(({ at }) => at).filter((y) => y > underHeader && y < bottom);
+  const rowLines = [underHeader, ...drawn, ...bands.flat()];
+  // The column lines stop above each heading, and go on below it.
+  const starts = [top, ...bands.map(([, under]) => under)];
+  const stretches = starts.map((from, at) => ({ from, to: bands[at]?.[0] ?? bottom }));
   const [from, to] = [
     Math.min(...words.map(({ left }) => left)),
     Math.max(...words.map(({ right }) => right)),
@@ -166,7 +187,8 @@ export function unruledTable(
     top,
     bottom,
     across: rowLines.map((at) => ({ at, from, to })),
-    down: columns.map((at) => ({ at, from: top, to: bottom })),
+    down: columns.flatMap((at) => stretches.map((stretch) => ({ at, ...stretch }))),
   };
-  return { frame, runs: [...labels, ...body] };
+  const isCrowded = bodyLines.some((line) => line.length > 1 && line.some((run) => crosses(run, columns)));
+  return { frame, runs: [...labels, ...body], isCrowded };
 }

@@ -9,6 +9,7 @@ import {
   isGrid,
   isText,
   BLANK_PAGE,
+  CROWDED_TABLE,
   type Block,
   type Cell,
   type Grid,
@@ -105,6 +106,7 @@ export async function pdfLayout(bytes: Buffer): Promise<Layout> {
       found.push(...proseOf(between(words, y, frame.top)), gridIn(frame, runs));
       y = frame.bottom;
     }
+    if (unruled?.isCrowded) found.push(CROWDED_TABLE);
     found.push(...proseOf(between(words, y, Infinity)));
     if (found.every(isAnnexTitle)) found.push(BLANK_PAGE);
 
