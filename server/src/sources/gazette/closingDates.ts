@@ -16,9 +16,10 @@ const ENDS_ON =
 const STARTS_ON =
   /\b(?:desde|a partir de|a contar de|(?:comenz|empez|inici)ará(?: a (?:contar|computar)(?:se)?)?|(siguiente) a)l?(?: (?:el|d[ií]a|próximo))* $/i;
 const COUNTED_FROM = /\b(desde|a partir|a contar|contad[oa]s?|siguientes?)\b/;
-export const PUBLICATION = /\b(publica(cion|da|do)|publique|insercion)\b/;
+export const PUBLICATION = /\b(publica(cion|da|do|rse)|publique|insercion)\b/;
 const GAZETTE = /\b(boletin oficial del estado|boe|b o e)\b/;
-const OTHER_MEDIUM = /\b((diario|boletin) oficial de|sede electronica|web|intranet|portal|tablon)\b/;
+const OTHER_MEDIUM =
+  /\ben (el|la) (pagina )?((diario|boletin) oficial del?|sede electronica|web|intranet|portal|tablon)\b/;
 const AFTER_A_WAIT = /\b(desde el|a partir del) (?!primer|siguiente|mismo)\w+ dia\b/;
 const PUBLICATION_DAY_COUNTS =
   /\bmismo dia de (la|su) publicacion|\bpublicacion (\w+ ){0,12}(incluido este|este incluido)/;

@@ -73,6 +73,7 @@ test.each([
     "2025-09-19",
   ],
   ["El plazo de presentación de instancias será de quince días hábiles.", "2025-09-29"],
+  ["Las solicitudes se enviarán en diez días desde su publicación, por la sede electrónica.", "2025-09-22"],
   ["El plazo de inscripción será de dos semanas desde la publicación.", "2025-09-22"],
   [
     "Quienes tengan seis meses de antigüedad presentarán su solicitud en el plazo de diez días.",
