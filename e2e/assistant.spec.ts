@@ -27,7 +27,8 @@ test("a lost reply to the last question is fetched again at no cost", async ({ a
   }
   await expect(app.text("1 of 5 left today")).toBeVisible();
   await page.route("**/api/assistant", (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await app.ask("How much would I earn as a C1 in Lima with 3 triennia?");
+  await app.field("Your question").fill("How much would I earn as a C1 in Lima with 3 triennia?");
+  await app.button("Send").click();
   await expect(app.text("0 of 5 left today")).toBeVisible();
   await page.reload();
   await app.button(/Retry|Try again/).click();

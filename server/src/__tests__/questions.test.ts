@@ -102,6 +102,11 @@ test("the posts that are not reserved to diplomats hold no head of mission", asy
   expect([(await total("")) > 0, await total("&diplomatsOnly=false")]).toEqual([true, 0]);
 });
 
+test("a call comes before its later correction", async () => {
+  const { reply } = await converse(server, "última convocatoria de Dakar", "free");
+  expect(reply.citations.map(({ label }) => label)).toEqual(["BOE-A-2027-990007"]);
+});
+
 test("a person's name finds nothing, so an answer cannot tie it to a post", async () => {
   const { reply } = await converse(server, "nombramiento de Persona Ejemplo Lejana", "free");
   expect([reply.citations, reply.text.includes("Islandia")]).toEqual([[], false]);

@@ -87,7 +87,7 @@ export const assistantEn = {
     pay: {
       beforeIndemnity: "{{net}} net a month before the abroad indemnity ({{gross}} gross).",
       withIndemnity: "{{net}} net a month ({{gross}} gross), with an abroad indemnity of {{module}}.",
-      samples: "The country's multiplier is not published. As examples, the net with {{samples}}.",
+      samples: "The country's multiplier is not published. As examples, the monthly net with {{samples}}.",
       deductions: "Income tax {{irpf}}, contributions {{social}}.",
       year: "On the same terms, {{net}} net a year with the extra payments.",
       withoutAllowance: "It leaves out the specific allowance, which is not published.",

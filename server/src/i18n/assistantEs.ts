@@ -94,7 +94,7 @@ export const assistantEs: typeof assistantEn = {
       beforeIndemnity:
         "{{net}} netos al mes, sin la indemnización por destino en el extranjero ({{gross}} brutos).",
       withIndemnity: "{{net}} netos al mes ({{gross}} brutos), con {{module}} de indemnización por destino.",
-      samples: "El multiplicador del país no se publica. Como ejemplos, el neto con {{samples}}.",
+      samples: "El multiplicador del país no se publica. Como ejemplos, el neto mensual con {{samples}}.",
       deductions: "IRPF {{irpf}}, cotizaciones {{social}}.",
       year: "En las mismas condiciones, {{net}} netos al año con las pagas extra.",
       withoutAllowance: "No incluye el complemento específico, que no está publicado.",

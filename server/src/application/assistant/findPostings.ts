@@ -12,7 +12,7 @@ import {
 import type { Order, Question } from "../../domain/questions/question.ts";
 import { holdersAt, postingsWithHolders } from "../catalogue/details.ts";
 import { citiesAt } from "../cities.ts";
-import { bestOf, distinctLabels, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
+import { bestOf, distinctLabels, firstThose, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
 import { addressOf, listPath } from "./listLink.ts";
 import type { Evidence } from "./ports.ts";
 import type { Wording } from "./wording.ts";
@@ -21,10 +21,6 @@ const ESTIMATES = 3;
 
 function sortOf(order: Order | undefined): PostingSort | undefined {
   return order?.by === "figure" || order?.by === "published" ? undefined : order?.by;
-}
-
-function firstThose<Row>(rows: Row[], test: (row: Row) => boolean): Row[] {
-  return [...rows.filter(test), ...rows.filter((row) => !test(row))];
 }
 
 /** In the order asked for, with unknown figures last. With no order, the open ones lead. */

@@ -24,6 +24,11 @@ export interface Finding {
 const USUAL_ROWS = 5;
 const MAX_ROWS = 10;
 
+/** The rows that pass the test, then the others, each in their order. */
+export function firstThose<Row>(rows: Row[], test: (row: Row) => boolean): Row[] {
+  return [...rows.filter(test), ...rows.filter((row) => !test(row))];
+}
+
 export function bestOf<Row>(rows: readonly Row[], { top }: Question, usual = USUAL_ROWS): Row[] {
   return rows.slice(0, Math.min(top ?? usual, MAX_ROWS));
 }

@@ -10,7 +10,7 @@ import {
 } from "@destinos/core";
 import { implied, type Question, type Subject } from "../../domain/questions/question.ts";
 import { offerHeadings, offersOf, searchOfOffers } from "../jobOffers.ts";
-import { bestOf, distinctLabels, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
+import { bestOf, distinctLabels, firstThose, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
 import { findCities, findHolders, findPay, findPostings } from "./findPostings.ts";
 import { listPath, type Filter } from "./listLink.ts";
 import type { Evidence } from "./ports.ts";
@@ -39,7 +39,9 @@ function findItems(question: Question, scene: Scene, wording: Wording): Finding 
   const items = gazetteSearch.find(conditions, { today }).items.sort(newestFirst);
   if (order?.by === "closing") items.sort((a, b) => compareText(a.closesOn ?? "", b.closesOn ?? ""));
   else if (order && !order.highestFirst) items.reverse();
-  const best = bestOf(items, question);
+  // The list of calls holds their corrections too, but "la última convocatoria" is not a correction.
+  const isOfCalls = items.every(({ kind }) => kind === "call");
+  const best = bestOf(isOfCalls ? firstThose(items, ({ nature }) => nature === "call") : items, question);
 
   // A call lists many places, and the one that was asked about must not be among the "and 20 more".
   const places = conditions.filter(({ type }) => type === "place");

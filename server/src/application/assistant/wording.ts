@@ -95,16 +95,22 @@ export class Wording {
       gross: this.cents(estimate.gross),
       module: this.cents(estimate.module ?? 0),
     };
-    return sentences(
-      `${this.post(posting)}, ${t("assistant.group", { group: input.group })}, ${t("assistant.level", { level: input.level })}:`,
+    const grade = `${t("assistant.group", { group: input.group })}, ${t("assistant.level", { level: input.level })}`;
+    const lines = [
+      sentences(`${this.post(posting)}, ${grade}.`, this.standing(posting)),
       t(beforeIndemnity ? "assistant.pay.beforeIndemnity" : "assistant.pay.withIndemnity", amounts),
-      t("assistant.pay.deductions", { irpf: this.cents(estimate.irpf), social: this.cents(estimate.social) }),
-      estimate.yearly && t("assistant.pay.year", { net: this.cents(estimate.yearly.total.net) }),
+      sentences(
+        t("assistant.pay.deductions", {
+          irpf: this.cents(estimate.irpf),
+          social: this.cents(estimate.social),
+        }),
+        estimate.yearly && t("assistant.pay.year", { net: this.cents(estimate.yearly.total.net) }),
+        withoutAllowance && t("assistant.pay.withoutAllowance"),
+        allowanceRaisedFrom !== null && t("assistant.pay.raised", { year: allowanceRaisedFrom }),
+      ),
       samples.length > 0 && t("assistant.pay.samples", { samples: samples.join("; ") }),
-      withoutAllowance && t("assistant.pay.withoutAllowance"),
-      allowanceRaisedFrom !== null && t("assistant.pay.raised", { year: allowanceRaisedFrom }),
-      this.standing(posting),
-    );
+    ];
+    return lines.filter(Boolean).join("\n");
   }
 
   holders(posting: Posting, holders: Holder[]): string {
