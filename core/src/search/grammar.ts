@@ -75,10 +75,12 @@ function joined(first: Criterion, second: Criterion, link: Link, index: WordInde
   return { ...a, anyOf: [...a.anyOf, ...b.anyOf] } as Criterion;
 }
 
-/** In "abiertas hoy", the day says when they are open, not when they were published. */
+const THE_PRESENT = /^(?!publi).*\b(hoy|today|esta semana|este mes|this week|this month)$/i;
+
+/** In "abiertas hoy" and "open this week", the date says when they are open, not when they were published. */
 function withoutIdleToday(conditions: Condition[]): Condition[] {
   if (!conditions.some(({ type }) => type === "state")) return conditions;
-  return conditions.filter(({ type, text }) => type !== "published" || !/\b(hoy|today)$/i.test(text));
+  return conditions.filter(({ type, text }) => type !== "published" || !THE_PRESENT.test(text));
 }
 
 /** "Convocatoria anulada" asks for the annulment, since no item is both. */

@@ -58,7 +58,7 @@ function levels(parts: Parts): Criterion {
 const AMOUNT = "(?:\\d{1,3}(?:[., ]\\d{3})+|\\d+)(?:[.,]\\d\\d?)?(?!\\d)(?: ?(?:k|mil)\\b)?";
 const EUROS = "(?: ?(?:€|eur(?:os?)?\\b))";
 const ALLOWANCES = new RegExp(
-  `(?<name>\\b(?:complementos?(?: especificos?)?|especifico|(?:specific )?allowances?) (?:(?:de|of) )?)?` +
+  `(?<name>\\b(?:(?:annual|yearly) )?(?:complementos?(?: especificos?)?|especifico|(?:specific )?allowances?)(?: anual(?:es)?| mensual(?:es)?)? (?:(?:de|of) )?)?` +
     `(?:(?<before>${BEFORE}) ?(?:los )?)?(?<figures>(?:€ ?)?\\b${AMOUNT}${EUROS}?(?:${JOINER}(?:€ ?)?${AMOUNT}${EUROS}?)?)` +
     `(?:(?<yearly> al ano| anual(?:es)?| (?:a|per) year)| al mes| mensual(?:es)?| (?:a|per) month|/mes)?${AFTER}` +
     `(?<nameAfter> (?:de|of|in) (?:complemento(?: especifico)?|especifico|allowance))?`,
@@ -72,7 +72,8 @@ function amountOf(text: string): number {
 }
 
 function allowances(parts: Parts): Criterion | null {
-  const { name, nameAfter, before, figures = "", yearly } = parts;
+  const { name, nameAfter, before, figures = "" } = parts;
+  const yearly = parts.yearly !== undefined || /anual|annual|yearly/.test(name ?? "");
   const amounts = (figures.match(new RegExp(AMOUNT, "g")) ?? []).map(amountOf);
   const isComparedSum = before && amounts.every((amount) => amount >= 100) && !/^20\d\d\b/.test(figures);
   if (!name && !nameAfter && !/€|eur/.test(figures) && !isComparedSum) return null;

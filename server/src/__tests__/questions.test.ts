@@ -102,6 +102,22 @@ test("the posts that are not reserved to diplomats hold no head of mission", asy
   expect([(await total("")) > 0, await total("&diplomatsOnly=false")]).toEqual([true, 0]);
 });
 
+test.each([
+  ["¿Qué puestos están abiertos este mes?", "puestos · con plazo abierto"],
+  [
+    "convocatorias abiertas publicadas hoy",
+    "BOE · convocatorias · con plazo abierto · publicación 13 ene 2027",
+  ],
+  [
+    "puestos con un específico anual de 14.000 euros o más",
+    "puestos · complemento específico desde 1.000,00\u00a0€ al mes",
+  ],
+  ["¿Qué hay en Lima?", "puestos · Lima"],
+  ["¿Qué persona está de canciller en Lima?", "titulares · «canciller» · Lima"],
+])("%s is understood as %s", async (question, understood) => {
+  expect((await converse(server, question, "go")).reply.text).toContain(`He entendido: ${understood}.`);
+});
+
 test("a call comes before its later correction", async () => {
   const { reply } = await converse(server, "última convocatoria de Dakar", "free");
   expect(reply.citations.map(({ label }) => label)).toEqual(["BOE-A-2027-990007"]);

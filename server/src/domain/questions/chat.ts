@@ -7,7 +7,7 @@ const PHRASES = `
   {,más} {información,info,detalles,datos} {sobre,de,del,acerca}|no {sé,se} {si,qué,cuál,cuáles,dónde}|no tengo claro
   no {encuentro,veo}|no me importa|me da igual|no estoy segur{o,a}|cambiar de aires|cambio de aires|dar el salto|por ahí
   {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera|si fuera|si me fuera
-  servicio exterior|administración {,pública,del estado,general del estado}|del estado|función pública|empleado público
+  servicio exterior|administración {,pública,del estado,general del estado,civil del estado}|del estado|función pública|empleado público
   {vivo,vivimos,estoy,trabajo,destinado,destinada,que,con,a,de,desde,en} madrid|{than,to,with,in} madrid|servicios centrales
   {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}

@@ -19,7 +19,7 @@ const PHRASES = {
   postings: `{puesto,puestos} {,de trabajo}|plaza|plazas|destino|destinos|cargo|cargos|rpt|relación de puestos de trabajo
     post|posts|posting|postings|position|positions|role|roles|assignment|assignments|destination|destinations`,
   "postings plain":
-    "hay algo|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
+    "hay algo|qué {hay,tenéis,tienes} en|what {is there,do you have} in|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
   ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|working
     traslado|trasladarme|destinad${OAS}|posted|transfer|disponible|disponibles|available`,
   gazette: `boe|boletín {,oficial,oficial del estado}|gazette|publicad${OAS}|publicación|publicaciones|publicó
@@ -37,7 +37,7 @@ const PHRASES = {
     {no es,no soy,sin ser} funcionari{o,a}|local {staff,jobs,job,hires}|locally {hired,engaged} {,staff}`,
   work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando|buscan|necesitan|recruiting|recruit",
   holders: `quién|quiénes|titular|titulares|ocupa|ocupan|ocupaba|ocupó|ocupado|ocupante|ocupantes|desempeña|desde cuándo
-    {cómo,} se llama|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
+    {cómo,} se llama|qué persona|name the|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
     {cuánto,cuánto tiempo,cuántos años} {lleva,llevan}|how long has|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|name of the|since when|predecessor`,
   cost: `{coste,costo,costes,nivel,carestía,precio} de {,la} vida|cuesta {vivir,la vida}|costaría vivir|precios
     cost of living|living {cost,costs}|cost to live|prices`,
@@ -92,7 +92,7 @@ const PHRASES = {
   foreign: `dónde {está,queda} {la embajada,el consulado}|where {is,s} the {,spanish} {embassy,consulate}
     qué {es,son} {el,la,los,las,un,una}|qué {ver,hacer}|que {ver,hacer} en|por qué|cómo {es,ir,puedo,se pide,se solicita}
     cuánt{os,as} {embajadas,consulados,países,ciudades,personas}|how many {embassies,consulates,countries,cities,people}
-    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|cada cuánto|con qué frecuencia|how often|ocupados|ocupadas|quién es de|cuándo {sale,salen,sacan,convocan,se convoca,se convocan}
+    países de la {ue,unión europea}|eu countries|what is {a,an}|what to {see,do}|{para,to} {ver,hacer,see,do}|cada cuánto|con qué frecuencia|how often|ocupados|ocupadas|quién es de|cuándo {sale,salen,sacan,convocan,se convoca,se convocan}
     {hay,tengo} que hacer|cuánto {tiempo,} {dura,se está}|cuánta gente|qué tiempo|what time|qué hora|why|how {to,do i,can i}
     {qué,which,what} {país,ciudad,country,city} {tiene,has} {más,the most,most} {puestos,plazas,vacantes,posts,postings}`,
   chat: CHAT,
