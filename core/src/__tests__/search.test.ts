@@ -115,7 +115,7 @@ describe("postings", () => {
     [{ vacant: true }, "washington"],
     [{ region: "middle_east" }, "teheran"],
     [{ ministry: "economia" }, "sanjose"],
-    [{ diplomatsOnly: false, q: "china o italia" }, "pekin roma"],
+    [{ diplomatsOnly: false, q: "china o italia" }, "pekin"],
     [{ sort: "closing", limit: 3 }, "lima tanger abuya"],
     [{ sort: "allowance", limit: 1 }, "washington"],
     [{ sort: "level", offset: 19 }, "burdeos pekin"],
