@@ -10,6 +10,7 @@ import { readPostCell } from "./annex/postCell.ts";
 import { fieldsOf } from "./annex/prose.ts";
 import { rolesOf, type Role } from "./annex/labels.ts";
 import { amountsIn, groupsIn, readAllowance, readLevel, readLocality, readPerson } from "./annex/values.ts";
+import { DATE } from "./closingDates.ts";
 import { isGrid, isText, type Block } from "./layout.ts";
 import { postCodesIn, referencesIn } from "./references.ts";
 
@@ -36,8 +37,9 @@ const CLOSING_WORDS =
   /^(Madrid, \d|Contra (la presente|esta)|Lo que se|(En (la|el|los|las)|Asimismo|Por (lo )?tanto|El plazo|Los plazos|Se |Esta |La presente)\b)/;
 /** What the app does not show, so that a correction of it changes nothing. */
 const NOT_KEPT =
-  /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones|bases?|cuerpo|escala|nrp|n r p|dni|registro de personal|procedencia|cese|situacion|puntuacion|puntos|administracion|adm|firma|parrafo|sumario|titulo|comision|ex ?\d\d)\b/;
+  /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones|bases?|cuerpo|escala|nrp|n r p|dni|registro de personal|procedencia|cese|situacion|puntuacion|puntos|administracion|adm?|idiomas?|firma|parrafo|sumario|titulo|comision|ex ?\d\d)\b/;
 const FREE_TEXT = /\b(meritos?|cursos?|funciones|descripcion|titulacion|observaciones)\b/;
+const OTHER_TERM = /\b(posesion|reposicion|contencioso|sindicales|meritos?|cursos?)\b/;
 const ABOUT_PERSON = /\b(procedencia|cese|datos personales|nrp|n r p|dni|registro de personal)\b/;
 
 /** A quotation ends at its closing mark, or else with its sentence. */
@@ -94,7 +96,8 @@ function figuresIn(text: string, context: string): Figures {
     /(?<=\b(?:nivel(?: c\.? ?d\.?)?:? |N ?))\d\d?\b|(?<=^|[\s;|])[123]\d(?=$|[\s;|]|[.,](?!\d))(?! de )/gi,
   );
   const showsLevel = /\bnivel\b/.test(`${context} ${phraseOf(text)}`) || amountsIn(text).length > 0;
-  const showsGroups = !/\b(adm|admon|administracion)\b/.test(context.slice(-60));
+  // "A1" is also an administration's code, and "C1" a level in a language.
+  const showsGroups = !/\b(ad|adm|admon|administracion|idiomas?)\b/.test(context.slice(-60));
   return {
     level: showsLevel ? readLevel(labelled("level") ?? levels?.at(-1) ?? "") : null,
     yearlyAllowanceCents: readAllowance(
@@ -128,6 +131,22 @@ function renameIn(was: string, now: string, context: string): HolderMention | nu
     readPerson(quote.replace(/^.*(?::|\bdoña|\bdon) |[….]{2,}|…/gi, "")),
   );
   return replaces && name && replaces !== name ? { name, replaces, rowIndex: null } : null;
+}
+
+/** What a pair adds to the term for applying: five days, where "diez días" should say "quince días". */
+function extensionIn(was: string, now: string, context: string): Term | null {
+  const [oldTerm, newTerm] = [termIn(was), termIn(now)];
+  if (!oldTerm || !newTerm || !/solicitud|instancia/.test(`${context} ${was}`)) return null;
+  const count = newTerm.count - oldTerm.count;
+  return oldTerm.unit === newTerm.unit && count > 0 ? { ...newTerm, count } : null;
+}
+
+/** Whether a pair changes a term or a last day that may be the one for applying. */
+function movesTerm(was: string, now: string, context: string): boolean {
+  const words = `${context} ${phraseOf(was)}`;
+  const limitsIn = (quote: string): unknown[] => [termIn(quote), quote.match(DATE)];
+  const isAboutTerm = /\b(plazo|solicitud\w*|instancias?|hasta|habiles|naturales)\b/.test(words);
+  return isAboutTerm && !OTHER_TERM.test(words) && !isDeepStrictEqual(limitsIn(was), limitsIn(now));
 }
 
 /** A table given as right is read as rows. Only a row's new code needs the table given as wrong. */
@@ -178,20 +197,14 @@ export function readCorrections(blocks: readonly Block[], namesPeople: boolean):
         ? []
         : targets.flatMap((row) => changesBetween(before, after, row));
     const rename = namesPeople && changes.length === 0 ? renameIn(was, now, context) : null;
-    const [oldTerm, newTerm] = [termIn(was), termIn(now)];
+    const extension = extensionIn(was, now, context);
 
     read.changes.push(...changes);
     if (rename) read.renames.push(rename);
-    else if (
-      oldTerm &&
-      newTerm &&
-      !isDeepStrictEqual(oldTerm, newTerm) &&
-      /solicitud|instancia/.test(`${context} ${was}`)
-    ) {
-      if (oldTerm.unit === newTerm.unit && newTerm.count > oldTerm.count)
-        read.extension = { ...newTerm, count: newTerm.count - oldTerm.count };
-      else read.problems.push(`correction ${at + 1} changes the term for applying`);
-    } else if (changes.length === 0 && !NOT_KEPT.test(`${context} ${phraseOf(was)}`))
+    else if (extension) read.extension = extension;
+    else if (movesTerm(was, now, context))
+      read.problems.push(`correction ${at + 1} changes the term for applying`);
+    else if (changes.length === 0 && !NOT_KEPT.test(`${context} ${phraseOf(was)}`))
       read.problems.push(`correction ${at + 1} was not understood`);
   });
   return read;

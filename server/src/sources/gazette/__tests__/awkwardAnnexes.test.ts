@@ -55,6 +55,26 @@ test.each([
   expect((await read(table(HEADER, row) + note)).problems.join()).toContain(problem);
 });
 
+test("an award's unit is the new one, and not the one that the awardee leaves", async () => {
+  const annex = table(
+    "Apellidos y nombre|Destino actual|Nuevo destino|Puesto|Nivel",
+    "Ejemplo Uno, Ana|Embajada en Chile|Embajada en Perú|Canciller (7000001)|24",
+  );
+  const { facts } = await readDocument(pageOf(annex), "award", async () => null);
+  expect(facts).toMatchObject({ rows: [{ headings: ["Embajada en Perú"] }], problems: [] });
+});
+
+test.each(["en la columna AD", "en el requisito de idioma"])(
+  "a correction %s changes no group",
+  async (place) => {
+    const page = pageOf(`<p>En el puesto n.º 3, ${place}, donde dice: «A1», debe decir: «A2».</p>`);
+    expect((await readDocument(page, "correction", async () => null)).facts).toMatchObject({
+      changes: [],
+      problems: [],
+    });
+  },
+);
+
 test("an awardee's name ends before their identity number", () => {
   expect(readPerson("Ana Ejemplo Prueba con DNI: **12345**")).toBe("Ana Ejemplo Prueba");
 });

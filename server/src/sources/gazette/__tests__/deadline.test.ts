@@ -215,3 +215,20 @@ test.each([
 ])("a correction: %s", async (sentence, expected) => {
   expect(await read([sentence], "2025-09-08", "correction")).toMatchObject({ ...expected, problems: [] });
 });
+
+test.each([
+  [
+    "En la base segunda, donde dice: «hasta el 14 de octubre», debe decir: «hasta el 28 de octubre».",
+    "changes the term",
+  ],
+  [
+    "En la base segunda, donde dice: «quince días hábiles», debe decir: «diez días hábiles».",
+    "changes the term",
+  ],
+  [
+    "Se abre un nuevo plazo, solo para el puesto n.º 3, de diez días desde esta publicación.",
+    "only some of the posts",
+  ],
+])("a correction whose term needs the operator: %s", async (sentence, problem) => {
+  expect((await read([sentence], "2025-09-08", "correction")).problems.join()).toContain(problem);
+});

@@ -31,9 +31,9 @@ export interface Roles {
   doubtful: Role[];
 }
 
-const PREVIOUS = ["procedencia", "cese", "anterior", "origen"];
+const PREVIOUS = ["procedencia", "cese", "anterior", "origen", "actual"];
 const PERSONAL = ["personales", "adjudicatario", "adjudicataria", "apellidos", "nrp", "dni", "nif"];
-const AWARDED = ["adjudicado", "convocado"];
+const AWARDED = ["adjudicado", "convocado", "nuevo"];
 const ONCE: Role[] = ["level", "post", "unit"];
 const isPerson = (role: Role): boolean => role === "person" || role === "givenName";
 const covers = (outer: Cell, inner: Cell): boolean =>

@@ -43,7 +43,7 @@ const WORDS: Record<Role, string> = {
 };
 /** Words that occur in labels and decide nothing alone. */
 const COMPANIONS = `numero complemento adscripcion trabajo anual mensual mes euros directivo subdireccion general adjudicado
-  convocado convocatoria procedencia cese anterior origen datos personales primer segundo requerida otros preferentes
+  convocado convocatoria procedencia cese anterior origen actual nuevo datos personales primer segundo requerida otros preferentes
   clasificacion principales importe cuantia`;
 const INITIALS: Record<string, string> = {
   n: "numero",

@@ -115,7 +115,8 @@ export function readPerson(text: string): string | null {
     text
       .slice(0, 200)
       .replace(/^[\d*\s.-]*(?:[A-Z]?\d+[A-Z]?\s)?/, "")
-      .replace(/[.,;]? (?:con )?\(?(?:N\.? ?R\.? ?P\b|D\.?N\.?I\b|NIF\b|\S*[\d*]).*$/, ""),
+      .replace(/[.,;]? \(?(?:N\.? ?R\.? ?P\b|D\.?N\.?I\b|NIF\b|\S*[\d*]).*$/, "")
+      .replace(/,? con$/, ""),
   );
   const unfilled = /\b(desiert[oa]|vacante|sin adjudicar|no adjudicad[oa]|anulad[oa])\b/.test(phraseOf(name));
   return name.includes(" ") && !unfilled ? name : null;
