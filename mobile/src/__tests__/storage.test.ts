@@ -1,5 +1,6 @@
 import { getItemAsync } from "expo-secure-store";
 import { favouriteIds } from "@/application/favourites";
+import format2 from "./formats/storage-2.json";
 import {
   CATALOGUE,
   JOB,
@@ -29,6 +30,35 @@ test("storage in format 1 opens whole", async () => {
   ]);
   expect(cached(app, app.queries.gazette({ kind: "call", q: "" })).pages[0].total).toBe(1);
   expect((await storedRows())["device.1"]).toBe(SUBSCRIBER["device.1"]);
+});
+
+test("storage in format 2 opens whole", async () => {
+  await phoneWith(format2);
+  const app = await openApp();
+  expect([app.session.token, app.session.me]).toMatchObject(["test-session", { planStatus: "trial" }]);
+  expect(favouriteIds(app.favourites.state.getState(), app.session.me.id)).toEqual([LIMA, RABAT]);
+  expect(app.ownPay.getState()).toMatchObject({
+    situation: { group: "A1", triennia: { A1: 3 }, children: 2 },
+    indemnities: { MA: { multiplier: 2 } },
+    compared: [RABAT],
+  });
+  expect(app.recentSearches.getState().postings).toEqual(["rabat"]);
+  expect(app.conversation.getState().messages).toMatchObject([
+    { text: "Posts in Lima" },
+    { role: "assistant" },
+  ]);
+  const { postings } = cached(app, app.queries.catalogue);
+  expect(postings.find(({ id }) => id === RABAT)).toMatchObject({
+    city: "Rabat",
+    closingDays: ["2027-01-29"],
+  });
+  expect(cached(app, app.queries.posting(RABAT)).lastCall.duties).toBe("Funciones inventadas.");
+  expect(cached(app, app.queries.city(RABAT)).colIndex).toBe(71.5);
+  expect(cached(app, app.queries.jobs(false)).pages[0].total).toBe(1);
+  expect(await storedRows()).toMatchObject({
+    "device.1": format2["device.1"],
+    "notifications.1": format2["notifications.1"],
+  });
 });
 
 test("a damaged cache row is a miss, and damaged favourites are set aside", async () => {
