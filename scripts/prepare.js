@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, readFileSync, realpathSync, unlinkSync } from "n
 import { join } from "node:path";
 import { root, run } from "./steps.js";
 
-const { npm_config_cache: cache, npm_config_global_prefix: globalPrefix } = process.env;
+const cache = process.env.npm_config_cache;
 // The build installs packages too. Those installs are not global, and must not start another build.
 const nested = { env: { npm_config_global: "false", DESTINOS_PREPARING: "yes" } };
 
@@ -17,7 +17,7 @@ function addServerPackages() {
 
 /** With `--global`, npm links the clone where the package is about to go, and then deletes the clone. */
 function undoGlobalLink() {
-  const installed = join(globalPrefix, "lib/node_modules/destinos");
+  const installed = join(process.env.npm_config_global_prefix, "lib/node_modules/destinos");
   if (!existsSync(installed) || realpathSync(installed) !== realpathSync(root)) return;
   unlinkSync(installed);
   mkdirSync(installed);

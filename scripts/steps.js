@@ -69,6 +69,7 @@ export function expoExport(platforms, folder, env) {
   const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
   const targets = platforms.flatMap((name) => ["--platform", name]);
   expo(["export", ...targets, "--output-dir", folder, ...bytecode], env);
+  compressLargeFiles(folder);
 }
 
 /** The server sends these copies to browsers that accept them. */
@@ -94,7 +95,6 @@ export function buildWeb() {
     () => {
       console.error("Building the web app…");
       expoExport(["web"], webDir, { EXPO_PUBLIC_API_URL: "", LOCAL_MODE: "on" });
-      compressLargeFiles(webDir);
     },
   );
 }

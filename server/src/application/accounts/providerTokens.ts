@@ -25,7 +25,8 @@ export async function keepRefreshToken(
   const { db, providers } = context;
   const { refreshTokens, clientId: browserClientId } = providers[provider] ?? {};
   if (!refreshTokens) {
-    if (code) context.log(`${provider}: Its key is not set, so deleting this account will not revoke access.`);
+    if (code)
+      context.log(`${provider}: Its key is not set, so deleting this account will not revoke access.`);
     return;
   }
   const subjectDigest = digestOf(subject);
