@@ -95,11 +95,12 @@ function withoutDecidedCall(conditions: Condition[]): Condition[] {
 const NEGATED_THROUGH = new Set(
   `a al de del el la los las en para que me nos se sea sean ser este esten estar estan es son soy somos un una
   quiero queremos interesa interesan gusta gustaria ir irme irnos vivir trabajar puesto puestos plaza plazas destino
-  destinos nada reservado reservados reservada reservadas por
+  destinos ni grupo subgrupo group nada reservado reservados reservada reservadas por
   the an in at to for of by be want like go live work interested post posts posting postings`.split(/\s+/),
 );
 
-function carriesNegation(between: string): boolean {
+/** Whether a negation reaches a condition across these words. */
+export function carriesNegation(between: string): boolean {
   return !/[,.;:?!]/.test(between) && wordsOf(between).every((word) => NEGATED_THROUGH.has(word));
 }
 
@@ -121,6 +122,16 @@ function conditionOf(
   return condition;
 }
 
+/** "Abiertos al grupo C1" and "open to non-diplomats" say who may hold a post, not that a call is open. */
+function saysWhoMayHold(text: string, pieces: Piece[], at: number): boolean {
+  const { start, meaning } = pieces[at] as Piece;
+  if (typeof meaning === "string" || meaning.type !== "state") return false;
+  const next = pieces.slice(at + 1).find((piece) => piece.meaning !== "idle");
+  if (!next || !/^(plazas? )?(abiert[oa]s? al?|open to) (?!d[ií]a|appl)/i.test(text.slice(start)))
+    return false;
+  return typeof next.meaning === "string" || next.meaning.type === "group" || next.meaning.type === "level";
+}
+
 export function joinPieces(
   text: string,
   pieces: Piece[],
@@ -131,10 +142,10 @@ export function joinPieces(
   const unknown: string[] = [];
   let negation: Span | undefined;
 
-  for (const { meaning, start, end } of pieces) {
+  for (const [at, { meaning, start, end }] of pieces.entries()) {
     if (meaning === "not") negation ??= { start, end };
     if (meaning === "unknown") unknown.push(text.slice(start, end));
-    if (typeof meaning === "string") continue;
+    if (typeof meaning === "string" || saysWhoMayHold(text, pieces, at)) continue;
 
     const previous = conditions.at(-1);
     const between = previous ? text.slice(previous.end, start) : "";

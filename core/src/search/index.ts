@@ -1,6 +1,6 @@
 export * from "./filters.ts";
 export * from "./gazetteSearch.ts";
-export type { Piece } from "./grammar.ts";
+export { carriesNegation, type Piece } from "./grammar.ts";
 export * from "./jobSearch.ts";
 export { Lexicon } from "./lexicon.ts";
 export { needsGo, withoutGo, type Results, type SearchOptions } from "./listSearch.ts";

@@ -7,16 +7,22 @@ import { overlap, type Span } from "./words.ts";
 export type Found = Span & { criterion: Criterion };
 type Parts = Record<string, string | undefined>;
 
-const AT_LEAST = "desde|a partir del?|al menos|(?:como )?minimo(?: de)?|no menos de|at least|from|>=";
-const AT_MOST = "hasta|(?:como )?maximo(?: de)?|como mucho|no mas de|up to|at most|no more than|<=";
+const AT_LEAST =
+  "desde|a partir del?|al menos|por lo menos|como poco|(?:como )?minimo(?: de)?|no menos de|no inferior al?|" +
+  "igual o (?:superior|mayor) (?:al?|que)|at least|no less than|minimum(?: of)?|from|>=";
+const AT_MOST =
+  "hasta|(?:como )?maximo(?: de)?|como mucho|no mas de|(?:que )?no (?:super(?:en?|an?)|pasen? del?)|no superior al?|igual o (?:inferior|menor) (?:al?|que)|" +
+  "up to|at most|no more than|no higher than|maximum(?: of)?|<=";
 const ABOVE =
-  "mas del?|(?:superior|mayor)(?:es)? (?:al?|del?|que)|por encima del?|(?:more|higher|greater) than|above|over|>";
+  "(?:que )?super(?:en?|an?)|exceeding|mas del?|(?:superior|mayor)(?:es)? (?:al?|del?|que)|por encima del?|(?:more|higher|greater) than|above|over|>";
 const BELOW =
-  "menos del?|(?:inferior|menor)(?:es)? (?:al?|del?|que)|por debajo del?|(?:less|lower) than|below|under|<";
+  "(?:que )?no lleguen? a|menos del?|(?:inferior|menor)(?:es)? (?:al?|del?|que)|por debajo del?|(?:less|lower) than|below|under|<";
 const BETWEEN = "entre|between";
 const OR_MORE =
-  "o (?:superior(?:es)?|mas|mayor)|en adelante|(?:como )?minimo|(?:or|and) (?:higher|above|more|up|over)";
-const OR_LESS = "o (?:inferior(?:es)?|menos|menor)|(?:como )?maximo|(?:or|and) (?:lower|below|less|under)";
+  "o (?:superior(?:es)?|mas|mayor)|en adelante|(?:como )?minimo|(?:or|and) (?:higher|above|more|up|over)|" +
+  "(?:para|hacia) arriba|upwards";
+const OR_LESS =
+  "o (?:inferior(?:es)?|menos|menor)|(?:como )?maximo|(?:or|and) (?:lower|below|less|under)|como mucho|(?:para|hacia) abajo|at most";
 
 const BEFORE = `(?:${AT_LEAST}|${AT_MOST}|${ABOVE}|${BELOW}|${BETWEEN})`;
 const AFTER = `(?: (?<after>${OR_MORE}|${OR_LESS})\\b| ?(?<plus>\\+))?`;

@@ -44,6 +44,9 @@ const START_OF_CONTINENT = /^(afri|afric|amer|ameri|americ|euro|europ)$/;
 /** People leave the word "nivel" out: "un 26", "puestos de 24". */
 const BARE_LEVEL = /^(un|de) (1[4-9]|2\d|30)$/;
 
+/** Terms are matched by their stems, but "en plazas" is not "en plazo", nor "calle" a call. */
+const LOOK_ALIKES = /^((en|fuera( de)?) plazas?|calles?|\w+ libros?)$/;
+
 interface Phrase {
   length: number;
   meaning: Term;
@@ -196,7 +199,12 @@ export class Reader {
     const place = this.placeAt(words, at, whole);
     const found = this.subject.terms.longestAt(words, at);
     const meaning = found?.meanings[0];
-    const term = found && meaning && this.accepts(meaning) ? { length: found.length, meaning } : undefined;
+    const isTerm =
+      found &&
+      meaning &&
+      this.accepts(meaning) &&
+      !LOOK_ALIKES.test(words.slice(at, at + found.length).join(" "));
+    const term = isTerm ? { length: found.length, meaning } : undefined;
     const phrase = term && term.length >= (place?.length ?? 0) ? term : place;
 
     const left = words.length - at;

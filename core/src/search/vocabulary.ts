@@ -34,13 +34,15 @@ const PHRASES: [string, Criterion][] = [
     "abierto|convocatoria abierta|plazo abierto|en plazo|vigente|puedo solicitar|puedo pedir|" +
       "puedo presentarme|me puedo presentar|puede solicitar|puede pedir|pueden pedir|pueden solicitar|" +
       "puedo optar|puedo echar|plazo de solicitud abierto|en curso|están ofertando|se ofertan|están convocados|" +
-      "open|open call|can i apply|i can apply|accepting applications",
+      "convocatoria activa|siguen activas|están activas|en vigor|puedo concursar|puedo apuntarme|puedo acceder|" +
+      "active call|ongoing|open|open call|can i apply|i can apply|accepting applications",
     { type: "state", anyOf: ["open"] },
   ],
   ["cerrado|plazo cerrado|fuera de plazo|closed", { type: "state", anyOf: ["closed"] }],
   [
     "vacante|plaza libre|puesto libre|destino libre|está libre|están libres|sin cubrir|sin ocupar|sin titular|" +
-      "vacant|vacancy|vacancies",
+      "algo libre|alguno libre|hay libre|queda libre|quedan libres|sigue libre|siguen libres|hueco libre|estén libres|" +
+      "vacant|vacancy|vacancies|unoccupied",
     { type: "state", anyOf: ["vacant"] },
   ],
   [
@@ -52,15 +54,15 @@ const PHRASES: [string, Criterion][] = [
   ["soy tac|cuerpo superior|administrador civil del estado", { type: "group", anyOf: ["A1"] }],
   ["soy gestor|soy de gestión|cuerpo de gestión", { type: "group", anyOf: ["A2"] }],
   [
-    "soy administrativo|como administrativo|cuerpo administrativo|cuerpo general administrativo|administrativo del estado",
+    "soy administrativo|para administrativos|como administrativo|cuerpo administrativo|cuerpo general administrativo|administrativo del estado",
     { type: "group", anyOf: ["C1"] },
   ],
   [
-    "soy auxiliar|soy auxiliar administrativo|cuerpo auxiliar|cuerpo general auxiliar",
+    "soy auxiliar|para auxiliares|soy auxiliar administrativo|cuerpo auxiliar|cuerpo general auxiliar",
     { type: "group", anyOf: ["C2"] },
   ],
   [
-    "libre designación|free appointment|discretionary appointment",
+    "libre designación|hay libre designación|free appointment|discretionary appointment",
     { type: "procedure", anyOf: ["libre_designacion"] },
   ],
   [
@@ -70,16 +72,25 @@ const PHRASES: [string, Criterion][] = [
   ["decreto|real decreto|decree|royal decree", { type: "procedure", anyOf: ["decree"] }],
   ["convocatoria|convocado|call|call for applications", { type: "kind", anyOf: ["call"] }],
   ["resolución|resolution", { type: "kind", anyOf: ["resolution"] }],
-  ["adjudicación|adjudicado|award|awarded", { type: "nature", anyOf: ["award"] }],
-  ["resultado|resuelto|result", { type: "nature", anyOf: ["award", "unfilled"] }],
-  ["desierto|declarado desierto|unfilled", { type: "nature", anyOf: ["unfilled"] }],
-  ["anulación|anulado|annulment|annulled|cancelled", { type: "nature", anyOf: ["annulment"] }],
+  ["adjudicación|adjudicado|adjudicó|adjudicaron|award|awarded", { type: "nature", anyOf: ["award"] }],
+  [
+    "resultado|resuelto|resolvió|resolvieron|result|resolved|outcome",
+    { type: "nature", anyOf: ["award", "unfilled"] },
+  ],
+  ["desierto|declarado desierto|unfilled|left unfilled", { type: "nature", anyOf: ["unfilled"] }],
+  [
+    "anulación|anulado|anuló|anularon|cancelado|annulment|annulled|cancelled",
+    { type: "nature", anyOf: ["annulment"] },
+  ],
   [
     "corrección|corrección de errores|corrección de erratas|correction",
     { type: "nature", anyOf: ["correction"] },
   ],
-  ["nombramiento|nombrado|appointment|appointed", { type: "nature", anyOf: ["appointment"] }],
-  ["cese|cesado|dismissal|dismissed", { type: "nature", anyOf: ["dismissal"] }],
+  [
+    "nombramiento|nombrado|nombró|nombraron|appointment|appointed",
+    { type: "nature", anyOf: ["appointment"] },
+  ],
+  ["cese|cesado|cesaron|dismissal|dismissed", { type: "nature", anyOf: ["dismissal"] }],
 ];
 
 const FOREIGN_MINISTRY_NAMES =
@@ -99,7 +110,9 @@ function ministryPhrases(id: string): string[] {
 /** Phrases that ask nothing of a row, although a word of theirs would. */
 const IDLE_PHRASES =
   "puesto de trabajo|funcionario de carrera|fuera de españa|outside spain|outside of spain|no sé|no hay|" +
-  "se usa|por favor|civil servant|career civil servant|administración general del estado|boletín oficial del estado";
+  "se usa|por favor|civil servant|career civil servant|administración general del estado|boletín oficial del estado|" +
+  // Here "fuera" is "abroad" or "if I went", and "menos" is not "except".
+  "si fuera|si me fuera|fuera a|fuera al|fuera en|fuera para|fuera con|fuera como|fuera por|fuera que|más o menos";
 
 /** They negate what follows, as the single words of NEGATIONS do. */
 const NEGATING_PHRASES =

@@ -181,7 +181,7 @@ test("an answer says what was understood and the count, and a call leads with it
   expect(body.text.split("\n\n")).toEqual([
     "He entendido: BOE · convocatorias · publicación de 1 mar 2024 a 31 mar 2024 · Perú.",
     "He encontrado 1 publicación:",
-    "• Lima: el plazo terminó el 22 mar 2024. BOE-A-2024-1, del 1 mar 2024 (libre designación, 1 puesto).",
+    "• Lima: el plazo terminó el 22 mar 2024. BOE-A-2024-1, del 1 mar 2024 (libre designación, 1 puesto). No me consta su resultado.",
   ]);
   expect(body.links).toEqual([
     { type: "list", path: "/gazette?kind=call&from=2024-03-01&to=2024-03-31&country=PE", needs: null },

@@ -1,19 +1,21 @@
 import { gazetteFilterSchema, postingFilterSchema } from "@destinos/core";
 import fc from "fast-check";
 import { cleanUp } from "../../testing/harness.ts";
+import { FIFTH_BATCH } from "../../testing/questions/fifthBatch.ts";
 import { FIRST_BATCH } from "../../testing/questions/firstBatch.ts";
+import { FOURTH_BATCH } from "../../testing/questions/fourthBatch.ts";
 import { converse, judge, serverWithSandboxData, setAside } from "../../testing/questions/judge.ts";
 import { SECOND_BATCH } from "../../testing/questions/secondBatch.ts";
 import { THIRD_BATCH } from "../../testing/questions/thirdBatch.ts";
-import { CUES } from "../domain/questions/cues.ts";
+import { CHAT } from "../domain/questions/chat.ts";
+import { CUES, phrasesOf } from "../domain/questions/cues.ts";
 
 /** These have an answer, and are refused. A refusal is safe, so they stay as a measure of what is left. */
 const STILL_REFUSED = [
   "Hi, could you please list the embassy posts in Morroco? Thanks!",
-  "plazas para auxiliares C2 en iberoamérica",
-  "convocatorias del primer trimestre de 2026",
+  "Soy jefe de negociado en Madrid, ¿qué puestos hay en Japón?",
 ];
-const ALL = [...FIRST_BATCH, ...SECOND_BATCH, ...THIRD_BATCH];
+const ALL = [...FIRST_BATCH, ...SECOND_BATCH, ...THIRD_BATCH, ...FOURTH_BATCH, ...FIFTH_BATCH];
 let server, subscriber;
 
 beforeAll(async () => {
@@ -28,6 +30,8 @@ describe.each([
   ["the third that was set aside", aside],
   ["the second batch", SECOND_BATCH],
   ["the third batch", THIRD_BATCH],
+  ["the fourth batch", FOURTH_BATCH],
+  ["the fifth batch", FIFTH_BATCH],
 ])("%s", (_, questions) => {
   test.each(questions)("%s", async (question, expected) => {
     const { verdict, reply } = await judge(server, [question, expected]);
@@ -116,6 +120,53 @@ test.each([
   ["¿Qué persona está de canciller en Lima?", "titulares · «canciller» · Lima"],
 ])("%s is understood as %s", async (question, understood) => {
   expect((await converse(server, question, "go")).reply.text).toContain(`He entendido: ${understood}.`);
+});
+
+test("chat around a question's conditions leaves them as they are, or the question is refused", async () => {
+  const conditions = [
+    "fuera de Europa",
+    "excepto China",
+    "menos Rabat",
+    "no vacantes",
+    "sin consulados",
+    "de nivel 24 o más",
+    "con al menos 900 euros",
+    "de libre designación",
+    "A2 o C1",
+    "en Lima",
+  ];
+  const read = async (text) =>
+    (await converse(server, text, "go")).understood?.conditions.map(({ type, anyOf, negated }) => [
+      type,
+      anyOf,
+      negated,
+    ]);
+  const chat = fc.constantFrom(...phrasesOf(CHAT));
+  const frame = fc.constantFrom("puestos", "plazas", "quiero irme", "destinos para trabajar");
+  await fc.assert(
+    fc.asyncProperty(
+      chat,
+      frame,
+      fc.constantFrom(...conditions),
+      chat,
+      async (before, noun, condition, after) => {
+        const plain = await read(`puestos ${condition}`);
+        expect(plain).toHaveLength(1);
+        expect([plain, undefined]).toContainEqual(await read(`${before}, ${noun} ${condition}, ${after}`));
+      },
+    ),
+    { numRuns: 500, seed: 13 },
+  );
+});
+
+test("what a post requires is its group, corps and method, and the call has the rest", async () => {
+  const { reply } = await converse(server, "¿Qué requisitos piden para jefe de visados en Bogotá?", "free");
+  expect(reply.text).toMatch(/grupo .*Se cubre por .*los fija cada convocatoria/s);
+});
+
+test("a call that has closed says what became of it", async () => {
+  const { reply } = await converse(server, "convocatorias de Lisboa", "free");
+  expect(reply.text).toMatch(/Resultado: adjudicación \(BOE-A-/);
 });
 
 test("a call comes before its later correction", async () => {

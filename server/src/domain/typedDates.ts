@@ -54,7 +54,11 @@ const MONTH = `(?:${`${SPANISH_MONTHS} setiembre ${ENGLISH_MONTHS}`.replaceAll("
 const YEAR = "20\\d\\d";
 const UNIT = "(?:dias?|semanas?|mes(?:es)?|anos?|days?|weeks?|months?|years?)";
 const COUNT = "(?:\\d{1,3}|dos|tres|cuatro|cinco|seis|two|three|four|five|six)";
+const ORDINALS = ["primer|first|1er|q1", "segundo|second|q2", "tercer|third|3er|q3", "cuarto|fourth|q4"];
+/** "Primer trimestre de 2024", "second half of 2023", "Q3 2025". */
+const PART_OF_YEAR = `(?:(?:${ORDINALS.join("|")}|ultimo|last) (?:trimestre|cuatrimestre|semestre|quarter|half)|q[1-4]) (?:del? |of )?${YEAR}`;
 const DATE = [
+  PART_OF_YEAR,
   `${YEAR}-\\d\\d-\\d\\d`,
   `\\d\\d?[/.-]\\d\\d?[/.-]${YEAR}`,
   `(?:\\d\\d?(?:st|nd|rd|th)? (?:de |of )?)?${MONTH}(?: \\d\\d?(?:st|nd|rd|th)?\\b)?(?:,? (?:del? |of )?${YEAR})?`,
@@ -67,7 +71,7 @@ const DATE = [
 
 const ARTICLE = "(?:(?:el|la|los|las|the) )?";
 const DATES = new RegExp(
-  "\\b(?:(?<closes>(?:cierra|vence|termina|acaba|finaliza)n?|clos(?:es?|ing)) |(?:publicad[oa]s?|published) )?" +
+  "\\b(?:(?<closes>(?:cierra|vence|termina|acaba|finaliza)n?|clos(?:es?|ing)|deadlines?|due|expires?) |(?:publicad[oa]s?|published) )?" +
     "(?:(?<since>desde|a partir del?|since|from)|(?<until>hasta|until|by)|(?<before>antes del?|before)|" +
     "(?<after>despues del?|after)|(?<between>entre|between)|(?<during>en|del?|durante|in|on|during))? ?" +
     `${ARTICLE}\\b(?<first>${DATE})\\b(?: (?<link>al?|hasta|to|until|y|and) ${ARTICLE}(?<last>${DATE})\\b)?(?<onwards> onwards?| en adelante)?`,
@@ -94,9 +98,20 @@ function periodOf(day: string, unit: string): Days {
   return { min: monday, max: shiftDay(monday, 6) };
 }
 
+function partOfYear(text: string): Days | null {
+  const months = /semestre|half/.test(text) ? 6 : text.includes("cuatrimestre") ? 4 : 3;
+  const [ordinal = ""] = text.split(" ");
+  const at = ORDINALS.findIndex((names) => names.split("|").includes(ordinal));
+  const lastMonth = at < 0 ? 12 : (at + 1) * months;
+  if (lastMonth > 12) return null;
+  const firstDayOf = (month: number): string => `${text.slice(-4)}-${String(month).padStart(2, "0")}-01`;
+  return { min: firstDayOf(lastMonth - months + 1), max: periodOf(firstDayOf(lastMonth), "month").max };
+}
+
 /** A date without its year is the last one that has come, or for a closing date the next. */
 function daysOf(text: string, today: string, forward: boolean): Days | null {
   if (/^\d{4}$/.test(text)) return periodOf(`${text}-01-01`, "year");
+  if (new RegExp(PART_OF_YEAR).test(text)) return partOfYear(text);
   const english = text
     .replace(/[a-z]+/g, (word) => IN_ENGLISH.get(word) ?? word)
     .replace(/^hace (.*)/, "$1 ago")
@@ -149,9 +164,11 @@ export function readDates(folded: string, today: string): Found[] {
   return [...folded.matchAll(DATES)].flatMap(({ 0: text, index, groups = {} }): Found[] => {
     // By themselves, "Julio" is also a name and "may" a verb.
     if (/^(julio|may)$/.test(text.trim())) return [];
+    const end = index + text.length;
+    // "El último día" is a term's, and "a día de hoy" only means "now".
+    if (/(ultimo dia|last day|dia de hoy)$/.test(folded.slice(0, end))) return [];
     const anyOf = rangesOf(groups, today);
     if (!anyOf) return [];
-    const end = index + text.length;
     const criterion = { type: groups.closes ? ("closes" as const) : ("published" as const), anyOf };
     return [{ criterion, start: end - text.trimStart().length, end }];
   });

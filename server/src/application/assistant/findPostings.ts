@@ -74,9 +74,14 @@ export function findPostings(question: Question, scene: Scene, wording: Wording)
   if (open < postings.length)
     notes.push(open > 0 ? t("assistant.post.someOpen", { count: open }) : t("assistant.post.noneOpen"));
   if (question.order?.by === "allowance") notes.push(t("assistant.post.allowanceIsNotPay"));
+  if (question.requirements) notes.push(t("assistant.post.meritsAreInCall"));
   const evidence = cite(
     best,
-    best.map((posting) => wording.posting(posting)),
+    best.map((posting) =>
+      question.requirements
+        ? wording.requirements(posting, scene.snapshot.postingDetail(posting.id).lastCall)
+        : wording.posting(posting),
+    ),
   );
   return { total: postings.length, evidence, notes, links: linkTo(postings, question, scene) };
 }

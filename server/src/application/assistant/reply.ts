@@ -9,7 +9,7 @@ import {
   type Reply,
 } from "@destinos/core";
 import { reasonOf } from "../../domain/errors.ts";
-import type { Question, Subject } from "../../domain/questions/question.ts";
+import { asksWhatIsPossible, type Question, type Subject } from "../../domain/questions/question.ts";
 import { readWords, type Reading } from "../../domain/questions/reading.ts";
 import { asksForJobs } from "../../domain/questions/subject.ts";
 import { understand, type Understanding } from "../../domain/questions/understand.ts";
@@ -37,6 +37,18 @@ async function read(
   if (!asksForJobs(reading) && !continuesJobs) return [reading, understanding];
   const again = readWords(text, searchOfOffers(snapshot, await offerHeadings(context)).questionReader, today);
   return [again, understand(again, previous, today)];
+}
+
+/** Where nothing can be applied for today, the posts that would suit are the answer. It says that none is open. */
+function withoutEmptyTerm(question: Question, { snapshot: { postingSearch, today } }: Scene): Question {
+  const conditions = question.conditions.filter((one) => !asksWhatIsPossible(one));
+  const canWiden =
+    question.subject === "postings" &&
+    conditions.length > 0 &&
+    conditions.length < question.conditions.length;
+  return canWiden && postingSearch.find(question.conditions, { today, limit: 1 }).total === 0
+    ? { ...question, conditions }
+    : question;
 }
 
 function figuresIn(text: string): string[] {
@@ -105,7 +117,10 @@ export async function replyTo(
   const [{ corrections }, understanding] = await read(text, previous, scene);
   if ("question" in understanding) {
     const { question } = understanding;
-    return { reply: await answer(text, question, corrections, scene), understood: question };
+    return {
+      reply: await answer(text, withoutEmptyTerm(question, scene), corrections, scene),
+      understood: question,
+    };
   }
   const { unknown, isFollowUp } = understanding;
   const t = translate[scene.language];

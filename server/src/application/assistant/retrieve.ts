@@ -55,7 +55,11 @@ function findItems(question: Question, scene: Scene, wording: Wording): Finding 
     type: "gazette",
     id: item.id,
     label: item.gazetteRef,
-    text: wording.item(item, distinct(item.places.filter((place) => asked.has(place)))),
+    text: wording.item(
+      item,
+      distinct(item.places.filter((place) => asked.has(place))),
+      scene.snapshot.itemDetail(item.id).related.filter(({ callId }) => callId === item.id),
+    ),
   });
   return {
     total: items.length,

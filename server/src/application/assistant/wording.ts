@@ -18,6 +18,7 @@ import {
   type JobOffer,
   type LabelledEstimate,
   type Language,
+  type LastCall,
   type Posting,
   type SalaryTable,
 } from "@destinos/core";
@@ -26,11 +27,16 @@ import { countryName } from "../../domain/places.ts";
 import { translate } from "../../i18n/index.ts";
 
 const MAX_PLACES = 3;
+const MAX_MERITS = 300;
 const MAX_FORMER_HOLDERS = 3;
 const SOURCE_KEYS = Object.keys(CITY_SOURCES) as (keyof typeof CITY_SOURCES)[];
 
 function sentences(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" ");
+}
+
+function shortened(text: string): string {
+  return text.length > MAX_MERITS ? text.slice(0, MAX_MERITS).replace(/\s*\S*$/, "…") : text;
 }
 
 export class Wording {
@@ -78,6 +84,20 @@ export class Wording {
     ];
     const dated = t("assistant.post.figuresOf", { day: this.day(figuresDate) });
     return sentences(`${this.post(posting)}: ${figures.join(", ")} (${dated}).`, this.standing(posting));
+  }
+
+  requirements(posting: Posting, lastCall: LastCall | null): string {
+    const { t } = this;
+    const { corps, provision } = posting;
+    return sentences(
+      this.posting(posting),
+      corps && t("assistant.post.corps", { corps }),
+      provision &&
+        provision !== "decree" &&
+        t("assistant.post.method", { method: t(`assistant.values.${provision}`) }),
+      lastCall?.merits &&
+        t("assistant.post.merits", { reference: lastCall.gazetteRef, merits: shortened(lastCall.merits) }),
+    );
   }
 
   pay(posting: Posting, table: SalaryTable | null, labelled: LabelledEstimate | null): string {
@@ -157,8 +177,22 @@ export class Wording {
     return t(`assistant.call.${state}`, { day: this.day(item.closesOn) });
   }
 
+  /** What became of a call that is no longer open. `sequels` are the items that refer to it. */
+  private outcome(item: GazetteItem, sequels: GazetteItem[]): string | undefined {
+    const { t } = this;
+    if (item.nature !== "call" || item.annulled || isOpenCall(item, this.today)) return undefined;
+    const results = sequels.flatMap(({ nature, gazetteRef: reference, publishedOn }) =>
+      nature === "award" || nature === "unfilled"
+        ? `${t(`assistant.natures.${nature}`)} (${t("assistant.item.source", { reference, day: this.day(publishedOn) })})`
+        : [],
+    );
+    return results.length > 0
+      ? t("assistant.item.results", { results: results.join("; ") })
+      : t("assistant.item.noResult");
+  }
+
   /** Leads with the places, those asked for first, and the closing date. A decree's title names the holder, so no title is used. */
-  item(item: GazetteItem, askedPlaces: string[]): string {
+  item(item: GazetteItem, askedPlaces: string[], sequels: GazetteItem[]): string {
     const { t, language } = this;
     const named =
       item.places.length > 0
@@ -183,6 +217,7 @@ export class Wording {
     return sentences(
       `${places || nowhere}: ${this.term(item)}.`,
       `${source}${details.length > 0 ? ` (${details.join(", ")})` : ""}.`,
+      this.outcome(item, sequels),
       item.reading === "partial" && t("assistant.item.partial"),
     );
   }

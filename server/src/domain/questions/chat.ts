@@ -2,20 +2,21 @@
 // question which has it is refused rather than answered without it. Model-labelled.
 
 const PHRASES = `
-  buen{os días,as tardes,as noches,as,o}|qué tal|un saludo|de antemano|a ver|es que|o sea|a ser posible|ahora mismo|a día de hoy
-  en este momento|en estos momentos|en la actualidad|de momento|por ahora|en total|al mes|a fin de mes|más o menos|lo que sea
+  buen{os días,as tardes,as noches,as,o}|qué tal|un saludo|de antemano|a ver|es que|o sea|a ser posible|ahora mismo|{a,al} día de hoy
+  en este momento|en estos momentos|en la actualidad|de momento|por ahora|en total|al mes|a fin de mes|lo que sea
   {,más} {información,info,detalles,datos} {sobre,de,del,acerca}|no {sé,se} {si,qué,cuál,cuáles,dónde}|no tengo claro
   no {encuentro,veo}|no me importa|me da igual|no estoy segur{o,a}|cambiar de aires|cambio de aires|dar el salto|por ahí
-  {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera|si fuera|si me fuera
+  {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera
   servicio exterior|administración {,pública,del estado,general del estado,civil del estado}|del estado|función pública|empleado público
   {vivo,vivimos,estoy,trabajo,destinado,destinada,que,con,a,de,desde,en} madrid|{than,to,with,in} madrid|servicios centrales
   {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
+  cada {uno,una,mes}|{un,una} {compañero,compañera,amigo,amiga}|cuántas veces|how many times
   régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
   al año|por año|este verano|{el,en} verano|{a,per} year|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
   {no tengo,tengo,} ni idea|tom{ar,é,ado} posesión|{se me,} acaba el tiempo|{un,algún,mucho,poco de,hace} tiempo|por fin|por cierto
   {unos,muchos,varios,un par de} años|hace poco|de nuevo|otra vez|a lo mejor|tal vez|en principio|en concreto|en realidad|la verdad
-  por casualidad|lo antes posible|cuanto antes|sobre todo|por lo menos|nada más|{algo,alguno,alguna} más|no estoy al día
+  por casualidad|lo antes posible|cuanto antes|sobre todo|nada más|{algo,alguno,alguna} más|no estoy al día
   {soy,es} nuev{o,a}|primera vez|mi {primer,próximo,siguiente} {destino,puesto}|a {mi,nuestro} alcance|para mi {perfil,categoría}
   no {me aclaro,lo encuentro,lo sé,recuerdo,me acuerdo,conozco}|no {idea,clue}|not know|by {any chance,the way}|a {bit,while}
   {a few,some,many} years|my {first,next} {post,posting}|first time|{m,am} new|tired of|fed up|find out|look up
@@ -26,10 +27,10 @@ const PHRASES = `
 const WORDS = `
   hey oye mira perdona perdone perdón disculpa disculpe saludos muchas mil porfa porfavor favor pf vale pues entonces
   bien ok q k xq pa ay tb sí si ya aún todavía también además igual igualmente así aquí acá tan tanto muy bastante algo
-  cuánto cuánta cuántos cuántas adónde cual porque aunque mientras según hacia dentro acerca respecto tras
+  cuánto cuánta cuántos cuántas adónde cual porque aunque mientras acerca respecto
   este esto ese esa eso esos esas aquel ello él ella nos te tu tus usted ustedes nosotros nosotras nuestro nuestra mí conmigo
-  uno cada cualquier cualquiera ningún ninguna ninguno varios varias demás misma mismos únicamente solamente sólo exactamente
-  aproximadamente aprox concretamente preferiblemente preferentemente especialmente realmente simplemente
+  uno cualquier cualquiera ningún ninguna ninguno varios varias únicamente solamente sólo exactamente
+  concretamente preferiblemente preferentemente especialmente realmente simplemente
   ser sería serían siendo sido somos eres era fue fueron estar estoy estamos estás estaba estaría estado haber he has ha hemos han
   había habría hubo hayan habido tener tenemos tienes tenéis tenía tendría tenga tengan teniendo llevo llevamos
   quería querría queremos quiere quieren quisiéramos gustaría gusta gustan encantaría encanta apetece apetecería deseo desearía
@@ -40,43 +41,57 @@ const WORDS = `
   decir decirme dices dígame di dar darme das dan da indicar indicarme indícame indica enseñar enseñarme enséñame enseñas
   mostrar mostrarme muestras listar lístame pasar pasarme pásame pasas sacar sácame búscame buscarme cuéntame háblame
   explícame informarme infórmame calcula calcúlame calcular calcularme estimar estimación compara comparar compárame comparado
-  comparada comparación frente dice pone resumen resume
+  comparada comparación dice pone resumen resume
   voy vamos va van iría vaya fuese salir pedir pido solicitar solicitarlo solicitarla presentar presentarme presentación
   solicitud solicitudes instancia instancias optar acceder concursar participar apuntarme echar conseguir obtener ocupar cubrir
   ofrece ofrecen ofrecéis aparece aparecen figura figuran consta constan sale salen queda quedan quedado quedaron quedó
   sigue siguen encuentra encuentran corresponde corresponden encaja encajan adscritos adscritas adscrito admiten admite
   aptos aptas ubicados ubicadas situados situadas incluye incluyen cuenta dispone hace hacen hecho
-  dieron dado dio llevó cubierto cubiertos cubiertas cubre provisión sistema procedimiento vía
-  actual actuales existentes consolidado consolidada antigüedad age muface aprobé oposición recién acabo aprobar
-  casado casada soltero soltera familia alguien persona gente caso tipo tipos cosa cosas vez número cantidad importe cuantía
+  dieron dado dio llevó cubre provisión sistema procedimiento vía
+  actual actuales existentes consolidado consolidada antigüedad age muface aprobé acabo aprobar
+  alguien persona caso tipo tipos cosa cosas vez número cantidad importe cuantía
   mensual mensuales anual anuales dinero euros total país países ciudad ciudades zona región área continente sitio sitios lugar lugares
-  español española españoles españolas fecha código referencia datos detalle detalles ficha plataforma app vida
-  harto harta cansado cansada ilusión ganas idea verdad cierto vistazo ojo ojeada temporada etapa experiencia aventura cambio
-  compañero compañera compañeros amigo amiga colega rumor rumores veces ranking clasificación relación tabla orden panorama
+  español española españoles españolas fecha código referencia datos detalle detalles ficha plataforma app
+  harto harta cansado cansada ilusión ganas idea verdad cierto vistazo ojo ojeada
+  ranking clasificación relación tabla orden panorama
   situación tema asunto cuestión respuesta noticia noticias interés perfil posibilidad alternativas ejemplo ejemplos
   estimado estimados estimada señores saludo abrazo cordial atentamente amable agradecido agradecida encantado genial perfecto
   estupendo guay vaya venga anda ah eh uf jaja claro obviamente básicamente sinceramente finalmente quizá quizás ojalá acaso
-  justo casi apenas siempre luego después incluso encima tampoco rápido rápidamente breve exacto exacta concreto concreta
-  aproximado aproximada completa completo entera entero distintos distintas diferentes posibles totales tantos unas pocos muchos
+  rápido rápidamente breve exacto exacta concreto concreta
+  aproximado aproximada completa completo entera entero posibles totales tantos unas
   dicho dijo dijeron dicen digo digas dirías oído oí leído leí visto vi veo ve vemos viendo sé sepa sabía sabido supongo entiendo
   creo parece parecen quiera quisiese pudiera pudieras pudiese podido tuviera tuviese tuve hubiera estuviera haría hago haces
   encuentro encuentras cuentas muestre muestran asciende ascienden supone suponen sirve sirven viene vienen pida pidiendo
-  trying try tried heard told think thought believe guess curiosity colleague friend rumour true idea ideas overview summary
-  ranking sort order ordered anywhere everywhere somewhere worldwide times ever always actually basically honestly finally
-  quick quickly exact approximate full complete whole different possible kindly appreciate appreciated grateful great cool
+  trying try tried heard told think thought believe guess curiosity true idea ideas overview summary
+  ranking sort order ordered anywhere everywhere somewhere worldwide ever actually basically honestly finally
+  quick quickly exact approximate full complete whole possible kindly appreciate appreciated grateful great cool
   sorry excuse dear regards question questions query example examples keen eager hope hoped plan plans planned decided
   consider explore exploring browse checking finding found seen read saw asking ask answer explain share provide
   display showing needed needs wanting loved prefer preferably ideally suit suits match matches matching fits covering cover
   includes include including comes come goes gets gives mention mentions mentioning involving concerning related
-  hi hello thanks cheers okay so well just also too still yet already really very quite maybe perhaps exactly roughly approximately
-  m s d ve ll re you your me our they their he she his her its this these those them one ones something anything each every
-  if expect expecting yearly annual how whether because about around into within across regarding per like such here
+  hi hello thanks cheers okay so well just also too still yet already really very quite maybe perhaps exactly
+  m s d ve ll re you your me our they their he she his her its this these those them one ones something anything
+  if expect expecting yearly annual how whether because about into within across regarding per like such here
   been being had having did doing can could would will should might get got getting give tell see know need wanted wants wish
   love hoping hope thinking considering planning interested wondering wonder curious look search searching seeking help check
   apply applying application applications submit take calculate estimate compare compared say says going went
-  exist exists offered listed located based suitable eligible qualify fit left remain remaining filled
+  exist exists offered listed located based suitable eligible qualify fit remain remaining
   current existing overseas country countries city cities place places region area number amount monthly money kind type
-  someone person official officer married single seniority date code reference details life living`;
+  someone person official officer seniority date code reference details
+  piden pide exigen exige necesaria necesario estaban hubiese tendrían tengáis dirigidos dirigidas presentarse irse mío
+  nowadays interest pick choose elegir escoger temporada etapa aventura vida life living`;
+
+/**
+ * Harmless in a remark ("un compañero me lo ha dicho"), but beside a condition they change what is asked ("puestos
+ * cubiertos", "casi 900 euros"). They pass only in a clause that asks for nothing.
+ */
+export const SMALL_TALK = `
+  hacia dentro tras según demás misma mismos cada aproximadamente aprox casi apenas siempre luego después incluso encima tampoco justo
+  cubierto cubiertos cubiertas familia gente experiencia cambio distintos distintas diferentes pocos muchos recién veces rumor rumores
+  amigo amiga colega compañero compañera compañeros oposición frente casado casada soltero soltera
+  around roughly approximately different filled left each every friend colleague rumour married single times always`
+  .trim()
+  .replace(/\s+/g, "|");
 
 /** Regular verbs of asking, wishing and telling. */
 const VERBS = `
@@ -105,3 +120,9 @@ export const EVERYDAY_WORDS =
   `playa clima médico medicina seguro seguridad colegio comercio cocina comida concierto
   cultura carrera consumo visitar visita viaje viajar turista piscina partido cuarto portero cantante contrato
   sanitario guerra centro perro visas beach school safety secure police polite salad plant`.split(/\s+/);
+
+/** Posts that people know by name. Where the data has none, the answer is that there is none. */
+export const POST_NAMES =
+  `cónsul vicecónsul canciller embajador agregado consejero secretario ministro director subdirector
+  coordinador delegado inspector interventor abogado magistrado analista traductor intérprete cajero contable archivero
+  informático auxiliar administrativo ordenanza conductor asesor`.split(/\s+/);

@@ -15,6 +15,8 @@ export interface Question {
   top?: number;
   /** Which figure of a city. */
   metric?: CityMetric;
+  /** Whether it asks what the posts require. */
+  requirements?: boolean;
   /** What the asker said of themselves, for an estimate. */
   person: { triennia?: number } & Partial<Pick<Situation, "children" | "scheme">>;
 }
@@ -37,6 +39,11 @@ export function canOrder(subject: Subject, { by }: Order): boolean {
   if (subject === "gazette") return by === "published" || by === "closing";
   if (subject === "jobs") return by === "closing";
   return subject === "cities" ? by === "figure" : by !== "figure" && by !== "published";
+}
+
+/** "Puedo optar" asks which posts suit the asker as much as which are open. */
+export function asksWhatIsPossible(condition: Condition): boolean {
+  return asksState(condition, "open") && /pued|can/i.test(condition.text);
 }
 
 export function asksState({ type, anyOf, negated }: Criterion, state: string): boolean {

@@ -1,6 +1,7 @@
 // Cuts a question into the conditions that search reads and the cues that the assistant reads.
 // Every word must be one or the other, or it is reported as not understood.
 import {
+  carriesNegation,
   foldInPlace,
   overlap,
   SMALL_WORDS,
@@ -10,18 +11,12 @@ import {
   type Piece,
   type Query,
   type Reader,
-  type Span,
   type Token,
 } from "@destinos/core";
 import { readDates } from "../typedDates.ts";
-import { EVERYDAY_WORDS } from "./chat.ts";
-import { CORRECTABLE, CUES, type CueName } from "./cues.ts";
-
-export interface Cue extends Span {
-  names: CueName[];
-  /** The number before it, as in "tres trienios". */
-  count?: number;
-}
+import { EVERYDAY_WORDS, POST_NAMES } from "./chat.ts";
+import { CORRECTABLE, CUES, type Cue, type CueName } from "./cues.ts";
+import { doubtsIn, dropOutcomeOfNamedCall } from "./doubts.ts";
 
 export interface Reading extends Omit<Query, "locked"> {
   text: string;
@@ -32,6 +27,7 @@ export interface Reading extends Omit<Query, "locked"> {
 
 const cueSpeller = new Speller(CORRECTABLE);
 const EVERYDAY_STEMS = new Set(EVERYDAY_WORDS.map((word) => stemOf(foldInPlace(word))));
+const POST_STEMS = new Set(POST_NAMES.map((word) => stemOf(foldInPlace(word))));
 const NUMBER_WORDS = [
   "cero un dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince".split(" "),
   "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen".split(" "),
@@ -90,18 +86,34 @@ function continuesName(text: string, piece: Piece, pieces: Piece[]): boolean {
   );
 }
 
-/** The longest cue at a token. A place, a term or a figure beats a cue that is no longer than it. */
+/** Whether search would start a condition here: at a place, a term, a figure, or a negation that reaches one. */
+function startsCondition(text: string, piece: Piece, pieces: Piece[]): boolean {
+  if (piece.meaning !== "not") return typeof piece.meaning === "object" && !isWords(piece);
+  const next = pieces.find(({ start, meaning }) => start >= piece.end && typeof meaning === "object");
+  return next !== undefined && carriesNegation(text.slice(piece.end, next.start));
+}
+
+/** The rule that keeps conditions from being lost: no cue takes a word that starts one, unless it is to refuse. */
+function mayTake(text: string, cue: Cue, pieces: Piece[]): boolean {
+  if (/[,.;?!]/.test(text.slice(cue.start, cue.end))) return false;
+  const under = pieces.filter((piece) => overlap(piece, cue));
+  const [first] = under;
+  if (!first || first.start < cue.start) return false;
+  if (cue.names.includes("foreign") && first.end < cue.end) return true;
+  if (under.some(({ end }) => end > cue.end)) return false;
+  if (under.length === 1 && continuesName(text, first, pieces)) return false;
+  // The "menos" of "¿dónde se cobra menos en Asia?" is the order, and does not leave Asia out.
+  const isOrder = ({ meaning }: Piece): boolean => meaning === "not" && cue.names.includes("low");
+  return under.every((piece) => isOrder(piece) || !startsCondition(text, piece, pieces));
+}
+
+/** The longest cue that may be taken at a token. */
 function cueAt(text: string, tokens: Token[], at: number, pieces: Piece[]): Cue | undefined {
   const words = tokens.map(({ word }) => word);
   for (let found; (found = CUES.longestAt(words, at)); words.length = at + found.length - 1) {
     const span = { start: tokens[at]?.start ?? 0, end: tokens[at + found.length - 1]?.end ?? 0 };
-    const under = pieces.filter((piece) => overlap(piece, span));
-    const [only] = under.length === 1 ? under : [];
-    const cutsPiece = under.some(({ start, end }) => start < span.start || end > span.end);
-    const isCondition =
-      typeof only?.meaning === "object" && (!isWords(only) || continuesName(text, only, pieces));
-    const spansSentences = /[,.;?!]/.test(text.slice(span.start, span.end));
-    if (!cutsPiece && !isCondition && !spansSentences) return { ...span, names: found.meanings[0] ?? [] };
+    const cue = { ...span, names: found.meanings[0] ?? [] };
+    if (mayTake(text, cue, pieces)) return cue;
   }
   return undefined;
 }
@@ -130,14 +142,34 @@ function takeCues(text: string, tokens: Token[], pieces: Piece[]): Cue[] {
 
 /** Drops Rabat from "estoy en Rabat, ¿qué hay en Lima?", and the concurso from "de cara al concurso". */
 function dropAsides(text: string, cues: Cue[], pieces: Piece[]): void {
-  const isAskedAbout = /\b(aqui|aca|here)\b/.test(foldInPlace(text));
+  const isAskedAbout = /\b(aqui|aca|alli|alla|ahi|here|(go|move|work|live|posts?|postings?) there)\b/.test(
+    foldInPlace(text),
+  );
   for (const cue of cues.filter(({ names }) => names.includes("aside"))) {
     const next = pieces.find((piece) => piece.start >= cue.end && piece.meaning !== "idle");
+    // The asker's own town is seldom one of ours.
+    if (next?.meaning === "unknown" && /^ \p{Lu}\p{Ll}+$/u.test(text.slice(cue.end, next.end)))
+      next.meaning = "idle";
     if (typeof next?.meaning !== "object" || !["place", "procedure", "kind"].includes(next.meaning.type))
       continue;
     const isNext = tokensOf(text.slice(cue.end, next.start)).every(({ word }) => SMALL_WORDS.has(word));
     if (isNext && !(isAskedAbout && next.meaning.type === "place")) next.meaning = "idle";
   }
+}
+
+/** "Nuevas" and "primera" are an order where they are said of the gazette's items. */
+function takeItemOrders(text: string, pieces: Piece[]): Cue[] {
+  return pieces.flatMap((piece, at): Cue[] => {
+    const { start, end } = piece;
+    const isOfItems = [pieces[at - 1]?.meaning, pieces[at + 1]?.meaning].some(
+      (meaning) => typeof meaning === "object" && ["kind", "nature", "procedure"].includes(meaning.type),
+    );
+    const word = text.slice(start, end);
+    const isFirst = /^(primera?|first)$/i.test(word) && !/\b(clos|cierr|venc)/i.test(text);
+    if (!isOfItems || !(isFirst || /^(nuev[oa]s?|new)$/i.test(word))) return [];
+    piece.meaning = "idle";
+    return [{ start, end, names: isFirst ? ["oldest", "one"] : ["newest"] }];
+  });
 }
 
 /** Takes the number out of "los 3 mejor pagados" and "top 5". */
@@ -156,20 +188,32 @@ function takeTop(text: string, cues: Cue[], pieces: Piece[]): number | undefined
   return undefined;
 }
 
+/** A post's name that no row has is still a condition, which nothing meets. */
+function readPostNames(tokens: Token[], pieces: Piece[]): void {
+  for (const token of tokens.filter(({ word }) => POST_STEMS.has(stemOf(word)))) {
+    const piece = pieces.find((one) => overlap(one, token));
+    if (piece?.meaning === "unknown") piece.meaning = { type: "words", anyOf: [[token.word]], whole: true };
+  }
+}
+
 export function readWords(typed: string, reader: Reader, today: string): Reading {
   const text = typed
     .normalize("NFC")
     .replace(/\s+/g, " ")
     .replace(/\b(?:do|does|is|are)n['’]t\b/gi, "not");
-  const cut = reader.cut(text, { today, whole: true, readDates, ownWords: (word) => CUES.words.has(word) });
+  const ownWords = (word: string): boolean => CUES.words.has(word) || POST_STEMS.has(stemOf(word));
+  const cut = reader.cut(text, { today, whole: true, readDates, ownWords });
   const tokens = tokensOf(text);
+  readPostNames(tokens, cut.pieces);
   const corrections = settleSlips(text, tokens, cut);
-  const cues = takeCues(text, tokens, cut.pieces);
+  const orders = takeItemOrders(text, cut.pieces);
+  const others = tokens.filter((token) => !orders.some((order) => overlap(order, token)));
+  const cues = [...takeCues(text, others, cut.pieces), ...orders];
   dropAsides(text, cues, cut.pieces);
+  dropOutcomeOfNamedCall(text, cut.pieces);
   const top = takeTop(text, cues, cut.pieces);
   const { conditions, unknown } = reader.join(text, cut.pieces, true);
-  const foreign = cues.filter(({ names }) => names.includes("foreign"));
-  unknown.push(...foreign.map(({ start, end }) => text.slice(start, end)));
+  unknown.push(...doubtsIn(text, cues, cut.pieces).map(({ start, end }) => text.slice(start, end)));
   return { text, cues, top, conditions, corrections, unknown };
 }
 

@@ -1,7 +1,8 @@
 // What a question is about, and in which order it wants its rows.
 import { fold, stemOf, type CityMetric, type Condition } from "@destinos/core";
+import type { Cue } from "./cues.ts";
 import { asksState, isAboutItems, type Order, type Subject } from "./question.ts";
-import { cuesNamed, hasCue, type Cue, type Reading } from "./reading.ts";
+import { cuesNamed, hasCue, type Reading } from "./reading.ts";
 
 export function metricOf(reading: Reading): CityMetric | undefined {
   if (hasCue(reading, "quality")) return "qualityOfLife";
@@ -106,6 +107,12 @@ export function subjectOf(reading: Reading): Subject | undefined {
   const comparesSum = reading.conditions.some(({ type }) => type === "allowance");
   if (!comparesSum && cuesNamed(reading, "pay").some((cue) => cue !== ranksBy)) return "pay";
   if (hasCue(reading, "holders") && !ranksBy) return "holders";
+  if (
+    hasCue(reading, "requirements") &&
+    reading.conditions.length > 0 &&
+    !reading.conditions.some(isAboutItems)
+  )
+    return "postings";
   if (asksForGazette(reading)) return "gazette";
   if (hasCue(reading, "postings", "work")) return "postings";
   const asksFigure = hasCue(reading, "allowance", "level", "ours");

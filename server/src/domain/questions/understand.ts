@@ -2,6 +2,7 @@
 import { distinct, fold, MAX_TRIENNIA, type Condition, type Criterion, type Span } from "@destinos/core";
 import {
   asksState,
+  asksWhatIsPossible,
   canApply,
   canOrder,
   implied,
@@ -40,7 +41,8 @@ function keptFrom(previous: Question, conditions: Condition[], subject: Subject)
   const family = ({ type }: Condition): string => (type === "nature" ? "kind" : type);
   const replaces = (fresh: Condition, old: Condition): boolean => {
     if (family(fresh) !== family(old)) return false;
-    if (fresh.type !== "state" || old.type !== "state") return !fresh.negated && !old.negated;
+    if (fresh.type !== "state" || old.type !== "state")
+      return (!fresh.negated && !old.negated) || JSON.stringify(fresh.anyOf) === JSON.stringify(old.anyOf);
     const isTerm = (state: string): boolean => state === "open" || state === "closed";
     return fresh.anyOf.some((a) => old.anyOf.some((b) => a === b || (isTerm(a) && isTerm(b))));
   };
@@ -72,18 +74,38 @@ function repeatsSubject(condition: Condition, subject: Subject, reading: Reading
   if (subject === "jobs") return isOpen || asksState(condition, "vacant") || condition.type === "kind";
   if (subject === "holders")
     return condition.type === "nature" && condition.anyOf.every((one) => /award|appointment/.test(one));
+  // What a call offers is vacant, whatever the staffing list says today.
+  if (subject === "gazette" && asksState(condition, "vacant"))
+    return (
+      hasCue(reading, "gazette", "deadline", "newest") ||
+      reading.conditions.some(({ type }) => type === "kind")
+    );
   // "¿Hasta cuándo puedo pedirlo?" is also answered by the day on which it closed.
-  return isOpen && hasCue(reading, "deadline") && /pued|can/i.test(condition.text);
+  return asksWhatIsPossible(condition) && hasCue(reading, "deadline");
 }
 
 /** What the cues ask of the rows: a deadline is a call's, and only what is open can close soon. */
-function impliedBy(reading: Reading, subject: Subject, conditions: Condition[]): Condition[] {
+function impliedBy(
+  reading: Reading,
+  subject: Subject,
+  conditions: Condition[],
+  isOrdered: boolean,
+): Condition[] {
   const added: Criterion[] = [];
   const has = (...types: Condition["type"][]): boolean => conditions.some(({ type }) => types.includes(type));
-  if (subject !== "jobs" && hasCue(reading, "soonest") && !conditions.some((one) => asksState(one, "open")))
+  // A deadline that is not said to be some call's is that of the open ones.
+  const namesCall =
+    isOrdered ||
+    hasCue(reading, "past") ||
+    has("place", "words", "reference", "published", "closes", "state", "nature");
+  const meansOpen =
+    hasCue(reading, "soonest") || (subject === "gazette" && hasCue(reading, "deadline") && !namesCall);
+  if (subject !== "jobs" && meansOpen && !conditions.some((one) => asksState(one, "open")))
     added.push({ type: "state", anyOf: ["open"] });
   const meansCalls =
-    hasCue(reading, "deadline", "call", "soonest", "postings") ||
+    hasCue(reading, "deadline", "call", "soonest") ||
+    cuesNamed(reading, "postings").some(({ names }) => !names.includes("plain")) ||
+    reading.conditions.some((one) => asksState(one, "vacant")) ||
     conditions.some(
       (one) =>
         one.type === "state" ||
@@ -102,7 +124,9 @@ function withPlacesCompared(conditions: Condition[]): Condition[] {
   const isNested =
     places.some((place) => place.anyOf.some(({ city }) => city)) &&
     places.some((place) => place.anyOf.some(({ city }) => !city));
-  if (!first || isNested) return conditions;
+  const hasRegion = places.some((place) => place.anyOf.some(({ region }) => region));
+  if (!first || isNested || (hasRegion && places.some((place) => place.anyOf.some(({ region }) => !region))))
+    return conditions;
   const others = conditions.filter((one) => !places.some((place) => place === one));
   return [{ ...first, anyOf: places.flatMap(({ anyOf }) => anyOf) }, ...others];
 }
@@ -123,6 +147,8 @@ function personIn(reading: Reading): Question["person"] {
 function strayCues(reading: Reading, subject: Subject): Span[] {
   if (subject === "cities") return cuesNamed(reading, "pay", "holders", "deadline");
   const stray = cuesNamed(reading, "housing", "food");
+  if (subject !== "postings") stray.push(...cuesNamed(reading, "requirements"));
+  if (subject === "holders") stray.push(...cuesNamed(reading, "call", "deadline"));
   const asksWhen = ({ start }: Span): boolean => /(^|[¿.,?!] ?|\by )$/.test(reading.text.slice(0, start));
   if (subject === "postings" || subject === "pay") stray.push(...cuesNamed(reading, "when").filter(asksWhen));
   // A sum is compared with the specific allowance, which "un sueldo de más de 3.000 €" does not mean.
@@ -144,7 +170,7 @@ export function understand(words: Reading, previous: Question | null, today: str
   const asksSomething =
     Boolean(stated ?? order) ||
     reading.conditions.length > 0 ||
-    hasCue(reading, "ours", "level", "allowance", "one") ||
+    hasCue(reading, "ours", "level", "allowance", "one", "requirements") ||
     Object.keys(person).length > 0;
   const followsUp = previous !== null && isFollowUp(reading, stated);
   const before = followsUp && asksSomething ? previous : undefined;
@@ -170,8 +196,12 @@ export function understand(words: Reading, previous: Question | null, today: str
     one.type === "published" && one.anyOf.every(({ min = "" }) => min > today);
   // "No anuladas" is about what became of a call, which is another item than the call.
   const deniesOutcome = (one: Condition): boolean => one.type === "nature" && one.negated === true;
+  // The staffing list says what is vacant on its own date, and not what was in 2024.
+  const isPastVacancy = (one: Condition): boolean => subject === "gazette" && asksState(one, "vacant");
   const stray = [
-    ...own.filter((one) => !canApply(subject, one) || isAhead(one) || deniesOutcome(one)),
+    ...own.filter(
+      (one) => !canApply(subject, one) || isAhead(one) || deniesOutcome(one) || isPastVacancy(one),
+    ),
     ...strayCues(reading, subject),
   ];
   // "El último embajador" is the one that an answer about holders gives first.
@@ -182,7 +212,7 @@ export function understand(words: Reading, previous: Question | null, today: str
 
   const given = [
     ...(before ? keptFrom(before, own, subject) : []),
-    ...(subject === "cities" ? withPlacesCompared(own) : own),
+    ...(subject === "cities" || subject === "pay" || order ? withPlacesCompared(own) : own),
   ];
   // Pay and holders are those of some post, and the question has named none.
   if ((subject === "pay" || subject === "holders") && given.length === 0 && !order && !before)
@@ -192,12 +222,13 @@ export function understand(words: Reading, previous: Question | null, today: str
   return {
     question: {
       subject,
-      conditions: [...impliedBy(reading, subject, given), ...given],
+      conditions: [...impliedBy(reading, subject, given, Boolean(ownOrder ?? earlierOrder)), ...given],
       order: ownOrder ?? earlierOrder,
       top:
         reading.top ??
         (hasCue(reading, "one") && !isLatestHolder ? 1 : !order && earlierOrder ? before?.top : undefined),
       metric: metricOf(reading) ?? before?.metric,
+      ...(hasCue(reading, "requirements") && { requirements: true }),
       person: { ...before?.person, ...person },
     },
   };
