@@ -134,6 +134,8 @@ export class App {
 }
 
 export const test = base.extend({
+  /** Tests that change the sandbox's data set this. Playwright then runs them on other workers, with other sandboxes. */
+  changesData: [false, { option: true, scope: "worker" }],
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
   sandbox: [({}, provide) => withSandbox(provide), { scope: "worker", timeout: 300_000 }],
   baseURL: ({ sandbox }, provide) => provide(sandbox.url),

@@ -3,6 +3,8 @@ import { award, call } from "../server/testing/inventedPages.ts";
 import { writeItems } from "../server/testing/sourceFolder.ts";
 import { expect, test } from "./app.ts";
 
+test.use({ changesData: true });
+
 /** No staffing list has it: only the call makes it known. */
 const NEW_POST = {
   code: "7990001",

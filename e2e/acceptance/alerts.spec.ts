@@ -3,6 +3,8 @@ import { call } from "../../server/testing/inventedPages.ts";
 import { writeItems } from "../../server/testing/sourceFolder.ts";
 import { expect, FEATURED, test } from "../app.ts";
 
+test.use({ changesData: true });
+
 let lastReference = 995_000;
 
 /** A GO user stars a posting, and then a call for it is ingested. Gives what was sent to them. */

@@ -2,6 +2,8 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "../app.ts";
 
+test.use({ changesData: true });
+
 test("check 3: the salary estimate", async ({ app }) => {
   const file = join(app.sandbox.folder, "pay.csv");
   const original = readFileSync(file);

@@ -1,3 +1,4 @@
+import { catalogueSchema } from "@destinos/core";
 // The account on an iPhone's release build, which has no StoreKit module under Jest and so sells nothing, as Android's does.
 import * as AppleAuthentication from "expo-apple-authentication";
 import { fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
@@ -29,7 +30,7 @@ test("Apple's own button signs in with a nonce fetched before the tap, and passe
   let nonces = 0;
   const signIn = jest.fn(() => ({ code: "invalid_token", message: "" }));
   serverAnswers({
-    "GET /catalogue": CATALOGUE,
+    "GET /catalogue": catalogueSchema.parse(CATALOGUE),
     "GET /info": { ...INFO, providers: ["apple"] },
     "POST /auth/start": () => ({ nonce: `nonce-${++nonces}` }),
     "POST /auth/signin": signIn,
