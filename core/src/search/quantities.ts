@@ -14,9 +14,9 @@ const AT_MOST =
   "hasta|(?:como )?maximo(?: de)?|como mucho|no mas de|(?:que )?no (?:super(?:en?|an?)|pasen? del?)|no superior al?|igual o (?:inferior|menor) (?:al?|que)|" +
   "up to|at most|no more than|no higher than|maximum(?: of)?|<=";
 const ABOVE =
-  "(?:que )?super(?:en?|an?)|exceeding|mas del?|(?:superior|mayor)(?:es)? (?:al?|del?|que)|por encima del?|(?:more|higher|greater) than|above|over|>";
+  "(?:que )?super(?:en?|an?)|exceeding|mas alto que|mas del?|(?:superior|mayor)(?:es)? (?:al?|del?|que)|por encima del?|(?:more|higher|greater) than|above|over|>";
 const BELOW =
-  "(?:que )?no lleguen? a|menos del?|(?:inferior|menor)(?:es)? (?:al?|del?|que)|por debajo del?|(?:less|lower) than|below|under|<";
+  "(?:que )?no lleguen? a|mas bajo que|menos del?|(?:inferior|menor)(?:es)? (?:al?|del?|que)|por debajo del?|(?:less|lower) than|below|under|<";
 const BETWEEN = "entre|between";
 const OR_MORE =
   "o (?:superior(?:es)?|mas|mayor)|en adelante|(?:como )?minimo|(?:or|and) (?:higher|above|more|up|over)|" +
@@ -79,10 +79,12 @@ function amountOf(text: string): number {
 
 function allowances(parts: Parts): Criterion | null {
   const { name, nameAfter, before, figures = "" } = parts;
-  const yearly = parts.yearly !== undefined || /anual|annual|yearly/.test(name ?? "");
   const amounts = (figures.match(new RegExp(AMOUNT, "g")) ?? []).map(amountOf);
   const isComparedSum = before && amounts.every((amount) => amount >= 100) && !/^20\d\d\b/.test(figures);
   if (!name && !nameAfter && !/€|eur/.test(figures) && !isComparedSum) return null;
+  // The staffing list gives the allowance by the year, and none is this high by the month.
+  const isPlainlyYearly = Boolean(name ?? nameAfter) && amounts.every((amount) => amount >= 6000);
+  const yearly = parts.yearly !== undefined || /anual|annual|yearly/.test(name ?? "") || isPlainlyYearly;
   const monthly = amounts.map((amount) => (yearly ? amount / PAYMENTS_PER_YEAR : amount));
   const ranges = rangesOf(monthly, parts, 0.01);
   // "900 €" finds 900.45 €.

@@ -34,8 +34,8 @@ const PHRASES: [string, Criterion][] = [
     "abierto|convocatoria abierta|plazo abierto|en plazo|vigente|puedo solicitar|puedo pedir|" +
       "puedo presentarme|me puedo presentar|puede solicitar|puede pedir|pueden pedir|pueden solicitar|" +
       "puedo optar|puedo echar|plazo de solicitud abierto|en curso|están ofertando|se ofertan|están convocados|" +
-      "convocatoria activa|siguen activas|están activas|en vigor|puedo concursar|puedo apuntarme|puedo acceder|" +
-      "active call|ongoing|open|open call|can i apply|i can apply|accepting applications",
+      "convocatoria activa|siguen activas|están activas|en vigor|en marcha|no han cerrado|puedo concursar|puedo apuntarme|puedo acceder|" +
+      "active call|ongoing|can i still apply|open|open call|can i apply|i can apply|accepting applications",
     { type: "state", anyOf: ["open"] },
   ],
   ["cerrado|plazo cerrado|fuera de plazo|closed", { type: "state", anyOf: ["closed"] }],
@@ -52,7 +52,7 @@ const PHRASES: [string, Criterion][] = [
   ],
   // The general corps of the State's administration, each of which is one group.
   ["soy tac|cuerpo superior|administrador civil del estado", { type: "group", anyOf: ["A1"] }],
-  ["soy gestor|soy de gestión|cuerpo de gestión", { type: "group", anyOf: ["A2"] }],
+  ["soy gestor|soy técnico de hacienda|soy de gestión|cuerpo de gestión", { type: "group", anyOf: ["A2"] }],
   [
     "soy administrativo|para administrativos|como administrativo|cuerpo administrativo|cuerpo general administrativo|administrativo del estado",
     { type: "group", anyOf: ["C1"] },
@@ -77,7 +77,10 @@ const PHRASES: [string, Criterion][] = [
     "resultado|resuelto|resolvió|resolvieron|result|resolved|outcome",
     { type: "nature", anyOf: ["award", "unfilled"] },
   ],
-  ["desierto|declarado desierto|unfilled|left unfilled", { type: "nature", anyOf: ["unfilled"] }],
+  [
+    "desierto|declarado desierto|unfilled|left unfilled|sin adjudicar|no se cubrieron",
+    { type: "nature", anyOf: ["unfilled"] },
+  ],
   [
     "anulación|anulado|anuló|anularon|cancelado|annulment|annulled|cancelled",
     { type: "nature", anyOf: ["annulment"] },
@@ -117,7 +120,7 @@ const IDLE_PHRASES =
 /** They negate what follows, as the single words of NEGATIONS do. */
 const NEGATING_PHRASES =
   "other than|apart from|anywhere but|everywhere but|anything but|all but|instead of|rather than|" +
-  "aparte de|distinto de|distinto a|en vez de|en lugar de|a excepción de";
+  "aparte de|sin contar|sin incluir|not counting|not including|distinto de|distinto a|en vez de|en lugar de|a excepción de";
 
 export type Term = Criterion | "idle" | "not";
 

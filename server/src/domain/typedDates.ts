@@ -72,8 +72,8 @@ const DATE = [
 const ARTICLE = "(?:(?:el|la|los|las|the) )?";
 const DATES = new RegExp(
   "\\b(?:(?<closes>(?:cierra|vence|termina|acaba|finaliza)n?|clos(?:es?|ing)|deadlines?|due|expires?) |(?:publicad[oa]s?|published) )?" +
-    "(?:(?<since>desde|a partir del?|since|from)|(?<until>hasta|until|by)|(?<before>antes del?|before)|" +
-    "(?<after>despues del?|after)|(?<between>entre|between)|(?<during>en|del?|durante|in|on|during))? ?" +
+    "(?:(?<since>desde|a partir del?|since|from)|(?<until>hasta|until|by)|(?<before>antes del?|anterior(?:es)? al?|before)|" +
+    "(?<after>despues del?|posterior(?:es)? al?|after)|(?<between>entre|between)|(?<during>en|del?|durante|in|on|during))? ?" +
     `${ARTICLE}\\b(?<first>${DATE})\\b(?: (?<link>al?|hasta|to|until|y|and) ${ARTICLE}(?<last>${DATE})\\b)?(?<onwards> onwards?| en adelante)?`,
   "g",
 );

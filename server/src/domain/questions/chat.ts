@@ -2,8 +2,8 @@
 // question which has it is refused rather than answered without it. Model-labelled.
 
 const PHRASES = `
-  buen{os días,as tardes,as noches,as,o}|qué tal|un saludo|de antemano|a ver|es que|o sea|a ser posible|ahora mismo|{a,al} día de hoy
-  en este momento|en estos momentos|en la actualidad|de momento|por ahora|en total|al mes|a fin de mes|lo que sea
+  buen{os días,as tardes,as noches,as,o}|qué tal|un saludo|de antemano|a ver|es que|o sea|a {ser posible,poder ser}
+  en total|al mes|a fin de mes|lo que sea
   {,más} {información,info,detalles,datos} {sobre,de,del,acerca}|no {sé,se} {si,qué,cuál,cuáles,dónde}|no tengo claro
   no {encuentro,veo}|no me importa|me da igual|no estoy segur{o,a}|cambiar de aires|cambio de aires|dar el salto|por ahí
   {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera
@@ -12,16 +12,16 @@ const PHRASES = `
   {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
   cada {uno,una,mes}|{un,una} {compañero,compañera,amigo,amiga}|cuántas veces|how many times
-  régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
-  al año|por año|este verano|{el,en} verano|{a,per} year|fecha de publicación|el mundo|todo el mundo|toda la lista|orden{ado,ados,adas,ada} por
+  filled {by,through}|{cubierto,cubiertos,cubiertas} por|régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
+  al año|por año|este verano|{el,en} verano|{a,per} year|fecha de publicación|el mundo|todo el mundo|toda la lista
   {no tengo,tengo,} ni idea|tom{ar,é,ado} posesión|{se me,} acaba el tiempo|{un,algún,mucho,poco de,hace} tiempo|por fin|por cierto
   {unos,muchos,varios,un par de} años|hace poco|de nuevo|otra vez|a lo mejor|tal vez|en principio|en concreto|en realidad|la verdad
   por casualidad|lo antes posible|cuanto antes|sobre todo|nada más|{algo,alguno,alguna} más|no estoy al día
   {soy,es} nuev{o,a}|primera vez|mi {primer,próximo,siguiente} {destino,puesto}|a {mi,nuestro} alcance|para mi {perfil,categoría}
   no {me aclaro,lo encuentro,lo sé,recuerdo,me acuerdo,conozco}|no {idea,clue}|not know|by {any chance,the way}|a {bit,while}
   {a few,some,many} years|my {first,next} {post,posting}|first time|{m,am} new|tired of|fed up|find out|look up
-  good {morning,afternoon,evening}|thank you|in advance|right now|at the moment|at present|{a,per,each} month|in total
-  {,more} {information,info,details} {on,about}|not sure|let me know|how {many,much,about}|sorted by|the world
+  good {morning,afternoon,evening}|thank you|in advance|{a,per,each} month|in total
+  {,more} {information,info,details} {on,about}|not sure|let me know|how {many,much,about}|the world
   my {wife,husband,partner,family}|{foreign,civil} service|out there`;
 
 const WORDS = `
@@ -79,7 +79,8 @@ const WORDS = `
   current existing overseas country countries city cities place places region area number amount monthly money kind type
   someone person official officer seniority date code reference details
   piden pide exigen exige necesaria necesario estaban hubiese tendrían tengáis dirigidos dirigidas presentarse irse mío
-  nowadays interest pick choose elegir escoger temporada etapa aventura vida life living`;
+  nowadays interest pick choose elegir escoger pertenezco pertenecen pertenece inclusive cubren sube belong
+  everything mándame temporada etapa aventura vida life living`;
 
 /**
  * Harmless in a remark ("un compañero me lo ha dicho"), but beside a condition they change what is asked ("puestos
@@ -97,7 +98,7 @@ export const SMALL_TALK = `
 const VERBS = `
   buscar mirar preguntar consultar comentar interesar gustar encantar necesitar desear plantear valorar considerar pensar
   preparar ayudar indicar enseñar informar explicar detallar enumerar listar ordenar filtrar comparar calcular estimar revisar verificar
-  confirmar averiguar enterar orientar facilitar proporcionar enviar mandar pasar echar acabar llevar intentar dudar animar
+  confirmar averiguar enterar orientar facilitar proporcionar enviar pasar echar acabar llevar intentar dudar animar
   solicitar presentar optar concursar participar apuntar aspirar encajar figurar constar localizar esperar imaginar soñar
   agradecer apetecer pretender deber ofrecer corresponder responder existir decidir permitir admitir resumir añadir`;
 /** The future is left out: a question about what will happen has no answer here. */

@@ -19,13 +19,13 @@ const PHRASES = {
   postings: `{puesto,puestos} {,de trabajo}|plaza|plazas|destino|destinos|cargo|cargos|rpt|relación de puestos de trabajo
     post|posts|posting|postings|position|positions|role|roles|assignment|assignments|destination|destinations`,
   "postings plain":
-    "hay algo|qué {hay,tenéis,tienes} en|what {is there,do you have} in|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
+    "{hay,no hay} {algo,nada}|qué {hay,tenéis,tienes} en|what {is there,do you have} in|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
   ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|working
     traslado|trasladarme|destinad${OAS}|posted|transfer|disponible|disponibles|available`,
   gazette: `boe|boletín {,oficial,oficial del estado}|gazette|publicad${OAS}|publicación|publicaciones|publicó
     publicaron|published|publications|{ha,han} salido|salió|salieron|{came,come} out|novedades|ha sacado|what {s,is} new|{algo,hay de} nuevo`,
   "gazette call": `convocó|convocaron|convocan|convoca|han sacado|sacaron|ofertad${OAS}|advertised`,
-  deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|cuándo {,se} ${CLOSES}|último día
+  deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|cuándo {,se} ${CLOSES}|${CLOSES} el plazo|último día
     cuánt{o tiempo,os días} {queda,quedan,tengo,me queda,me quedan}|deadline|deadlines|closing {date,dates}|until when
     last day|how long do i have|close|closes|a tiempo|in time to|too late|due|expire|expires`,
   "deadline past": "cuándo {,se} {cerró,cerraron,terminó,acabó,venció}",
@@ -41,7 +41,7 @@ const PHRASES = {
   work: "oferta|ofertas|empleo|empleos|trabajo|trabajos|job|jobs|offer|offers|hiring|contratan|contratando|buscan|necesitan|recruiting|recruit",
   holders: `quién|quiénes|titular|titulares|ocupa|ocupan|ocupaba|ocupó|ocupado|ocupante|ocupantes|desempeña|desde cuándo
     {cómo,} se llama|qué persona|name the|nombre {del,de la}|al frente|dirige|antecesor|antecesora|predecesor|predecesores|historial
-    {cuánto,cuánto tiempo,cuántos años} {lleva,llevan}|how long has|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|runs|leads|in charge|name of the|since when|predecessor`,
+    {cuánto,cuánto tiempo,cuántos años} {lleva,llevan}|how long has|{estaba,estuvo,había,fue} antes|anterior|anteriores|sustituyó|quién ganó|who {won,got}|serving|previous|who|whom|holder|holders|holds|held|incumbent|occupies|heads|runs|leads|in charge|name of the|since when|predecessor`,
   cost: `{coste,costo,costes,nivel,carestía,precio} de {,la} vida|cuesta {vivir,la vida}|costaría vivir|precios
     cost of living|living {cost,costs}|cost to live|prices`,
   "cost low": `{,más} barat${OAS}|más {económica,económicas,asequible,asequibles}|asequible|asequibles|menos car${OAS}
@@ -62,6 +62,7 @@ const PHRASES = {
   low: `más baj${OAS}|mínim{o,a}|lowest|lower|de menor a mayor`,
   more: "más|alto|alta|altos|high|mayor|mayores|largest|biggest|mejor|mejores|most|more|best|better",
   less: "bajo|baja|bajos|low|menor|menores|más pequeño|smallest|peor|peores|least|less|worst",
+  "more sorted": `ordenad${OAS} por|{sorted,ordered,ranked} by`,
   "allowance high": `{mejor,mejores,más,bien} {pagad,remunerad,retribuid}${OAS}|más dinero|well paid|buen sueldo|good {pay,salary}|most money`,
   "allowance low": `{peor,menos} {pagad,remunerad,retribuid}${OAS}|${EARN} menos|menos {,se} ${EARN}|menos ${ALLOWANCE}
     menos ${SALARY}`,
@@ -102,6 +103,8 @@ const PHRASES = {
     cada cuánto|con qué frecuencia|how often|ocupados|ocupadas|quién es de|cuándo {sale,salen,sacan,convocan,se convoca,se convocan}
     {hay,tengo} que hacer|cuánto {tiempo,} {dura,se está}|cuánta gente|qué tiempo|what time|qué hora|why|how {to,do i,can i}
     {qué,which,what} {país,ciudad,country,city} {tiene,has} {más,the most,most} {puestos,plazas,vacantes,posts,postings}`,
+  "chat now": `ahora {,mismo}|actualmente|{a,al} día de hoy|en {este momento,estos momentos,la actualidad}|de momento|por ahora
+    {,right} now|currently|at {the moment,present}`,
   chat: CHAT,
   "chat smallTalk": SMALL_TALK,
 } as const;

@@ -1,6 +1,7 @@
 // Stretches of a question whose words are all known, but which would be answered as some other question.
 import {
   fold,
+  foldInPlace,
   LINKING_WORDS,
   overlap,
   tokensOf,
@@ -44,9 +45,18 @@ function conditionsAmong(pieces: Piece[]): Found[] {
 export function dropOutcomeOfNamedCall(text: string, pieces: Piece[]): void {
   const found = conditionsAmong(pieces);
   const isPlural = ({ start, end }: Span): boolean => /^\w+s\b/.test(fold(text.slice(start, end)));
+  const isTheOne = ({ start }: Span): boolean =>
+    /\b(la|el|del|the) (\w+ ){0,2}$/.test(fold(text.slice(0, start)));
+  const calls = found.filter(isCall);
+  // An older call's result for the same place must not pass for this one's.
+  const asksResult = found.some(
+    ({ meaning }) => meaning.type === "nature" && meaning.anyOf.includes("award"),
+  );
   const namesOne =
     found.some(({ meaning }) => meaning.type === "reference") ||
-    (datesOfDecidedCall(text, found).length > 0 && !found.filter(isCall).some(isPlural));
+    ((asksResult || datesOfDecidedCall(text, found).length > 0) &&
+      calls.some(isTheOne) &&
+      !calls.some(isPlural));
   if (namesOne) for (const piece of found.filter(isOutcome) as Piece[]) piece.meaning = "idle";
 }
 
@@ -133,6 +143,17 @@ function ownPosts(text: string, found: Found[]): Span[] {
   return found.filter((one) => one.meaning.type === "words" && isOwn(one));
 }
 
+/** "En la UE" may be its countries, and only the representation "ante la UE" has those words. */
+function unionAsPlace(text: string): Span[] {
+  const match =
+    /\b(en|(fuera|dentro) de|in|outside|within) (la|the) (ue|eu|union europea|european union)\b/.exec(
+      foldInPlace(text),
+    );
+  return match && !/reper|representa/i.test(text)
+    ? [{ start: match.index, end: match.index + match[0].length }]
+    : [];
+}
+
 /** What a question must be refused for. The pieces under its cues are idle by now. */
 export function doubtsIn(text: string, cues: Cue[], pieces: Piece[]): Span[] {
   const found = conditionsAmong(pieces);
@@ -143,6 +164,7 @@ export function doubtsIn(text: string, cues: Cue[], pieces: Piece[]): Span[] {
     ...datesOfTerm(text, cues, found),
     ...placesApart(text, cues, pieces),
     ...ownPosts(text, found),
+    ...unionAsPlace(text),
     ...openingHours(text, cues, found),
   ];
 }

@@ -32,6 +32,7 @@ const NUMBER_WORDS = [
   "cero un dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince".split(" "),
   "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen".split(" "),
 ];
+const KEY_ROWS = "qwertyuiop asdfghjkl zxcvbnm";
 const COUNTED: CueName[] = ["triennia", "children", "service", "years"];
 const RANKING: CueName[] = ["high", "low", "more", "less", "newest", "oldest"];
 
@@ -50,12 +51,19 @@ function soundOf(word: string): string {
   return sounds.replace(/qu|c/g, "k").replace(/(.)\1/g, "$1");
 }
 
+function areNeighbours([a = "", b = ""]: string): boolean {
+  return KEY_ROWS.includes(a + b) || KEY_ROWS.includes(b + a);
+}
+
 /** A search box may read "clima" as "Lima", because its user sees the rows. An answer needs to be surer. */
 function isLikelySlip(typed: string, read: string): boolean {
   const word = foldInPlace(typed);
   if (EVERYDAY_STEMS.has(stemOf(word))) return false;
   const sorted = (letters: string): string => [...letters].sort().join("");
   if (soundOf(word) === soundOf(read) || sorted(word) === sorted(read)) return true;
+  // A far key in a short word makes another word: "cubren" is not "cobren".
+  const changed = [...word].flatMap((letter, at) => (letter === read[at] ? [] : [letter + read[at]]));
+  if (word.length === read.length && word.length < 8 && !changed.every(areNeighbours)) return false;
   return word[0] === read[0] && (word.length > 5 || /^\p{Lu}\p{Ll}/u.test(typed));
 }
 
@@ -65,6 +73,7 @@ function settleSlips(text: string, tokens: Token[], cut: ReturnType<Reader["cut"
     const typed = text.slice(token.start, token.end);
     const piece = cut.pieces.find((one) => overlap(one, token));
     const proposed = cut.corrections.find((correction) => correction.typed === typed)?.read;
+    if (numberOf(token.word) !== undefined && !proposed) return [];
     if (!piece || CUES.words.has(token.word) || (!proposed && piece.meaning !== "unknown")) return [];
     const read = [proposed, cueSpeller.correct(token.word)].find((word) => word && isLikelySlip(typed, word));
     if (read !== proposed) piece.meaning = "unknown";

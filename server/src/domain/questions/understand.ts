@@ -98,8 +98,18 @@ function impliedBy(
     isOrdered ||
     hasCue(reading, "past") ||
     has("place", "words", "reference", "published", "closes", "state", "nature");
+  const asksCallsNow =
+    hasCue(reading, "now") &&
+    !isOrdered &&
+    !has("state", "published", "closes", "nature", "reference") &&
+    (hasCue(reading, "call") ||
+      conditions.some(
+        ({ type, anyOf }) => type === "procedure" || (type === "kind" && anyOf.includes("call")),
+      ));
   const meansOpen =
-    hasCue(reading, "soonest") || (subject === "gazette" && hasCue(reading, "deadline") && !namesCall);
+    hasCue(reading, "soonest") ||
+    (subject === "gazette" && hasCue(reading, "deadline") && !namesCall) ||
+    (subject === "gazette" && asksCallsNow);
   if (subject !== "jobs" && meansOpen && !conditions.some((one) => asksState(one, "open")))
     added.push({ type: "state", anyOf: ["open"] });
   const meansCalls =
@@ -182,11 +192,13 @@ export function understand(words: Reading, previous: Question | null, today: str
   if (reading.unknown.length > 0) return refusal(...reading.unknown);
   if (order && "names" in order) return refusal(textOf(order));
 
-  // A city's name alone does not make a question ours.
+  // A city's name alone does not make a question ours, nor does the "visado" that one needs to work there.
+  const hasTopic = reading.conditions.some(({ type }) => type === "words");
   const isOurs =
     Boolean(order) ||
     reading.conditions.some((one) => isTelling(one, reading)) ||
-    (reading.conditions.length > 0 && hasCue(reading, "ours", "level", "allowance"));
+    (reading.conditions.length > 0 &&
+      (hasCue(reading, "level", "allowance") || (hasCue(reading, "ours") && !hasTopic)));
   const inherited = before && (!order || canOrder(before.subject, order)) ? before.subject : undefined;
   const subject = stated ?? inherited ?? (isOurs ? "postings" : undefined);
   if (!subject) return refusal();
@@ -216,6 +228,9 @@ export function understand(words: Reading, previous: Question | null, today: str
   ];
   // Pay and holders are those of some post, and the question has named none.
   if ((subject === "pay" || subject === "holders") && given.length === 0 && !order && !before)
+    return refusal();
+  // "¿Qué puestos incluye?" asks for the posts of the call just shown, and not for every post.
+  if (subject === "postings" && given.length === 0 && !order && previous?.subject === "gazette")
     return refusal();
   const earlierOrder = before?.order && canOrder(subject, before.order) ? before.order : undefined;
   const ownOrder = isLatestHolder ? undefined : order;
