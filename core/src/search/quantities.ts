@@ -8,7 +8,7 @@ export type Found = Span & { criterion: Criterion };
 type Parts = Record<string, string | undefined>;
 
 const AT_LEAST =
-  "desde|a partir del?|al menos|por lo menos|como poco|(?:como )?minimo(?: de)?|no menos de|no inferior al?|" +
+  "desde|a partir del?|al menos|por lo menos|como poco|(?:como )?minimo(?: de)?|no menos de|no bajen? de|no inferior al?|" +
   "igual o (?:superior|mayor) (?:al?|que)|at least|no less than|minimum(?: of)?|from|>=";
 const AT_MOST =
   "hasta|(?:como )?maximo(?: de)?|como mucho|no mas de|(?:que )?no (?:super(?:en?|an?)|pasen? del?)|no superior al?|igual o (?:inferior|menor) (?:al?|que)|" +

@@ -4,13 +4,26 @@ import { FOREIGN_MINISTRY, ministryName } from "../ministries.ts";
 import { LINKING_WORDS } from "../text.ts";
 import { Lexicon } from "./lexicon.ts";
 import type { Criterion } from "./query.ts";
+import type { Region } from "./regions.ts";
 import { stemOf } from "./words.ts";
 
 function words(...alternatives: string[]): Criterion {
   return { type: "words", anyOf: alternatives.map((text) => text.split(" ")), whole: true };
 }
 
+/** A continent's adjective is a place only beside such a noun: "Unión Europea" is an office's name. */
+function continent(region: Region, spanish: string, english: string): [string, Criterion] {
+  const phrases = [
+    ...["ciudad", "ciudades", "país", "países"].map((noun) => `${noun} ${spanish}`),
+    ...["city", "cities", "country", "countries"].map((noun) => `${english} ${noun}`),
+  ];
+  return [phrases.join("|"), { type: "place", anyOf: [{ region }] }];
+}
+
 const PHRASES: [string, Criterion][] = [
+  continent("europe", "europeo", "european"),
+  continent("asia", "asiático", "asian"),
+  continent("africa", "africano", "african"),
   ["embajada|misión diplomática|embassy|embassies", { type: "missionType", anyOf: ["embassy"] }],
   ["consulado|consulado general|consulate|consulate general", { type: "missionType", anyOf: ["consulate"] }],
   [
@@ -86,7 +99,7 @@ const PHRASES: [string, Criterion][] = [
     { type: "nature", anyOf: ["annulment"] },
   ],
   [
-    "corrección|corrección de errores|corrección de erratas|correction",
+    "corrección|corrección de errores|corrección de erratas|corregido|correction",
     { type: "nature", anyOf: ["correction"] },
   ],
   [
@@ -120,7 +133,7 @@ const IDLE_PHRASES =
 /** They negate what follows, as the single words of NEGATIONS do. */
 const NEGATING_PHRASES =
   "other than|apart from|anywhere but|everywhere but|anything but|all but|instead of|rather than|" +
-  "aparte de|sin contar|sin incluir|not counting|not including|distinto de|distinto a|en vez de|en lugar de|a excepción de";
+  "aparte de|sin contar|sin incluir|rather avoid|avoid|avoiding|evitar|evitando|not counting|not including|distinto de|distinto a|en vez de|en lugar de|a excepción de";
 
 export type Term = Criterion | "idle" | "not";
 

@@ -5,7 +5,9 @@ import { FIFTH_BATCH } from "../../testing/questions/fifthBatch.ts";
 import { FIRST_BATCH } from "../../testing/questions/firstBatch.ts";
 import { FOURTH_BATCH } from "../../testing/questions/fourthBatch.ts";
 import { converse, judge, serverWithSandboxData, setAside } from "../../testing/questions/judge.ts";
+import { LAST_BATCH } from "../../testing/questions/lastBatch.ts";
 import { SECOND_BATCH } from "../../testing/questions/secondBatch.ts";
+import { SIXTH_BATCH } from "../../testing/questions/sixthBatch.ts";
 import { THIRD_BATCH } from "../../testing/questions/thirdBatch.ts";
 import { CHAT } from "../domain/questions/chat.ts";
 import { CUES, phrasesOf } from "../domain/questions/cues.ts";
@@ -13,9 +15,18 @@ import { CUES, phrasesOf } from "../domain/questions/cues.ts";
 /** These have an answer, and are refused. A refusal is safe, so they stay as a measure of what is left. */
 const STILL_REFUSED = [
   "Hi, could you please list the embassy posts in Morroco? Thanks!",
+  "Buenas tardes. Soy del subgrupo A2 y quería informarme de los puestos que hay en el Magreb",
   "Soy jefe de negociado en Madrid, ¿qué puestos hay en Japón?",
 ];
-const ALL = [...FIRST_BATCH, ...SECOND_BATCH, ...THIRD_BATCH, ...FOURTH_BATCH, ...FIFTH_BATCH];
+const ALL = [
+  ...FIRST_BATCH,
+  ...SECOND_BATCH,
+  ...THIRD_BATCH,
+  ...FOURTH_BATCH,
+  ...FIFTH_BATCH,
+  ...SIXTH_BATCH,
+  ...LAST_BATCH,
+];
 let server, subscriber;
 
 beforeAll(async () => {
@@ -32,6 +43,8 @@ describe.each([
   ["the third batch", THIRD_BATCH],
   ["the fourth batch", FOURTH_BATCH],
   ["the fifth batch", FIFTH_BATCH],
+  ["the sixth batch", SIXTH_BATCH],
+  ["the last batch", LAST_BATCH],
 ])("%s", (_, questions) => {
   test.each(questions)("%s", async (question, expected) => {
     const { verdict, reply } = await judge(server, [question, expected]);

@@ -70,5 +70,7 @@ export const FOURTH_BATCH: is.Labelled[] = [
   ["convocatorias anteriores a 2026", is.items(is.call, is.published("2000-01-01", "2025-12-31"))],
   ["¿Qué puestos se cubren por libre designación en Asia?", is.posts(is.discretionary, is.region("asia"))],
   [["última convocatoria", "¿qué puestos incluye?"], is.REFUSAL],
+  ["¿Qué puestos hay en Madrid?", is.REFUSAL],
+  ["Soy C1 en Madrid, ¿qué hay en Japón?", is.posts(is.group("C1"), is.country("JP"))],
   ["dónde comer en Lima", is.REFUSAL],
 ];

@@ -8,11 +8,11 @@ const PHRASES = `
   no {encuentro,veo}|no me importa|me da igual|no estoy segur{o,a}|cambiar de aires|cambio de aires|dar el salto|por ahí
   {ir,irme,irnos,trabajar,vivir,salir,marcharme,destino,destinos,puesto,puestos,plaza,plazas} fuera
   servicio exterior|administración {,pública,del estado,general del estado,civil del estado}|del estado|función pública|empleado público
-  {vivo,vivimos,estoy,trabajo,destinado,destinada,que,con,a,de,desde,en} madrid|{than,to,with,in} madrid|servicios centrales
+  {vivo,vivimos,estoy,trabajo,destinado,destinada,que} en {madrid,españa}|{que,con,desde} madrid|{than,than in,to,with} madrid|servicios centrales
   {trabajo,estoy} en {hacienda,un ministerio,el ministerio,la administración,la age,la seguridad social,el sepe}
   quién{,es} {puede,pueden,podría}|who can|para quien|sin {hijos,trienios}|no tengo {hijos,trienios}|no {children,kids}
   cada {uno,una,mes}|{un,una} {compañero,compañera,amigo,amiga}|cuántas veces|how many times
-  filled {by,through}|{cubierto,cubiertos,cubiertas} por|régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
+  roughly {what,how much}|filled {by,through}|{cubierto,cubiertos,cubiertas} por|régimen general|en general|grado {,personal} {,consolidado}|mi {mujer,marido,pareja,familia,esposa,esposo,novia,novio}
   al año|por año|este verano|{el,en} verano|{a,per} year|fecha de publicación|el mundo|todo el mundo|toda la lista
   {no tengo,tengo,} ni idea|tom{ar,é,ado} posesión|{se me,} acaba el tiempo|{un,algún,mucho,poco de,hace} tiempo|por fin|por cierto
   {unos,muchos,varios,un par de} años|hace poco|de nuevo|otra vez|a lo mejor|tal vez|en principio|en concreto|en realidad|la verdad
@@ -79,7 +79,7 @@ const WORDS = `
   current existing overseas country countries city cities place places region area number amount monthly money kind type
   someone person official officer seniority date code reference details
   piden pide exigen exige necesaria necesario estaban hubiese tendrían tengáis dirigidos dirigidas presentarse irse mío
-  nowadays interest pick choose elegir escoger pertenezco pertenecen pertenece inclusive cubren sube belong
+  nowadays interest pick choose elegir escoger vendría cuyo cuya cuyos cuyas whose staff jubilo pertenezco pertenecen pertenece inclusive cubren sube belong
   everything mándame temporada etapa aventura vida life living`;
 
 /**
@@ -92,7 +92,8 @@ export const SMALL_TALK = `
   amigo amiga colega compañero compañera compañeros oposición frente casado casada soltero soltera
   around roughly approximately different filled left each every friend colleague rumour married single times always`
   .trim()
-  .replace(/\s+/g, "|");
+  .replace(/\s+/g, "|")
+  .concat("|{en,de,a,in} madrid|en españa|in spain");
 
 /** Regular verbs of asking, wishing and telling. */
 const VERBS = `

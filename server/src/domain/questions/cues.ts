@@ -20,12 +20,12 @@ const PHRASES = {
     post|posts|posting|postings|position|positions|role|roles|assignment|assignments|destination|destinations`,
   "postings plain":
     "{hay,no hay} {algo,nada}|qué {hay,tenéis,tienes} en|what {is there,do you have} in|algo {en,para,por}|anything {in,for}|hueco|huecos|opción|opciones|options|oportunidades|opportunities|openings",
-  ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|working
+  ours: `funcionari${OAS} {,de carrera}|civil {servant,servants}|grupo|grupos|subgrupo|group|groups|trabajar|to work|working
     traslado|trasladarme|destinad${OAS}|posted|transfer|disponible|disponibles|available`,
   gazette: `boe|boletín {,oficial,oficial del estado}|gazette|publicad${OAS}|publicación|publicaciones|publicó
     publicaron|published|publications|{ha,han} salido|salió|salieron|{came,come} out|novedades|ha sacado|what {s,is} new|{algo,hay de} nuevo`,
   "gazette call": `convocó|convocaron|convocan|convoca|han sacado|sacaron|ofertad${OAS}|advertised`,
-  deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|cuándo {,se} ${CLOSES}|${CLOSES} el plazo|último día
+  deadline: `plazo|plazos|fecha {límite,tope,de cierre}|hasta {cuándo,qué día,qué fecha}|{cuándo,qué día} {,se} ${CLOSES}|${CLOSES} el plazo|último día
     cuánt{o tiempo,os días} {queda,quedan,tengo,me queda,me quedan}|deadline|deadlines|closing {date,dates}|until when
     last day|how long do i have|close|closes|a tiempo|in time to|too late|due|expire|expires`,
   "deadline past": "cuándo {,se} {cerró,cerraron,terminó,acabó,venció}",

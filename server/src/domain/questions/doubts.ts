@@ -19,9 +19,15 @@ function shareAClause(text: string, a: Span, b: Span): boolean {
 
 /** Small talk in a clause that asks for something: the "cubiertos" of "puestos cubiertos en Asia". */
 function meaningfulTalk(text: string, cues: Cue[], found: Found[]): Span[] {
-  const asking = [...found, ...cues.filter(({ names }) => !names.includes("chat"))];
+  const asksNothing: Cue["names"] = ["chat", "ours", "aside", "moving"];
+  const asking = [...found, ...cues.filter(({ names }) => !names.some((name) => asksNothing.includes(name)))];
+  const describesAsker = ({ start }: Span): boolean =>
+    /\b(soy|i am|i.m) (\w+ ){0,4}$/.test(fold(text.slice(0, start)));
   return cues.filter(
-    (cue) => cue.names.includes("smallTalk") && asking.some((other) => shareAClause(text, cue, other)),
+    (cue) =>
+      cue.names.includes("smallTalk") &&
+      !describesAsker(cue) &&
+      asking.some((other) => shareAClause(text, cue, other)),
   );
 }
 
@@ -70,7 +76,7 @@ function datesOfDecidedCall(text: string, found: Found[]): Span[] {
     const named = found.findLast((one) => one.end <= date.start && (isCall(one) || isOutcome(one)));
     if (!named || !isCall(named)) return false;
     const isVerb = /^convocad/.test(fold(text.slice(named.start)));
-    return isVerb || !/^(en|in|durante|during|entre|between) /.test(fold(text.slice(date.start)));
+    return isVerb || /^(del?|of|from|publi\w+) |^\d/.test(fold(text.slice(date.start)));
   });
 }
 

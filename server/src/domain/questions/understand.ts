@@ -19,6 +19,10 @@ export type Understanding = { question: Question } | { unknown: string[]; isFoll
 const OPENS_FOLLOW_UP =
   /^\W*((vale|ok|okay|bien|gracias|thanks|pero|but)\W+)?(y|e|and|(what|how) about|que tal (en|para|con)|(ahora )?solo|only|just|tambien|also)\b/;
 
+/** "¿Alguno vacante?" and "los de nivel 24" leave out what they pick from. */
+const OPENS_FRAGMENT =
+  /^\W*((hay|esta|queda|is|are)( there)? )?(algun[oa]s?|any|l[oa]s (de|que)|the ones|con|para|de|en|with|for|at|in)\b/;
+
 /** Whether a question leans on the one before. One that can stand alone does so, unless it says otherwise. */
 function isFollowUp(reading: Reading, subject: Subject | undefined): boolean {
   const { conditions } = reading;
@@ -29,6 +33,7 @@ function isFollowUp(reading: Reading, subject: Subject | undefined): boolean {
   if (conditions.length === 1 && hasPlace && !conditions[0]?.negated)
     return /^\W*(en|in) $/.test(text.slice(0, conditions[0]?.start));
   if (hasCue(reading, "postings", "jobs", "work", "gazette")) return false;
+  if (!hasPlace && !subject && OPENS_FRAGMENT.test(text)) return true;
   // "Quita China" only takes rows away.
   if (conditions.length > 0 && conditions.every(({ negated }) => negated) && !subject) return true;
   if (/^\W*(cual(es)?|cuant[oa]s|which( ones?)?|how many)\b/.test(text) && !subject) return true;
@@ -74,6 +79,11 @@ function repeatsSubject(condition: Condition, subject: Subject, reading: Reading
   if (subject === "jobs") return isOpen || asksState(condition, "vacant") || condition.type === "kind";
   if (subject === "holders")
     return condition.type === "nature" && condition.anyOf.every((one) => /award|appointment/.test(one));
+  // "¿El puesto de canciller está reservado?" is answered by that post's row, whichever way it is.
+  if (asksState(condition, "diplomatsOnly"))
+    return /\b(el puesto|la plaza) de (?!.* que ).* esta $/.test(
+      fold(reading.text.slice(0, condition.start)),
+    );
   // What a call offers is vacant, whatever the staffing list says today.
   if (subject === "gazette" && asksState(condition, "vacant"))
     return (
