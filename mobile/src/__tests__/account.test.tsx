@@ -1,5 +1,5 @@
-import { catalogueSchema } from "@destinos/core";
 // The account on an iPhone's release build, which has no StoreKit module under Jest and so sells nothing, as Android's does.
+import { catalogueSchema } from "@destinos/core";
 import * as AppleAuthentication from "expo-apple-authentication";
 import { fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
