@@ -76,7 +76,7 @@ function addIngestCommands(ingest: Command): void {
 const IMPORTERS: [string, string, Importer][] = [
   ["missions", "the mission directory", importMissions],
   ["pay", "one year's pay table", importPay],
-  ["modules", "abroad modules, by posting or city", importModules],
+  ["modules", "abroad multipliers by country, or amounts by posting or city", importModules],
   ["cities", "cost and quality of life", importCities],
   ["jobs", "offers for local staff", importJobs],
 ];
