@@ -11,7 +11,6 @@ export const CITY_TOPICS = {
   groceriesIndex: "food",
   qualityOfLife: "quality",
 } as const satisfies Record<CityMetric, string>;
-export type CityTopic = (typeof CITY_TOPICS)[CityMetric];
 
 /** The sources that the app can name in both languages. Any other shows as the operator wrote it. */
 export const CITY_SOURCES = {
@@ -21,6 +20,12 @@ export const CITY_SOURCES = {
   food: "World Bank, International Comparison Program",
   development: "UNDP, Human Development Index × 100",
 } as const;
+
+type SourceKey = keyof typeof CITY_SOURCES;
+
+export function citySourceKey(source: string): SourceKey | undefined {
+  return (Object.keys(CITY_SOURCES) as SourceKey[]).find((key) => CITY_SOURCES[key] === source);
+}
 
 /** Where a figure was measured. A reply that a phone has kept may lack these, and is then the city's own. */
 const reachSchema = z.object({

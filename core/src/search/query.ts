@@ -49,7 +49,6 @@ const conditionSchema = z.discriminatedUnion("type", [
 
 /** A row meets a condition if it fits any of its alternatives, or none of them where it is negated. */
 export type Condition = z.infer<typeof conditionSchema>;
-export type ConditionType = Condition["type"];
 
 type Untyped<Each> = Each extends Typed ? Omit<Each, keyof Typed> : never;
 /** A condition apart from the words that gave it. A filter's values become these too. */

@@ -1,10 +1,8 @@
-import { CITY_SOURCES, type CityFigure, type FigureReach } from "@destinos/core";
+import { citySourceKey, type CityFigure, type FigureReach } from "@destinos/core";
 import type { Words } from "@/hooks/useWords";
 
-const SOURCE_KEYS = Object.keys(CITY_SOURCES) as (keyof typeof CITY_SOURCES)[];
-
 export function sourceName({ t }: Words, source: string): string {
-  const key = SOURCE_KEYS.find((name) => CITY_SOURCES[name] === source);
+  const key = citySourceKey(source);
   return key ? t(`city.sources.${key}`) : source;
 }
 

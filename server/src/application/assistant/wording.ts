@@ -1,6 +1,6 @@
 // Puts the platform's rows into sentences.
 import {
-  CITY_SOURCES,
+  citySourceKey,
   distinct,
   estimateAt,
   FOREIGN_MINISTRY,
@@ -29,7 +29,6 @@ import { translate } from "../../i18n/index.ts";
 const MAX_PLACES = 3;
 const MAX_MERITS = 300;
 const MAX_FORMER_HOLDERS = 3;
-const SOURCE_KEYS = Object.keys(CITY_SOURCES) as (keyof typeof CITY_SOURCES)[];
 
 function sentences(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" ");
@@ -156,7 +155,7 @@ export class Wording {
       ...figures.filter(({ metric }) => !alone && metric !== asked),
     ];
     const parts = shown.map(({ metric, value, source, year, reach, station, excludesHousing }) => {
-      const known = SOURCE_KEYS.find((key) => CITY_SOURCES[key] === source);
+      const known = citySourceKey(source);
       const scope = [
         reach !== "city" && t(`assistant.city.${reach}`, { station }),
         excludesHousing && t("assistant.city.withoutHousing"),

@@ -10,7 +10,6 @@ import { loadSnapshot } from "./loadSnapshot.ts";
 import { deriveIfOutdated } from "./rebuild.ts";
 import type { CatalogueSnapshot } from "./snapshot.ts";
 
-const HOUR_MS = 3_600_000;
 /** From this size on, a snapshot's index takes tens of megabytes. */
 const LARGE_SNAPSHOT_ROWS = 20_000;
 const HEARTBEAT_MS = 3000;
@@ -25,19 +24,13 @@ export class LiveCatalogue {
   private turn: Promise<unknown> = Promise.resolve();
 
   private readonly db: Db;
-  private hour = NaN;
-  private day = "";
 
   constructor(private readonly context: Pick<Context, "db" | "clock">) {
     this.db = context.db;
   }
 
-  /** Working out the day in Madrid is slow for every request, and it changes only on the hour. */
   private today(): string {
-    const now = this.context.clock.now();
-    const hour = Math.floor(now.getTime() / HOUR_MS);
-    if (hour !== this.hour) [this.hour, this.day] = [hour, madridDay(now)];
-    return this.day;
+    return madridDay(this.context.clock.now());
   }
 
   get snapshot(): CatalogueSnapshot {

@@ -1,6 +1,6 @@
 // Turns the sentence that sets a term into its last days, whether it prints them or leaves them to be counted.
 import { phraseOf, shiftDay, yearOf } from "@destinos/core";
-import { spelledDays } from "../../domain/calendar.ts";
+import { dayOf, spelledDays } from "../../domain/calendar.ts";
 import { lastDayOf, type SpelledTerm } from "../../domain/deadlines.ts";
 import type { ClosingDate } from "../../domain/gazetteFacts.ts";
 
@@ -48,8 +48,7 @@ function dayIn(
   [text, date, , year, month, slashedYear]: RegExpExecArray,
   publishedOn: string | null,
 ): string | undefined {
-  if (month)
-    return spelledDays(`${date} ${MONTH.split("|")[Number(month) - 1]?.replace("?", "")} ${slashedYear}`)[0];
+  if (month) return dayOf(Number(slashedYear), Number(month), Number(date)) ?? undefined;
   if (year) return spelledDays(text)[0];
   if (!publishedOn) return undefined;
   const years = [yearOf(publishedOn), yearOf(publishedOn) + 1];
