@@ -21,8 +21,13 @@ config.transformer.getTransformOptions = async (entries, bundle, ...rest) => {
     throw new Error("A release for a phone needs EXPO_PUBLIC_API_URL, the server's https:// address.");
 
   const options = await getTransformOptions(entries, bundle, ...rest);
-  // A module runs when it is first used, so the app opens without evaluating the other screens' code.
-  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+  const transform = {
+    // A module runs when it is first used, so the app opens without evaluating the other screens' code.
+    inlineRequires: true,
+    // On the web Babel compiles the imports, so that `lazyImports` in babel.config.js applies.
+    experimentalImportSupport: bundle.platform !== "web",
+  };
+  return { ...options, transform: { ...options.transform, ...transform } };
 };
 
 // LOCAL_MODE=on builds the app with stand-ins for the store, push and sign-in. A release has none of their code.

@@ -1,8 +1,8 @@
 import type { z } from "zod";
-import { accountEndpoints } from "./account.ts";
+import { accountEndpoints } from "./accountEndpoints.ts";
 import { alertsEndpoints } from "./alerts.ts";
 import { assistantEndpoints } from "./assistant.ts";
-import { catalogueEndpoints } from "./catalogue.ts";
+import { catalogueEndpoints } from "./catalogueEndpoints.ts";
 import { citiesEndpoints } from "./cities.ts";
 import { favouritesEndpoints } from "./favourites.ts";
 import { jobsEndpoints } from "./jobs.ts";

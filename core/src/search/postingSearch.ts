@@ -30,16 +30,15 @@ const ROWS_PER_STEP = 200;
 function byCity(postings: readonly Posting[]): Posting[] {
   const folded = new Map<string, string>();
   const key = (text: string): string => remembered(folded, text, () => fold(text));
-  return postings
-    .map((posting) => {
-      const { city, missionName, level, postName, id } = posting;
-      return {
-        posting,
-        key: `${key(city)}\t${key(missionName)}\t${99 - (level ?? 0)}\t${key(postName)}\t${id}`,
-      };
-    })
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ posting }) => posting);
+  const compareNames = (a: string, b: string): number => (a === b ? 0 : compareText(key(a), key(b)));
+  return [...postings].sort(
+    (a, b) =>
+      compareNames(a.city, b.city) ||
+      compareNames(a.missionName, b.missionName) ||
+      (b.level ?? 0) - (a.level ?? 0) ||
+      compareNames(a.postName, b.postName) ||
+      compareText(a.id, b.id),
+  );
 }
 
 function statesOf(posting: Posting, today: string): State[] {
@@ -54,7 +53,6 @@ function statesOf(posting: Posting, today: string): State[] {
 
 /** Searches postings, on the phone and on the server. Only the active ones are listed. */
 export class PostingSearch extends ListSearch<Posting> {
-  private readonly positions = new Map(this.rows.map(({ id }, position) => [id, position]));
   private readonly active = rowsWhere(this.rows, (posting) => posting.active);
   private readonly byPlace = new PlaceFacets(
     this.rows,
@@ -70,6 +68,7 @@ export class PostingSearch extends ListSearch<Posting> {
   /** What changes at midnight. */
   private daily?: { today: string; byState: Facet<Posting, State>; orders: Map<PostingSort, number[]> };
   private reader?: Reader;
+  private positions?: Map<string, number>;
 
   constructor(postings: readonly Posting[]) {
     super(byCity(postings), (posting) => posting.postName);
@@ -112,8 +111,19 @@ export class PostingSearch extends ListSearch<Posting> {
     return [...new Map(this.rows.map((posting) => [posting.countryId + posting.city, posting])).values()];
   }
 
+  /** Every posting by city, inactive ones too. */
+  all(): Posting[] {
+    return this.rows;
+  }
+
+  /** Past the end for an unknown id. */
+  private positionOf(id: string): number {
+    this.positions ??= new Map(this.rows.map((posting, position) => [posting.id, position]));
+    return this.positions.get(id) ?? this.rows.length;
+  }
+
   posting(id: string): Posting | undefined {
-    return this.rows[this.positions.get(id) ?? -1];
+    return this.rows[this.positionOf(id)];
   }
 
   private on(today: string): NonNullable<PostingSearch["daily"]> {
@@ -216,6 +226,6 @@ export class PostingSearch extends ListSearch<Posting> {
   matcher(filter: PostingFilter, options: SearchOptions): (postingId: string) => boolean {
     const criteria = criteriaOf(filter, this.queryOf(filter, options));
     const found = this.meeting(criteria, options.today).intersection(this.active);
-    return (postingId) => found.has(this.positions.get(postingId) ?? this.rows.length);
+    return (postingId) => found.has(this.positionOf(postingId));
   }
 }

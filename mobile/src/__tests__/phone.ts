@@ -15,7 +15,11 @@ export const [RABAT, LIMA] = ["7000001", "7000003"].map(
   (code) => CATALOGUE.postings.find(({ postCode }) => postCode === code).id,
 );
 
-export const openApp = () => createServices(openDevice);
+export async function openApp() {
+  const app = await createServices(openDevice);
+  await app.cache.restore();
+  return app;
+}
 
 /** Gives the phone this storage and keychain, during the subscriber's trial and with no network. */
 export async function phoneWith({ "session.1": token, ...storage }) {

@@ -1,6 +1,6 @@
 // The release build's screens, on React Native's own components. The browser tests cover the local build.
 import { catalogueSchema } from "@destinos/core";
-import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { CATALOGUE, INFO, phoneWith, RABAT, serverAnswers, SUBSCRIBER } from "./phone";
 
 const open = (initialUrl) => renderRouter("app", { initialUrl });
@@ -38,7 +38,9 @@ test("the phone's date picker gives the gazette the day that was picked", async 
     new Date(2024, 1, 29, 23, 30),
   );
   expect(await screen.findByLabelText("From: 29 Feb 2024")).toBeOnTheScreen();
-  expect(fetch).toHaveBeenCalledWith(expect.stringContaining("from=2024-02-29"), expect.anything());
+  await waitFor(() =>
+    expect(fetch).toHaveBeenCalledWith(expect.stringContaining("from=2024-02-29"), expect.anything()),
+  );
 });
 
 test.each([

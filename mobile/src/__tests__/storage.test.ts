@@ -87,6 +87,45 @@ test("the cache stays inside Android's limits by dropping its oldest details, ne
   expect(["0", "59"].map((id) => Boolean(cached(reopened, queries.job(id))))).toEqual([false, true]);
 });
 
+test("a reply that shrinks or outgrows its room leaves a whole copy, and long lists do not push out each other", async () => {
+  const { client, queries } = await openApp();
+  const [item] = cached({ client }, queries.gazette({ kind: "call", q: "" })).pages[0].items;
+  const listOf = (count) => ({ pages: [{ items: Array(count).fill(item), total: count }], pageParams: [0] });
+  const large = CATALOGUE.postings.flatMap((posting) =>
+    Array.from({ length: 3000 }, (_, copy) => ({ ...posting, id: `${posting.id}-${copy}` })),
+  );
+  for (const postings of [large, CATALOGUE.postings]) {
+    client.setQueryData(queries.catalogue.queryKey, { ...CATALOGUE, postings });
+    await settled();
+  }
+  for (const count of [300, 3000])
+    for (const kind of ["call", "resolution"]) {
+      client.setQueryData(queries.gazette({ kind, q: "" }).queryKey, listOf(count));
+      await settled();
+    }
+
+  const reopened = await openApp();
+  expect(cached(reopened, queries.catalogue).postings).toHaveLength(CATALOGUE.postings.length);
+  for (const kind of ["call", "resolution"])
+    expect(cached(reopened, queries.gazette({ kind, q: "" })).pages[0].total).toBe(300);
+  expect(cached(reopened, queries.jobs(false)).pages[0].total).toBe(1);
+});
+
+test("opening writes nothing, and an unchanged reply only renews its date", async () => {
+  await phoneWith(format2);
+  const before = await storedRows();
+  const { client, queries } = await openApp();
+  await settled();
+  expect(await storedRows()).toEqual(before);
+
+  client.setQueryData(queries.catalogue.queryKey, (same) => same);
+  await settled();
+  const changed = Object.entries(await storedRows()).filter(([row, text]) => text !== before[row]);
+  expect(changed).toEqual([
+    ['cache.1.["public","catalogue"].0', expect.stringContaining(`${Date.now() - 1}`)],
+  ]);
+});
+
 test.each(["signOut", "deleteAccount"])(
   "%s leaves nothing of the account, even from a reply under way",
   async (leave) => {

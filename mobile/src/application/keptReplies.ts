@@ -1,5 +1,11 @@
 // Which replies the phone keeps, in what form, and which give way when it runs out of room.
-import { catalogueSchema, endpoints, type Catalogue, type EndpointName } from "@destinos/core";
+import {
+  catalogueSchema,
+  endpoints,
+  serviceInfoSchema,
+  type Catalogue,
+  type EndpointName,
+} from "@destinos/core";
 import type { QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 import { fromColumns, toColumns, type PostingColumns } from "./postingColumns";
@@ -9,16 +15,23 @@ export function isKept([scope]: QueryKey): boolean {
   return scope === PUBLIC || scope === PAID;
 }
 
-/** From the first to be kept to the first to give way, with the most replies of each sort. */
-export const SORTS_OF_REPLY = { catalogue: Infinity, list: Infinity, detail: 150, search: 20 };
-export type SortOfReply = keyof typeof SORTS_OF_REPLY;
+/** How many replies of a sort are kept, and how many characters: for all of them, and for one. */
+export type Room = { max: number; maxSize: number; maxEntrySize?: number };
 
-export function sortOfReply([, name, argument]: QueryKey): SortOfReply {
-  if (name === "catalogue" || name === "info") return "catalogue";
-  if (typeof argument === "string") return "detail";
+// Each sort has its own room, so that searching never pushes out what was viewed. Android gives an app 6 MB in all.
+const ROOMS = {
+  catalogue: { max: 2, maxSize: 2_050_000, maxEntrySize: 2_000_000 },
+  list: { max: 10, maxSize: 1_050_000, maxEntrySize: 340_000 },
+  detail: { max: 150, maxSize: 900_000, maxEntrySize: 300_000 },
+  search: { max: 20, maxSize: 200_000 },
+};
+
+export function roomFor([, name, argument]: QueryKey): Room {
+  if (name === "catalogue" || name === "info") return ROOMS.catalogue;
+  if (typeof argument === "string") return ROOMS.detail;
   // The kind only chooses between the gazette's two lists.
   const narrowed = Object.entries(argument ?? {}).some(([field, value]) => field !== "kind" && value);
-  return narrowed ? "search" : "list";
+  return narrowed ? ROOMS.search : ROOMS.list;
 }
 
 export function toKeptForm([, name]: QueryKey, reply: unknown): unknown {
@@ -31,6 +44,8 @@ export function toKeptForm([, name]: QueryKey, reply: unknown): unknown {
 export function fromKeptForm([, name]: QueryKey, kept: object): unknown {
   if (name === "catalogue" && "columns" in kept)
     return { ...catalogueSchema.parse(kept), postings: fromColumns(kept.columns as PostingColumns) };
+  // The first screen needs this one too, and need not wait for every endpoint's schema to be built.
+  if (name === "info") return serviceInfoSchema.parse(kept);
   const { response } = endpoints[name as EndpointName];
   const paged = "pageParams" in kept;
   return (paged ? z.object({ pages: z.array(response), pageParams: z.array(z.int()) }) : response).parse(

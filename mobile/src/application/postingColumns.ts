@@ -36,11 +36,11 @@ export function fromColumns(columns: PostingColumns): Posting[] {
   for (const [field, schema] of fields) {
     const column = columns[field];
     const values = z.array(schema).parse(column?.values ?? (count > 0 ? [undefined] : []));
-    postings.forEach((posting, row) => {
-      const place = column ? (column.places[row] ?? -1) : 0;
-      if (!(place in values)) throw new Error(`The column "${field}" is incomplete.`);
-      posting[field] = values[place];
-    });
+    for (let row = 0; row < count; row++) {
+      const value = values[column ? (column.places[row] ?? -1) : 0];
+      if (value === undefined) throw new Error(`The column "${field}" is incomplete.`);
+      (postings[row] as typeof blank)[field] = value;
+    }
   }
   return postings as Posting[];
 }

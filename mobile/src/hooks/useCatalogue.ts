@@ -1,9 +1,8 @@
-import { PostingSearch, remembered, type Catalogue, type Posting, type ServiceInfo } from "@destinos/core";
+import { PostingSearch, remembered, type Catalogue, type ServiceInfo } from "@destinos/core";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "./useServices";
 
 export interface IndexedCatalogue extends Catalogue {
-  byId: Map<string, Posting>;
   search: PostingSearch;
 }
 
@@ -13,7 +12,6 @@ const indexed = new WeakMap<Catalogue, IndexedCatalogue>();
 function withIndex(catalogue: Catalogue): IndexedCatalogue {
   return remembered(indexed, catalogue, () => ({
     ...catalogue,
-    byId: new Map(catalogue.postings.map((posting) => [posting.id, posting])),
     search: new PostingSearch(catalogue.postings),
   }));
 }

@@ -26,9 +26,9 @@ export interface Comparison {
 
 export function useComparison(): Comparison {
   const { ownPay } = useServices();
-  const byId = useCatalogue().data?.byId;
+  const search = useCatalogue().data?.search;
   const compared = useStore(ownPay, (state) => state.compared);
-  const postings = compared.flatMap((id) => byId?.get(id) ?? []);
+  const postings = compared.flatMap((id) => search?.posting(id) ?? []);
   // A posting that the catalogue no longer has cannot be seen or removed, so it takes no place.
   const othersThan = (id: string): string[] =>
     postings.map((posting) => posting.id).filter((at) => at !== id);

@@ -7,7 +7,6 @@ import { router } from "expo-router";
 import { AccountLifecycle } from "@/application/accountLifecycle";
 import { conversationSchema, NO_CONVERSATION } from "@/application/conversation";
 import { Favourites, favouritesSchema, NO_FAVOURITES } from "@/application/favourites";
-import { startHeartbeat } from "@/application/heartbeat";
 import { openKeptStore } from "@/application/keptStore";
 import { Mailbox } from "@/application/mailbox";
 import { OfflineCache } from "@/application/offlineCache";
@@ -115,7 +114,9 @@ export async function createServices(openDevice: OpenDevice) {
     cache,
     client,
   });
-  await Promise.all([cache.open(), session.open(untilInForeground)]);
+  const forFirstScreen = [queries.catalogue.queryKey, queries.info.queryKey];
+  await Promise.all([cache.restore(forFirstScreen), session.open(untilInForeground)]);
+  await client.invalidateQueries({ refetchType: "none" });
   await lifecycle.open();
 
   /** Starts the background work, and gives the function that stops it. */
@@ -129,7 +130,6 @@ export async function createServices(openDevice: OpenDevice) {
       () => clearInterval(resending),
       onlineManager.subscribe((online) => online && void lifecycle.catchUp()),
       focusManager.subscribe((focused) => focused && void lifecycle.catchUp()),
-      startHeartbeat(api, client, queries),
       device.push.onOpen((id) => router.push({ pathname: "/gazette/[id]", params: { id } })),
     ];
     return () => stops.forEach((stop) => stop());
@@ -138,6 +138,7 @@ export async function createServices(openDevice: OpenDevice) {
   return {
     api,
     client,
+    cache,
     queries,
     preferences: stored.preferences,
     ownPay: stored.ownPay,

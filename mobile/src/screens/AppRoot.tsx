@@ -1,4 +1,3 @@
-import { QueryClientProvider } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
@@ -7,16 +6,18 @@ import { Appearance, KeyboardAvoidingView, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { isOlder } from "@/application/versions";
+import { IconFont } from "@/components/base/Icon";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { DialogHost } from "@/components/layout/DialogHost";
 import { useServiceInfo } from "@/hooks/useCatalogue";
-import { ServicesContext, useMe, useServices } from "@/hooks/useServices";
+import { useMe, useServices } from "@/hooks/useServices";
 import { LanguageContext, useWords } from "@/hooks/useWords";
 import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
 import { layout, SchemeContext, space, themed } from "@/theme";
 import { DeletionNotice } from "./account/DeletionNotice";
+import { ServicesProvider } from "./ServicesProvider";
 import { StartFailed, UpdateNeeded, useSystemLook } from "./WholeAppNotices";
 
 void SplashScreen.preventAutoHideAsync();
@@ -37,7 +38,6 @@ function Frame(): ReactElement {
   const unsaved = useStore(services.favourites.state.onDisk, ({ failed }) => failed);
   const { top, left, right } = useSafeAreaInsets();
 
-  useEffect(() => services.start(), [services]);
   useEffect(() => {
     if (Platform.OS === "web") document.documentElement.lang = language;
     // Alerts are written in the app's language.
@@ -81,9 +81,11 @@ function Preferred(): ReactElement {
     <SchemeContext value={scheme}>
       <LanguageContext value={preferences.language === "system" ? system.language : preferences.language}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        <DialogHost>
-          <Frame />
-        </DialogHost>
+        <IconFont>
+          <DialogHost>
+            <Frame />
+          </DialogHost>
+        </IconFont>
       </LanguageContext>
     </SchemeContext>
   );
@@ -102,11 +104,9 @@ export function AppRoot(): ReactElement | null {
   if (services === "failed") return <StartFailed retry={() => setServices(null)} />;
   return (
     services && (
-      <ServicesContext value={services}>
-        <QueryClientProvider client={services.client}>
-          <Preferred />
-        </QueryClientProvider>
-      </ServicesContext>
+      <ServicesProvider services={services}>
+        <Preferred />
+      </ServicesProvider>
     )
   );
 }

@@ -14,8 +14,8 @@ import { reachText } from "./cityWords";
 export function CityCoverageNote({ postingIds }: { postingIds: string[] }): ReactElement | null {
   const words = useWords();
   const { t } = words;
-  const byId = useCatalogue().data?.byId;
-  const postings = postingIds.flatMap((id) => byId?.get(id) ?? []);
+  const search = useCatalogue().data?.search;
+  const postings = postingIds.flatMap((id) => search?.posting(id) ?? []);
   const cities = new Map(postings.map(({ cityId, city }) => [cityId, city]));
   const coverage = useQuery({ ...useServices().queries.cityCoverage, enabled: cities.size > 0 });
   if (cities.size === 0 || coverage.isPending) return null;

@@ -105,7 +105,7 @@ export function CalculatorScreen(): ReactElement {
   const catalogue = useCatalogue();
   const { data } = catalogue;
   // A link may name a posting that the saved catalogue lacks. The form starts again when it arrives.
-  const awaitsPosting = Boolean(address.postingId && !data?.byId.has(address.postingId));
+  const awaitsPosting = Boolean(address.postingId && !data?.search.posting(address.postingId));
   if (data)
     return <CalculatorForm key={`${awaitsPosting}`} catalogue={data} address={address} query={catalogue} />;
   return (

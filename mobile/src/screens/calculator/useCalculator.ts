@@ -50,7 +50,7 @@ export interface Calculator {
 
 function calculate({ fields, values, problems }: Form["reading"], catalogue: IndexedCatalogue): Calculation {
   const table = catalogue.salaryTable;
-  const posting = catalogue.byId.get(fields.postingId);
+  const posting = catalogue.search.posting(fields.postingId);
   // A field that is still blank is not a mistake.
   const mistakes = { ...problems, group: undefined, level: fields.level ? problems.level : undefined };
   const unfinished = Object.values(mistakes).some(Boolean) ? "invalid" : "incomplete";
@@ -81,7 +81,7 @@ function withIndemnity({ indemnities }: OwnPay, { fields, posting, result }: Cal
 export function useCalculator(catalogue: IndexedCatalogue, address: Address): Calculator {
   const { ownPay } = useServices();
   const { language } = useWords();
-  const linked = catalogue.byId.get(address.postingId ?? "");
+  const linked = catalogue.search.posting(address.postingId ?? "");
   const linkedFields = (): CalculatorFields => fieldsFrom(address, linked, ownPay.getState(), language);
   const { form, reading, read } = useLiveForm(schema, linkedFields);
   const calculation = useMemo(() => calculate(reading, catalogue), [reading, catalogue]);

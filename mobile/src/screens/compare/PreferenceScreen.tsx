@@ -103,7 +103,7 @@ export function PreferenceScreen(): ReactElement {
   const catalogue = useCatalogue();
   const today = useToday();
   const unsaved = useOrderUnsaved();
-  const postings = useFavouriteIds().flatMap((id) => catalogue.data?.byId.get(id) ?? []);
+  const postings = useFavouriteIds().flatMap((id) => catalogue.data?.search.posting(id) ?? []);
 
   function move(id: string, to: number): void {
     const others = postings.map((posting) => posting.id).filter((other) => other !== id);

@@ -1,5 +1,5 @@
 import type { GazetteFilter, GazetteKind, ResponseOf } from "@destinos/core";
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, useIsRestoring } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { PUBLIC } from "@/application/queries";
 import { searchOfSavedItems } from "@/application/savedGazette";
@@ -23,7 +23,8 @@ function useListOf(filter: GazetteFilter): GazetteList {
   const go = useAllowed("advancedFilters");
 
   const unanswered = query.data === undefined || query.isPlaceholderData;
-  const searchSaved = useOffline() && unanswered;
+  const isRestoring = useIsRestoring();
+  const searchSaved = useOffline() && unanswered && !isRestoring;
   const saved = useMemo(
     () => (searchSaved ? searchOfSavedItems(client, postings) : null),
     [searchSaved, client, postings],

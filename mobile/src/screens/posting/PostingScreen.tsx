@@ -60,7 +60,7 @@ export function PostingScreen(): ReactElement {
   const detail = useQuery(useServices().queries.posting(id));
   const catalogue = useCatalogue();
   // The catalogue has every posting's fields, so they show offline even if this one was never opened.
-  const listed = catalogue.data?.byId.get(id);
+  const listed = catalogue.data?.search.posting(id);
   const fromList = listed && catalogue.dataUpdatedAt > detail.dataUpdatedAt;
   const posting = fromList ? listed : detail.data;
 

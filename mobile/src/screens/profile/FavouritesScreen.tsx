@@ -73,7 +73,7 @@ function FavouritesList(): ReactElement {
   const inOrder = distinct([...notSaved, ...ids]);
   if (listed.filter((id) => inOrder.includes(id)).join() !== inOrder.join())
     setListed(distinct([...inOrder, ...listed]));
-  const postings = listed.flatMap((id) => catalogue.data?.byId.get(id) ?? []);
+  const postings = listed.flatMap((id) => catalogue.data?.search.posting(id) ?? []);
 
   return (
     <StackPage title={t("favourites.title")}>

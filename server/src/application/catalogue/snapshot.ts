@@ -120,7 +120,8 @@ export class CatalogueSnapshot {
     const items = [...this.itemById.values()];
     const lastDays = items.flatMap((item) => (item.annulled ? [] : (item.closingDates.at(-1)?.day ?? [])));
     return {
-      postings: this.postings,
+      // In the order that the app shows them, which leaves it nothing to sort when it opens.
+      postings: this.postingSearch.all(),
       salaryTable: this.salaryTable,
       gazetteCountries: distinct(items.flatMap((item) => item.countryIds))
         .sort()
