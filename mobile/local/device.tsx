@@ -3,6 +3,7 @@ import { getLocales } from "expo-localization";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { useAllowed } from "@/hooks/useGate";
+import { languageOf } from "@/i18n";
 import type { OpenDevice } from "@/infrastructure/deviceParts";
 import { LocalBilling } from "./billing";
 import { ControlsSheet } from "./ControlsSheet";
@@ -14,12 +15,7 @@ import { SignInForm } from "./SignInForm";
 
 export const openDevice: OpenDevice = async (api, deviceId) => {
   const phone = await openLocalPhone();
-  const billing = new LocalBilling(
-    api,
-    deviceId,
-    phone,
-    getLocales()[0]?.languageCode === "es" ? "es" : "en",
-  );
+  const billing = new LocalBilling(api, deviceId, phone, languageOf(getLocales()));
   const push = new LocalPush(`local-${deviceId}`, phone);
 
   function Overlay(): ReactElement {

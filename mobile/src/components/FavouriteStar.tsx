@@ -1,6 +1,7 @@
 import type { Posting } from "@destinos/core";
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { postingName } from "@/components/pay/payWords";
 import { useStar, useToggleFavourite } from "@/hooks/useFavourites";
 import { useWords } from "@/hooks/useWords";
 import { layout, size } from "@/theme";
@@ -26,7 +27,7 @@ export function FavouriteStar({
   const { t } = useWords();
   const star = useStar(posting.id);
   const action = t(star === "off" ? "favourites.add" : "favourites.remove", {
-    name: `${posting.postName}, ${posting.city}`,
+    name: postingName(posting),
   });
   return (
     <Touch

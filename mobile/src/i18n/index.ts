@@ -1,4 +1,4 @@
-import { translators } from "@destinos/core";
+import { translators, type Language } from "@destinos/core";
 import { accountEn, accountEs } from "./account";
 import { alertsEn, alertsEs } from "./alerts";
 import { assistantEn, assistantEs } from "./assistant";
@@ -60,3 +60,8 @@ declare module "i18next" {
 }
 
 export const translate = translators({ en, es });
+
+/** The app's language for a phone's, given most preferred first. */
+export function languageOf(locales: readonly { languageCode: string | null }[]): Language {
+  return locales[0]?.languageCode === "es" ? "es" : "en";
+}

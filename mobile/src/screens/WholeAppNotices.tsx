@@ -8,7 +8,7 @@ import type { Language } from "@destinos/core";
 import { usePageStyles } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { useWords } from "@/hooks/useWords";
-import { translate } from "@/i18n";
+import { languageOf, translate } from "@/i18n";
 import { SchemeContext, themed, type Scheme } from "@/theme";
 
 const useStyles = themed((palette) => ({
@@ -28,7 +28,7 @@ function WholeAppNotice(props: ComponentProps<typeof MessageCard>): ReactElement
 export function useSystemLook(): { scheme: Scheme; language: Language } {
   return {
     scheme: useColorScheme() === "dark" ? "dark" : "light",
-    language: useLocales()[0]?.languageCode === "es" ? "es" : "en",
+    language: languageOf(useLocales()),
   };
 }
 

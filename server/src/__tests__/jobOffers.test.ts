@@ -32,7 +32,8 @@ afterAll(cleanUp);
 
 const html = (body) => [200, `<html><body>${body}</body></html>`];
 const notice = (role) => html(`<h1>${title(role)}</h1><p>Bases de la convocatoria.</p>`);
-const ingest = () => ingestJobs(server.context, liveSources(readSettings(server.env)).missionPage);
+const ingest = () =>
+  server.shown(ingestJobs(server.context, liveSources(readSettings(server.env)).missionPage));
 const roles = async (query = "") =>
   (await server.guest.get(`/jobs${query}`)).items.map(({ role }) => role).sort();
 

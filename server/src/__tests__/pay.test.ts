@@ -8,7 +8,7 @@ import { importCities } from "../application/ingestion/cityImports.ts";
 import { importModules, importPay } from "../application/ingestion/payImports.ts";
 import { referenceFiles } from "../db/schema.ts";
 import { packageFile } from "../infrastructure/packageFiles.ts";
-import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
+import { loadReferenceFiles } from "../infrastructure/referenceFiles.ts";
 
 const BRUSSELS = post("Bruselas", "embassy", "7000004");
 const LYON = post("Lyon", "consulate", "7000005");
@@ -67,9 +67,12 @@ test("a posting's amount counts first, then its country's multiplier, then its c
 test("the Official Journal's table gives a cost outside Europe, against the Madrid that we ship", async () => {
   const journal =
     "Place of employment;Economic parity July 2026;Exchange rate July 2026 (*1);Weighting July 2026 (*2)\nPeru;3,5;4,1;85,5";
+  const { cityId } = await server.posting(LIMA.code);
+  const topics = async () =>
+    (await server.guest.get("/cities/coverage")).cities[cityId].map(({ topic }) => topic);
+  expect(await topics()).not.toContain("cost");
   await server.importText(importCities, journal);
-  const { cities } = await server.guest.get("/cities/coverage");
-  expect(cities[(await server.posting(LIMA.code)).cityId][0].topic).toBe("cost");
+  expect(await topics()).toContain("cost");
   expect((await cityOf(LIMA)).figures[0]).toMatchObject({
     value: 92.4,
     reach: "city",
@@ -81,7 +84,7 @@ test("a later release's files replace ours, and never the operator's", async () 
   await server.importText(importPay, FLAT_TABLE);
   await server.importText(importCities, "city,year,source,col_index\nBruselas,2025,Invented,111");
   await server.context.db.update(referenceFiles).set({ digest: "an earlier release's" });
-  await server.shown(loadOperatorFiles(server.context));
+  await server.shown(loadReferenceFiles(server.context));
   const table = await tableOf(server);
   expect(table).toMatchObject({ year: 2027, provisional: false, irpfRate: 0.15 });
   expect(table.raises.at(-1)).toEqual({ year: 2027, rate: 0.045 });

@@ -14,6 +14,7 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 import { cityValues, units } from "../db/schema.ts";
 import { cityFigures, countryOfKey, MADRID } from "../domain/cities.ts";
 import { cityKey } from "../domain/places.ts";
+import { keptUntilChange } from "./catalogue/keptUntilChange.ts";
 import type { Context } from "./ports.ts";
 
 function cityOf(posting: Posting, figures: CityFigure[]): City {
@@ -62,10 +63,10 @@ export async function cityAt(context: Context, posting: Posting): Promise<City> 
 }
 
 /** Anyone may see this, so that nobody subscribes for a city with no figures. */
-export async function cityCoverage(context: Context, postings: readonly Posting[]): Promise<CityCoverage> {
+export const cityCoverage = keptUntilChange(async (context, { postings }): Promise<CityCoverage> => {
   const cities = (await citiesAt(context, postings)).map(({ id, figures }) => [
     id,
     figures.map(({ metric, reach, station }) => ({ topic: CITY_TOPICS[metric], reach, station })),
   ]);
   return { cities: Object.fromEntries(cities) };
-}
+});

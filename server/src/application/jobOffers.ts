@@ -3,6 +3,7 @@ import { and, eq, inArray, not, sql, type SQL } from "drizzle-orm";
 import { jobOffers } from "../db/schema.ts";
 import { missionTypeIn } from "../domain/missions.ts";
 import { countryIn } from "../domain/places.ts";
+import { keptUntilChange } from "./catalogue/keptUntilChange.ts";
 import type { CatalogueSnapshot } from "./catalogue/snapshot.ts";
 import type { Context } from "./ports.ts";
 
@@ -28,25 +29,19 @@ function selectOffers(context: Context) {
 type OfferHeading = Pick<JobOffer, "id" | "role" | "missionName" | "city" | "status">;
 
 /** Every offer, less its text: open ones first, the soonest deadline leading, then closed ones, the latest leading. */
-export function offerHeadings(context: Context): Promise<OfferHeading[]> {
+export const offerHeadings = keptUntilChange(async (context): Promise<OfferHeading[]> => {
   const { id, role, missionName, city, deadline } = jobOffers;
   const open = isOpen(context);
   return context.db
     .select({ id, role, missionName, city, status: statusOf(context) })
     .from(jobOffers)
     .orderBy(sql`${open} desc, case when ${open} then ${deadline} end, ${deadline} desc nulls last, ${id}`);
-}
+});
 
-const searches = new WeakMap<CatalogueSnapshot, { key: string; search: JobSearch }>();
-
-/** The search is kept until an offer or the catalogue changes. */
-export function searchOfOffers(snapshot: CatalogueSnapshot, headings: OfferHeading[]): JobSearch {
-  const key = JSON.stringify(headings);
-  const kept = searches.get(snapshot);
-  if (kept?.key === key) return kept.search;
+export const searchOfOffers = keptUntilChange(async (context, snapshot): Promise<JobSearch> => {
   const places = snapshot.postingSearch.places();
   const byCity = new Map(places.map((place) => [phraseOf(place.city), place]));
-  const rows = headings.map((offer) => {
+  const rows = (await offerHeadings(context, snapshot)).map((offer) => {
     const place = byCity.get(phraseOf(offer.city));
     const countryId = place?.countryId ?? countryIn(offer.missionName);
     return {
@@ -56,10 +51,8 @@ export function searchOfOffers(snapshot: CatalogueSnapshot, headings: OfferHeadi
       missionType: missionTypeIn(offer.missionName),
     };
   });
-  const search = new JobSearch(rows, places);
-  searches.set(snapshot, { key, search });
-  return search;
-}
+  return new JobSearch(rows, places);
+});
 
 /** The whole offers, in the headings' order. */
 export async function offersOf(context: Context, headings: OfferHeading[]): Promise<JobOffer[]> {
@@ -78,8 +71,8 @@ export async function listOffers(
     offset,
   }: { q?: string; includeExpired: boolean; limit: number; offset: number },
 ): Promise<Results<JobOffer>> {
-  const all = await offerHeadings(context);
-  const found = q?.trim() ? searchOfOffers(snapshot, all).search(q, snapshot.today) : undefined;
+  const all = await offerHeadings(context, snapshot);
+  const found = q?.trim() ? (await searchOfOffers(context, snapshot)).search(q, snapshot.today) : undefined;
   const listed = all.filter(
     ({ id, status }) => (includeExpired || status === "open") && (found?.ids.has(id) ?? true),
   );

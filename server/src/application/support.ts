@@ -6,6 +6,7 @@ import { supportTickets, users } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import { digestOf } from "../domain/ids.ts";
 import { sendMail } from "./alerts/sendAlerts.ts";
+import { lockUser } from "./accounts/lockUser.ts";
 import type { Context } from "./ports.ts";
 
 /** The same text within a day is the same ticket, so a double tap or a retry after a lost reply adds nothing. */
@@ -16,8 +17,7 @@ export function openTicket(
 ): Promise<{ id: string }> {
   const createdAt = clock.now();
   return db.transaction(async (tx) => {
-    // Locking the user makes simultaneous requests take turns.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    await lockUser(tx, userId);
     const [sent] = await tx
       .select({ id: supportTickets.id })
       .from(supportTickets)

@@ -9,7 +9,7 @@ import { InputError } from "../domain/errors.ts";
 import { createContext } from "../infrastructure/context.ts";
 import { nameOfPostgres, openDatabase, type Database } from "../infrastructure/database/connection.ts";
 import { hasEmbedded } from "../infrastructure/database/embedded.ts";
-import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
+import { loadReferenceFiles } from "../infrastructure/referenceFiles.ts";
 import { readSettings, type Settings } from "../infrastructure/settings.ts";
 import { print, printAside, stopSignal } from "./program.ts";
 
@@ -48,7 +48,7 @@ export async function withContext(
       print,
     );
     void exitOnSignal(context);
-    await loadOperatorFiles(context);
+    await loadReferenceFiles(context);
     const report = await work(context, settings, database).finally(async () => {
       await context.rounds.ended();
       await serversCaughtUp(database.db);

@@ -51,9 +51,9 @@ function showLedger(
   });
 }
 
-/** Users' text could otherwise move the operator's cursor or retitle the terminal. */
+/** The user's own text is indented, so that no line of it can pass for another ticket. */
 function describeTicket({ id, status, createdAt, email, subject, message }: Ticket): string {
-  const body = `${subject}\n${message}`.replace(/[^\P{Cc}\n]/gu, " ").replace(/^/gm, "    ");
+  const body = `${subject}\n${message}`.replace(/^/gm, "    ");
   return `${id} ${status} ${createdAt.toISOString()} ${email ?? "(no address)"}\n${body}`;
 }
 

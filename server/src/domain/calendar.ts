@@ -11,6 +11,11 @@ export function dayOf(year: number, month: number, date: number): string | null 
   return exists ? day.toISOString().slice(0, 10) : null;
 }
 
+/** Part of a pattern, for any month's name in Spanish. */
+export const SPANISH_MONTH =
+  "enero|febrero|marzo|abril|mayo|junio|julio|agosto|sep?tiembre|octubre|noviembre|diciembre";
+
+/** How each month's name starts, in Spanish and in English. */
 const MONTHS = [
   "ene jan",
   "feb",

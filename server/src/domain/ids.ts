@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
-import { v5 } from "uuid";
+import { parse, v5 } from "uuid";
 
-const NAMESPACE = "6f1d2c7e-3b0a-4c59-9d43-5a8e7b1c2f60";
+const NAMESPACE = parse("6f1d2c7e-3b0a-4c59-9d43-5a8e7b1c2f60");
 
 /** The same parts give the same UUID in every database and release. */
 export function stableId(...parts: (string | number)[]): string {

@@ -1,6 +1,6 @@
 import { collapseSpace, distinct, fold, LINKING_WORDS, phraseOf, wordsOf } from "@destinos/core";
 import { digestOf } from "./ids.ts";
-import { personCase } from "./personCase.ts";
+import { capitalised, personCase } from "./personCase.ts";
 
 /** The staffing list has no accents. These are the words of its post names that need one. */
 const ACCENTED = new Map(
@@ -16,8 +16,7 @@ export function titleCase(text: string): string {
     const lower = word.toLowerCase();
     if (/\d|^(UE|ONU|OTAN|OCDE|OSCE|OEA|TIC|AECID|II|III)$/.test(word)) return word;
     if (at > 0 && LINKING_WORDS.has(lower)) return lower;
-    const spelled = ACCENTED.get(lower) ?? lower.replace(/(?<=..[cst])ion$/, "ión");
-    return spelled.charAt(0).toUpperCase() + spelled.slice(1);
+    return capitalised(ACCENTED.get(lower) ?? lower.replace(/(?<=..[cst])ion$/, "ión"));
   });
 }
 

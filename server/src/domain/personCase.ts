@@ -4,7 +4,7 @@ const PARTICLES = new Set("da das de del dels den der di do dos du e i van von y
 const ARTICLES = new Set(["la", "las", "los"]);
 const APOSTROPHE = /['’´`]/;
 
-const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
+export const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
 /**
  * Recases the words of a person's name that are in capitals: "ANA O'NEILL DE LA TORRE" becomes

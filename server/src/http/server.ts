@@ -7,7 +7,7 @@ import { installation, type Mode } from "../db/schema.ts";
 import { InputError } from "../domain/errors.ts";
 import { createContext } from "../infrastructure/context.ts";
 import { openDatabase } from "../infrastructure/database/connection.ts";
-import { loadOperatorFiles } from "../infrastructure/referenceFiles.ts";
+import { loadReferenceFiles } from "../infrastructure/referenceFiles.ts";
 import type { Log } from "../infrastructure/logging.ts";
 import { Schedule } from "../infrastructure/schedule.ts";
 import { isLoopback, type Settings } from "../infrastructure/settings.ts";
@@ -71,7 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       throw new InputError("Production has used this database, so local mode refuses it.");
     const context = await createContext(database, settings, mode, log);
     await database.db.update(installation).set({ mode });
-    await loadOperatorFiles(context);
+    await loadReferenceFiles(context);
 
     const catalogue = new LiveCatalogue(context);
     const schedule = new Schedule(context, catalogue, { address: database.address, settings, mode, from });

@@ -7,7 +7,7 @@ import { digestOf } from "../domain/ids.ts";
 import { packageFile } from "./packageFiles.ts";
 
 /** Loads the files in `data` into a database that has not seen them as they are: a new one, or an upgraded one. */
-export async function loadOperatorFiles(context: Context): Promise<void> {
+export async function loadReferenceFiles(context: Context): Promise<void> {
   const files = readdirSync(packageFile("data"))
     .filter((name) => name.endsWith(".csv"))
     .map((name) => ({ name, bytes: readFileSync(packageFile("data", name)) }));

@@ -2,6 +2,7 @@ import { MADRID } from "@destinos/core";
 import { Cron } from "croner";
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
+import pLimit from "p-limit";
 import { sendAlerts } from "../application/alerts/sendAlerts.ts";
 import { finishDeletions } from "../application/accounts/deletion.ts";
 import { forgetOldMessages } from "../application/assistant/conversation.ts";
@@ -34,7 +35,7 @@ export class Schedule {
   private readonly crons: Cron[] = [];
   private refreshTimer?: NodeJS.Timeout;
   private thread?: Worker;
-  private ingesting: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private stopped = false;
 
   constructor(
@@ -50,7 +51,7 @@ export class Schedule {
 
   /** Runs the ingestion once any run in progress has ended. */
   ingest(): Promise<void> {
-    const run = this.ingesting.then(async () => {
+    const run = this.inTurn(async () => {
       if (this.stopped) return;
       this.thread = new Worker(packageFile("dist", "ingestionThread.js"), { workerData: this.task }).on(
         "message",
@@ -58,7 +59,7 @@ export class Schedule {
       );
       await once(this.thread, "exit").finally(() => (this.thread = undefined));
     });
-    this.ingesting = run.catch(this.report);
+    run.catch(this.report);
     return run;
   }
 
@@ -104,6 +105,7 @@ export class Schedule {
     clearTimeout(this.refreshTimer);
     for (const cron of this.crons) cron.stop();
     this.thread?.postMessage("stop");
-    await Promise.all([this.context.rounds.stop(), this.ingesting]);
+    const ingestionEnded = this.inTurn(() => undefined);
+    await Promise.all([this.context.rounds.stop(), ingestionEnded]);
   }
 }

@@ -58,9 +58,11 @@ interface RowProps extends Omit<TouchProps, "children"> {
   end?: ReactNode;
 }
 
+/** With no `onPress` it is plain text, with no chevron to promise more. */
 export function Row({ label, note, icon, ink, end, ...rest }: RowProps): ReactElement {
-  return (
-    <Touch {...rest} style={useStyles().row}>
+  const styles = useStyles();
+  const content = (
+    <>
       {icon && <Icon name={icon} ink={ink} />}
       <View style={layout.grow}>
         <Txt ink={ink}>{label}</Txt>
@@ -70,6 +72,12 @@ export function Row({ label, note, icon, ink, end, ...rest }: RowProps): ReactEl
           </Txt>
         ) : null}
       </View>
+    </>
+  );
+  if (!rest.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touch {...rest} style={styles.row}>
+      {content}
       {end === undefined ? <Icon name="chevron-forward" ink="muted" points={size.smallIcon} /> : end}
     </Touch>
   );

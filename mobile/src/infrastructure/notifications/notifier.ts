@@ -9,11 +9,11 @@ import notifee, {
   type Notification,
 } from "react-native-notify-kit";
 import type { Notifier } from "@/application/push";
-import { translate } from "@/i18n";
+import { languageOf, translate } from "@/i18n";
 
 /** Android lists the channel in its own settings, so its name is in the phone's language. */
 export function createChannel(): Promise<string> {
-  const t = translate[getLocales()[0]?.languageCode === "es" ? "es" : "en"];
+  const t = translate[languageOf(getLocales())];
   return notifee.createChannel({ id: "alerts", name: t("alerts.title"), importance: AndroidImportance.HIGH });
 }
 

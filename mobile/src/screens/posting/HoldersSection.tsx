@@ -28,7 +28,7 @@ function HolderRow({
       role="link"
       label={displayName}
       note={term}
-      onPress={() => sourceResolutionId && openGazetteItem(sourceResolutionId)}
+      onPress={sourceResolutionId ? () => openGazetteItem(sourceResolutionId) : undefined}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Card } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
+import { postingName } from "@/components/pay/payWords";
 import { useStar, useToggleFavourite } from "@/hooks/useFavourites";
 import { useWords } from "@/hooks/useWords";
 import { layout } from "@/theme";
@@ -36,7 +37,7 @@ export function FavouriteSlot({
   return (
     <Card style={[styles.removed, { minHeight: height }]}>
       <Txt role="alert" ink="muted" style={layout.centred}>
-        {t("favourites.removed", { name: `${posting.postName}, ${posting.city}` })}
+        {t("favourites.removed", { name: postingName(posting) })}
       </Txt>
       <Button kind="outline" icon="arrow-undo-outline" label={t("favourites.undo")} onPress={putBack} />
     </Card>

@@ -7,7 +7,8 @@ import {
 } from "@destinos/core";
 import { and, eq, inArray } from "drizzle-orm";
 import { upsertAll, type Db } from "../../db/queries.ts";
-import { favourites, postings, users } from "../../db/schema.ts";
+import { favourites, postings } from "../../db/schema.ts";
+import { lockUser } from "./lockUser.ts";
 import type { Context } from "../ports.ts";
 
 function rowsOf(db: Db, userId: string): Promise<(typeof favourites.$inferSelect)[]> {
@@ -37,8 +38,7 @@ export function editFavourites(
   { add, remove, order }: FavouriteEdits,
 ): Promise<SavedFavourites> {
   return db.transaction(async (tx) => {
-    // The user's row is the lock that keeps simultaneous additions under the maximum.
-    await tx.select().from(users).where(eq(users.id, userId)).for("no key update");
+    await lockUser(tx, userId);
     await tx
       .delete(favourites)
       .where(and(eq(favourites.userId, userId), inArray(favourites.postingId, remove)));

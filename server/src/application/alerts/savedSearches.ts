@@ -7,7 +7,8 @@ import {
 } from "@destinos/core";
 import { eq } from "drizzle-orm";
 import type { Db } from "../../db/queries.ts";
-import { savedSearches, users } from "../../db/schema.ts";
+import { savedSearches } from "../../db/schema.ts";
+import { lockUser } from "../accounts/lockUser.ts";
 import type { Context } from "../ports.ts";
 
 type Row = typeof savedSearches.$inferSelect;
@@ -33,8 +34,7 @@ export function saveSearch({ db, clock }: Context, userId: string, search: NewSe
   const { name } = search;
   const filter = JSON.stringify(search.filter);
   return db.transaction(async (tx) => {
-    // Locking the user keeps simultaneous requests under the maximum.
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    await lockUser(tx, userId);
     const saved = await rowsOf(tx, userId);
     const same = saved.find((row) => row.name === name && row.filter === filter);
     if (same) return publicSearch(same);

@@ -1,5 +1,6 @@
 // The stored questions and answers. A follow-up builds on them, and a retry gets its answer from them.
 import type { Plan, Reply } from "@destinos/core";
+import { subDays } from "date-fns/subDays";
 import { and, desc, eq, isNull, lt } from "drizzle-orm";
 import { assistantMessages } from "../../db/schema.ts";
 import { digestOf } from "../../domain/ids.ts";
@@ -7,7 +8,7 @@ import type { Question } from "../../domain/questions/question.ts";
 import type { Context } from "../ports.ts";
 import type { Asker } from "./quota.ts";
 
-const GUESTS_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
+const GUESTS_KEPT_DAYS = 30;
 
 function askerKeyOf({ userId, deviceKey }: Asker): string {
   return userId ? `user:${userId}` : `device:${deviceKey}`;
@@ -69,7 +70,7 @@ export function storeExchange({ db, clock }: Context, asker: Asker, exchange: Ex
 
 /** A guest has no account to delete, so their messages go by age. */
 export async function forgetOldMessages({ db, clock }: Context): Promise<void> {
-  const oldest = new Date(clock.now().getTime() - GUESTS_KEPT_MS);
+  const oldest = subDays(clock.now(), GUESTS_KEPT_DAYS);
   await db
     .delete(assistantMessages)
     .where(and(isNull(assistantMessages.userId), lt(assistantMessages.createdAt, oldest)));

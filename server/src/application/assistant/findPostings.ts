@@ -13,7 +13,7 @@ import type { Order, Question } from "../../domain/questions/question.ts";
 import { holdersAt, postingsWithHolders } from "../catalogue/details.ts";
 import { citiesAt } from "../cities.ts";
 import { bestOf, distinctLabels, firstThose, idsOf, seeAll, type Finding, type Scene } from "./finding.ts";
-import { addressOf, listPath } from "./listLink.ts";
+import { appPath, listPath } from "./listLink.ts";
 import type { Evidence } from "./ports.ts";
 import type { Wording } from "./wording.ts";
 
@@ -121,7 +121,7 @@ export function findPay(question: Question, scene: Scene, wording: Wording): Fin
     };
     links.unshift({
       type: "calculator",
-      path: addressOf("/calculator", { postingId: first.id, ...person }),
+      path: appPath("/calculator", { postingId: first.id, ...person }),
       needs: null,
     });
   }

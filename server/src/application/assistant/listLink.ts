@@ -71,7 +71,7 @@ function filterFor(list: List, conditions: Condition[], exact: boolean): Filter 
   return { q: typed.join(" ") || undefined, ...filter };
 }
 
-export function addressOf(path: string, fields: object): string {
+export function appPath(path: string, fields: object): string {
   const given = Object.entries(fields).filter(([, value]) => value !== undefined);
   const query = given.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join("&");
   return query ? `${path}?${query}` : path;
@@ -91,5 +91,5 @@ export function listPath(
     return shown.length === wanted.size && shown.every((id) => wanted.has(id));
   };
   const filter = [false, true].map((exact) => filterFor(list, conditions, exact)).find(showsSameRows);
-  return filter && addressOf(PATHS[list], { ...filter, sort });
+  return filter && appPath(PATHS[list], { ...filter, sort });
 }

@@ -14,7 +14,7 @@ import { readWords, type Reading } from "../../domain/questions/reading.ts";
 import { asksForJobs } from "../../domain/questions/subject.ts";
 import { understand, type Understanding } from "../../domain/questions/understand.ts";
 import { translate } from "../../i18n/index.ts";
-import { offerHeadings, searchOfOffers } from "../jobOffers.ts";
+import { searchOfOffers } from "../jobOffers.ts";
 import { describeQuestion, quoted } from "./describe.ts";
 import type { Scene } from "./finding.ts";
 import { listingModel } from "./listingModel.ts";
@@ -35,7 +35,7 @@ async function read(
   const continuesJobs =
     previous?.subject === "jobs" && "unknown" in understanding && understanding.isFollowUp;
   if (!asksForJobs(reading) && !continuesJobs) return [reading, understanding];
-  const again = readWords(text, searchOfOffers(snapshot, await offerHeadings(context)).questionReader, today);
+  const again = readWords(text, (await searchOfOffers(context, snapshot)).questionReader, today);
   return [again, understand(again, previous, today)];
 }
 

@@ -71,8 +71,8 @@ function findItems(question: Question, scene: Scene, wording: Wording): Finding 
 
 async function findOffers(question: Question, scene: Scene, wording: Wording): Promise<Finding> {
   const { context, snapshot } = scene;
-  const all = await offerHeadings(context);
-  const search = searchOfOffers(snapshot, all);
+  const all = await offerHeadings(context, snapshot);
+  const search = await searchOfOffers(context, snapshot);
   const openAmong = (ids: Set<string>): typeof all =>
     all.filter(({ id, status }) => status === "open" && ids.has(id));
   const found = openAmong(search.find(question.conditions));

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { measureMemory } from "node:vm";
 import { madridDay } from "@destinos/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import pLimit from "p-limit";
 import type { Db } from "../../db/queries.ts";
 import { installation, servers } from "../../db/schema.ts";
 import type { Context } from "../ports.ts";
@@ -21,7 +22,7 @@ export class LiveCatalogue {
   private version = -1;
   private reportedAt = 0;
   private loaded?: CatalogueSnapshot;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   private readonly db: Db;
 
@@ -40,9 +41,7 @@ export class LiveCatalogue {
   }
 
   refresh(): Promise<void> {
-    const done = this.turn.then(() => this.load());
-    this.turn = done.catch(() => undefined);
-    return done;
+    return this.inTurn(() => this.load());
   }
 
   private async load(): Promise<void> {
@@ -69,8 +68,9 @@ export class LiveCatalogue {
   }
 
   async stop(): Promise<void> {
-    await this.turn;
-    await this.db.delete(servers).where(sql`${eq(servers.id, this.serverId)} or not ${SEEN_LATELY}`);
+    await this.inTurn(() =>
+      this.db.delete(servers).where(sql`${eq(servers.id, this.serverId)} or not ${SEEN_LATELY}`),
+    );
   }
 }
 

@@ -100,7 +100,11 @@ export async function loadSnapshot(
     hasSameEntries(content.postings, known.postings) &&
     hasSameEntries(content.items, known.items) &&
     isDeepStrictEqual(content.salaryTable, known.salaryTable);
-  if (isUnchanged) return previous;
+  if (isUnchanged) {
+    // The change was to something that a snapshot does not hold, such as city figures or job offers.
+    previous.edition = {};
+    return previous;
+  }
 
   const snapshot = new CatalogueSnapshot(content);
   await snapshot.postingSearch.prepare(yieldToRequests);

@@ -16,8 +16,6 @@ import type { Context } from "../ports.ts";
 import { loadFacts } from "./facts.ts";
 import { pagesOf } from "./pages.ts";
 
-export { loadDirectory, loadFacts } from "./facts.ts";
-
 /** The digest of a posting that no fact supports any longer. */
 const RETIRED = "retired";
 

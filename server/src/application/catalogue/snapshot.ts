@@ -42,6 +42,8 @@ export class CatalogueSnapshot {
   readonly salaryTable: SalaryTable | null;
   readonly postingSearch: PostingSearch;
   readonly gazetteSearch: GazetteSearch;
+  /** Stands for this day and this version of the database, as the key of what `keptUntilChange` keeps. */
+  edition: object = {};
   private day = "";
   private readonly itemById = new Map<string, GazetteItem>();
   private readonly itemsByPosting = new Map<string, GazetteItem[]>();
@@ -71,6 +73,7 @@ export class CatalogueSnapshot {
   turnTo(today: string): void {
     if (today === this.day) return;
     this.day = today;
+    this.edition = {};
     for (const posting of this.postings) posting.openUntil = openUntil(posting, today);
     for (const item of this.itemById.values()) item.closesOn = closesOn(item, today);
   }

@@ -6,7 +6,8 @@ import { InputError, reasonOf } from "../../domain/errors.ts";
 import { stableId } from "../../domain/ids.ts";
 import type { ListedOffer } from "../../sources/jobs/jobsFile.ts";
 import { offerKey, type OfferFacts } from "../../sources/jobs/offerText.ts";
-import { loadDirectory } from "../catalogue/rebuild.ts";
+import { loadDirectory } from "../catalogue/facts.ts";
+import { announceChange } from "../catalogue/rebuild.ts";
 import type { Context } from "../ports.ts";
 import { crawlOffers, type Crawl, type Fetch } from "./jobCrawl.ts";
 import { recordRun } from "./sourceRuns.ts";
@@ -17,6 +18,7 @@ function offerId({ sourceUrl, role, city }: OfferFacts): string {
 
 /** `pageUrl` is null for the operator's own offers, which a mission page never overwrites. */
 export async function saveOffers(tx: Db, offers: ListedOffer[], pageUrl: string | null): Promise<void> {
+  await announceChange(tx);
   const imported = pageUrl
     ? await tx.select({ id: jobOffers.id }).from(jobOffers).where(isNull(jobOffers.pageUrl))
     : [];

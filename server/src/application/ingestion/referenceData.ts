@@ -6,7 +6,7 @@ import { parseCitiesFile } from "../../sources/cities/citiesFile.ts";
 import { parseDirectoryFile } from "../../sources/missions/directoryFile.ts";
 import { parsePayFile } from "../../sources/pay/payFile.ts";
 import type { SourceFile } from "../../sources/table/sheet.ts";
-import { loadDirectory } from "../catalogue/rebuild.ts";
+import { loadDirectory } from "../catalogue/facts.ts";
 import { storeCityValues } from "./cityImports.ts";
 
 async function addMissingUnits(tx: Db, files: SourceFile[]): Promise<void> {

@@ -117,14 +117,14 @@ function mayTake(text: string, cue: Cue, pieces: Piece[]): boolean {
 }
 
 /** The longest cue that may be taken at a token. */
+/** The longest cue that starts at a word and may be taken. */
 function cueAt(text: string, tokens: Token[], at: number, pieces: Piece[]): Cue | undefined {
   const words = tokens.map(({ word }) => word);
-  for (let found; (found = CUES.longestAt(words, at)); words.length = at + found.length - 1) {
-    const span = { start: tokens[at]?.start ?? 0, end: tokens[at + found.length - 1]?.end ?? 0 };
-    const cue = { ...span, names: found.meanings[0] ?? [] };
-    if (mayTake(text, cue, pieces)) return cue;
-  }
-  return undefined;
+  const found = CUES.longestAt(words, at);
+  if (!found) return undefined;
+  const last = at + found.length - 1;
+  const cue = { start: tokens[at]?.start ?? 0, end: tokens[last]?.end ?? 0, names: found.meanings[0] ?? [] };
+  return mayTake(text, cue, pieces) ? cue : cueAt(text, tokens.slice(0, last), at, pieces);
 }
 
 /** Finds the cues, and makes the pieces under them idle. */

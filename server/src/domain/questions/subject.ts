@@ -22,7 +22,7 @@ function comparison(reading: Reading): { degree: Cue; measure?: Cue } | undefine
   return { degree, measure: measures.sort((a, b) => distance(a) - distance(b))[0] };
 }
 
-/** A cue in the result was not understood: "los mejores destinos" does not say best at what. */
+/** Gives the cue itself where it names no order: "los mejores destinos" does not say best at what. */
 export function orderOf(reading: Reading): Order | Cue | undefined {
   if (hasCue(reading, "soonest")) return { by: "closing", highestFirst: false };
   const { degree, measure } = comparison(reading) ?? {};
@@ -67,7 +67,7 @@ function asksForGazette(reading: Reading): boolean {
     return true;
   // "Convocatorias abiertas para puestos C1" asks for calls, and "puestos con convocatoria abierta" for posts.
   const spelled = (text: string): string =>
-    reading.corrections.reduce((so, { typed, read }) => so.replace(typed, read), text);
+    reading.corrections.reduce((mended, { typed, read }) => mended.replace(typed, read), text);
   const namesCall = ({ type, text, negated }: Condition): boolean =>
     !negated &&
     ((type === "state" && /convocatoria|call/i.test(spelled(text))) ||

@@ -1,7 +1,8 @@
 import type { Sources } from "../../application/ingestion/ports.ts";
 import type { Settings } from "../settings.ts";
-import { PoliteClient, textOf } from "./politeClient.ts";
+import { PoliteClient } from "./politeClient.ts";
 import { findStaffingWorkbooks } from "./staffingLinks.ts";
+import { textOf } from "./text.ts";
 
 export function liveSources(settings: Settings): Sources {
   const client = new PoliteClient(settings);

@@ -7,8 +7,9 @@ import type { FileVersion } from "../../application/ingestion/ports.ts";
 import { reasonOf, SourceBlocked, SourceDown } from "../../domain/errors.ts";
 import { MAX_FILE_BYTES } from "../../sources/table/sheet.ts";
 import { isLoopback, type Settings } from "../settings.ts";
+import { textOf } from "./text.ts";
 
-const USER_AGENT = "Destinos/1.0 (postings finder; reads public notices)";
+const USER_AGENT = "Destinos/2.0 (postings finder; reads public notices)";
 const PAUSE_MS = 1200;
 const MAX_RETRY_AFTER_S = 120;
 
@@ -22,11 +23,6 @@ export interface Reply extends FileVersion {
 }
 
 type Exchange = { response: Response; bytes: Buffer };
-
-/** Unlike `Buffer.toString`, this drops a byte-order mark. */
-export function textOf(bytes: Buffer): string {
-  return new TextDecoder().decode(bytes);
-}
 
 async function bodyOf(response: Response): Promise<Buffer> {
   const chunks: Uint8Array[] = [];

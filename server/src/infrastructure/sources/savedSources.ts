@@ -5,6 +5,7 @@ import type { Sources } from "../../application/ingestion/ports.ts";
 import { dayOf } from "../../domain/calendar.ts";
 import { InputError } from "../../domain/errors.ts";
 import { MAX_FILE_BYTES, type SourceFile } from "../../sources/table/sheet.ts";
+import { textOf } from "./text.ts";
 
 /** Null if there is no such file. It blocks, which is several times quicker for many small files, and no server's main thread calls it. */
 function bytesOf(path: string): Buffer | null {
@@ -30,7 +31,7 @@ export function savedSources(folder: string): Sources {
     throw new InputError(`${folder} is not a sources folder: it has no boe/sumario.`);
   const text = async (path: string): Promise<string | null> => {
     const bytes = bytesOf(path);
-    return bytes && new TextDecoder().decode(bytes);
+    return bytes && textOf(bytes);
   };
   const readStaffing = async () => ({ ...(await readSourceFile(staffing)), etag: null, lastModified: null });
   return {

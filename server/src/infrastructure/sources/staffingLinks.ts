@@ -8,7 +8,8 @@ import {
   STAFFING_START_PATHS,
   type WorkbookLink,
 } from "../../sources/staffing/landingPage.ts";
-import { textOf, type PoliteClient } from "./politeClient.ts";
+import type { PoliteClient } from "./politeClient.ts";
+import { textOf } from "./text.ts";
 
 /** There are about 25 ministries, each with a page. */
 const MAX_PAGES = 100;

@@ -46,9 +46,19 @@ function reassignedRow(sentence: string, { postCode, order }: RowReference, pers
     .map((part) => part.trim())
     .find(namesPost);
   return {
-    ...{ postCode, order, person, postName: tidyPostName(name ?? "") },
-    ...{ level: null, groups: [], yearlyAllowanceCents: null, headings: [], unit: null, locality: null },
-    ...{ duties: null, merits: null, corps: null },
+    postCode,
+    order,
+    person,
+    postName: tidyPostName(name ?? ""),
+    level: null,
+    groups: [],
+    yearlyAllowanceCents: null,
+    headings: [],
+    unit: null,
+    locality: null,
+    duties: null,
+    merits: null,
+    corps: null,
   };
 }
 

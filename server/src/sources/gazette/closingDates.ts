@@ -1,12 +1,11 @@
 // Turns the sentence that sets a term into its last days, whether it prints them or leaves them to be counted.
 import { phraseOf, shiftDay, yearOf } from "@destinos/core";
-import { dayOf, spelledDays } from "../../domain/calendar.ts";
+import { dayOf, SPANISH_MONTH, spelledDays } from "../../domain/calendar.ts";
 import { lastDayOf, type SpelledTerm } from "../../domain/deadlines.ts";
 import type { ClosingDate } from "../../domain/gazetteFacts.ts";
 
-const MONTH = "enero|febrero|marzo|abril|mayo|junio|julio|agosto|sep?tiembre|octubre|noviembre|diciembre";
 export const DATE = new RegExp(
-  String.raw`\b(\d{1,2})(?: de (${MONTH})(?: del? (\d{4}))?|[/-](\d\d?)[/-](\d{4}))\b`,
+  String.raw`\b(\d{1,2})(?: de (${SPANISH_MONTH})(?: del? (\d{4}))?|[/-](\d\d?)[/-](\d{4}))\b`,
   "gi",
 );
 /** The words before a date that make it a last day, and not a law's date or a first day. */

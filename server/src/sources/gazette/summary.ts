@@ -2,6 +2,7 @@ import { distinct, groupBy, phraseOf } from "@destinos/core";
 import type { AnnexRow } from "../../domain/gazetteFacts.ts";
 import type { ItemFacts } from "../../domain/itemFacts.ts";
 import { titleCase } from "../../domain/names.ts";
+import { cached } from "./annex/cached.ts";
 
 const LISTED_POSTS = 12;
 const DECREE_WORDS: Partial<Record<ItemFacts["nature"], string>> = {
@@ -11,9 +12,12 @@ const DECREE_WORDS: Partial<Record<ItemFacts["nature"], string>> = {
   annulment: "Anulación",
 };
 
+const phraseOfPlace = cached(phraseOf);
+const nameOfPlace = cached(titleCase);
+
 function placeOf({ unit, locality }: AnnexRow): string {
-  const repeats = unit && locality && phraseOf(unit).includes(phraseOf(locality));
-  return [unit, repeats ? null : locality].flatMap((text) => (text ? titleCase(text) : [])).join(", ");
+  const repeats = unit && locality && phraseOfPlace(unit).includes(phraseOfPlace(locality));
+  return [unit, repeats ? null : locality].flatMap((text) => (text ? nameOfPlace(text) : [])).join(", ");
 }
 
 /** An item's posts, places and deadline sentence, in the gazette's language. It never names a person. */

@@ -1,10 +1,9 @@
 import { phraseOf } from "@destinos/core";
-import { dayOf, spelledDays } from "../../domain/calendar.ts";
+import { dayOf, SPANISH_MONTH, spelledDays } from "../../domain/calendar.ts";
 
 const YEAR_FIRST = /(?<!\d)(?:20)?(\d\d)(\d\d)(\d\d)(?!\d)|(?<!\d)20(\d\d)[-_./](\d\d)[-_./](\d\d)(?!\d)/;
 const DAY_FIRST = /(?<!\d)(\d\d?)[-_./](\d\d?)[-_./](20\d\d)(?!\d)/;
-const MONTH_ALONE =
-  /\b(enero|febrero|marzo|abril|mayo|junio|julio|agosto|sep?tiembre|octubre|noviembre|diciembre) (del? )?20\d\d\b/;
+const MONTH_ALONE = new RegExp(String.raw`\b(${SPANISH_MONTH}) (del? )?20\d\d\b`);
 
 function daysIn(text: string): (string | null | undefined)[] {
   const [year, month, date] = (YEAR_FIRST.exec(text)?.slice(1) ?? []).filter(Boolean).map(Number);

@@ -124,10 +124,19 @@ function unitFactsOf(row: ListRow): UnitFacts {
   return { ministry, missionType, ...place, isKept };
 }
 
-const UNIT_COLUMNS = [
-  ...["ministry", "ministryName", "directorate", "unitName", "unitCountry", "unitProvince", "unitLocality"],
-  ...["country", "province", "locality", "residence"],
-] as (keyof ListRow)[];
+const UNIT_COLUMNS: (keyof ListRow)[] = [
+  "ministry",
+  "ministryName",
+  "directorate",
+  "unitName",
+  "unitCountry",
+  "unitProvince",
+  "unitLocality",
+  "country",
+  "province",
+  "locality",
+  "residence",
+];
 
 export async function parseStaffingFile(file: SourceFile): Promise<StaffingFile> {
   // Hundreds of rows share a unit, so each unit is read once.
