@@ -108,3 +108,11 @@ export function termsIn(text: string): SpelledTerm[] {
 export function termIn(text: string): Term | null {
   return termsIn(text)[0]?.term ?? null;
 }
+
+const FOR_SOME_POSTS =
+  /\bpara (est[eo]s?|dichos?|(el|los) (citad|mencionad|referid)os?) puestos?\b|\bpara (el|los) puestos? (n|num|numeros?|\d+|afectad\w+|corregid\w+)\b/;
+
+/** Whether a correction's sentence gives its new term to only some of the call's posts. */
+export function isForSomePosts(sentence: string | null): boolean {
+  return FOR_SOME_POSTS.test(phraseOf(sentence ?? ""));
+}

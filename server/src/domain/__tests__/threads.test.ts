@@ -110,6 +110,20 @@ describe("closing days", () => {
       [],
     ]);
   });
+  test.each([
+    [{ closes: ["2026-03-30"] }, "2026-03-30"],
+    [{ extension: { count: 10, unit: "workingDays" } }, "2026-04-07"],
+    [{ restartsTerm: true }, "2026-03-30"],
+  ])("move for one post alone where a correction says so: %j", (extras, day) => {
+    const deadlineText = "El nuevo plazo es solo para el puesto número 2.";
+    const change = correction({ ...extras, deadlineText, mentionedCodes: ["2"] });
+    const { item, posting } = catalogue([call, change]);
+    expect([item(call).closes, item(change).closes]).toEqual([["2026-03-23"], [day]]);
+    expect([posting("1").closingDays, posting("2").closingDays]).toEqual([
+      ["2026-03-23"],
+      ["2026-03-23", day],
+    ]);
+  });
   test("are the operator's where given", () => {
     const closingCorrections = new Map([[call.gazetteRef, "2026-03-24"]]);
     const { posting } = catalogue([call, correction({ closes: ["2026-03-30"] })], { closingCorrections });

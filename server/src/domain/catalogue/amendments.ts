@@ -1,7 +1,7 @@
 // Applies corrections and annulments to the items that they cite. One that could mean several things changes nothing.
 import { distinct, fold, groupBy, onlyOne, phraseOf } from "@destinos/core";
 import { isDeepStrictEqual } from "node:util";
-import { lastDayOf, termIn } from "../deadlines.ts";
+import { isForSomePosts, lastDayOf, termIn } from "../deadlines.ts";
 import type { AnnexRow, ClosingDate, FigureChange, HolderMention, RowReference } from "../gazetteFacts.ts";
 import { isSamePerson } from "../names.ts";
 import { fitting, isAmendment, type Item } from "./threads.ts";
@@ -113,6 +113,12 @@ function newDatesOf({ closingDates, document, publishedOn }: Item, call: Item): 
 function moveTerm(amendment: Item, call: Item | undefined): Outcome {
   const dates = call ? newDatesOf(amendment, call) : [];
   if (!call || dates.length === 0) return null;
+  if (isForSomePosts(amendment.deadlineText)) {
+    // The other posts close when they did, so the correction stands as a call for the posts that it names.
+    amendment.closingDates = dates;
+    amendment.call = undefined;
+    return [];
+  }
   call.closingDates = dates;
   call.deadlineText = amendment.deadlineText ?? call.deadlineText;
   // The call carries the dates, so that one call is not open twice.

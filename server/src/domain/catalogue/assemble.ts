@@ -101,7 +101,7 @@ function callsByPosting(matches: readonly Match[]): Map<string, Match[]> {
   const calls = new Map<string, Match[]>();
   for (const match of matches) {
     const { nature, annulled, closingDates } = match.item;
-    // A correction keeps a term of its own where its call is not known.
+    // A correction keeps a term of its own where it is tied to no call.
     if (annulled || (nature !== "call" && closingDates.length === 0)) continue;
     for (const id of match.postingIds) remembered(calls, id, () => []).push(match);
   }

@@ -1,6 +1,6 @@
 // Reads what a later resolution orders in prose: rows taken back, awards given to someone else, and new terms.
 import { onlyOne, phraseOf } from "@destinos/core";
-import { termIn, type Term } from "../../domain/deadlines.ts";
+import { isForSomePosts, termIn, type Term } from "../../domain/deadlines.ts";
 import type { RowReference } from "../../domain/gazetteFacts.ts";
 import { tidyPostName } from "../../domain/names.ts";
 import { readAnnex } from "./annex/annex.ts";
@@ -115,8 +115,6 @@ export function readOrders(blocks: readonly Block[]): Orders {
 
 const KEEPS_TERM =
   /\b(no|sin|ni) (\w+ ){0,5}(nuevo plazo|afecta|modifica|altera|amplia|reab|reapertura|apertura)|\bse mantiene/;
-const FOR_SOME_POSTS =
-  /\bpara (est[eo]s?|dichos?|(el|los) (citad|mencionad|referid)os?) puestos?\b|\bpara (el|los) puestos? (n|num|numeros?|\d+|afectad\w+|corregid\w+)\b/;
 const EXTENDS = /\b(amplia\w*|prorroga\w*)\b/;
 const RESTARTS =
   /\bnuevo plazo|\breab\w+|\breapertura|\bde nuevo\b|\bnuevamente\b|\b(comenzar|empezar|contar|computar|iniciar)\w* .{0,80}publicacion de (esta|la presente)/;
@@ -160,7 +158,7 @@ export function readNewTerm(blocks: readonly Block[], publishedOn: string | null
     setting.map((sentence) => sentence.replace(/nuevo plazo(?!.*solicitud)/, "nuevo plazo de presentación")),
     publishedOn,
   );
-  if (FOR_SOME_POSTS.test(phraseOf(deadline.deadlineText ?? "")))
+  if (isForSomePosts(deadline.deadlineText))
     deadline.problems.push("the new term is for only some of the posts");
   if (deadline.deadlineText) return { ...none, ...deadline };
   const restart = setting.find((sentence) => RESTARTS.test(phraseOf(sentence)));
