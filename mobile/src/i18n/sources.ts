@@ -9,12 +9,12 @@ export const sourcesEn = {
     and: " and ",
     names: {
       gazette: "the state gazette (BOE)",
-      staffing: "the ministry's staffing list",
+      staffing: "the ministries' staffing lists",
       jobs: "the missions' pages",
     },
     title: "Data sources",
     statement:
-      "Postings, calls, resolutions and offers come from public official sources: the state gazette, and the staffing list and mission pages of the foreign affairs ministry. Pay comes from the finance ministry's table, or is worked out from the year before's where it is labelled provisional.",
+      "Postings, calls, resolutions and offers come from public official sources: the state gazette, the ministries' staffing lists and the missions' own pages. Pay comes from the finance ministry's table, or is worked out from the year before's where it is labelled provisional.",
     boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
     updated: "Gazette last read on {{date}}.",
     cities:
@@ -22,7 +22,7 @@ export const sourcesEn = {
     cityLicences:
       "Eurostat's figures are reused under its copyright notice, which allows commercial use only of those on the EU, EFTA and the EU's candidates. The World Bank's are under CC BY 4.0, and the UNDP's under CC BY 3.0 IGO.",
     notAffiliated:
-      "Destinos is not affiliated with the state gazette or the foreign affairs ministry. Only their own publications are official.",
+      "Destinos is not affiliated with the state gazette or any ministry. Only their own publications are official.",
   },
 };
 
@@ -37,12 +37,12 @@ export const sourcesEs: typeof sourcesEn = {
     and: " ni ",
     names: {
       gazette: "el Boletín Oficial del Estado",
-      staffing: "la relación de puestos de trabajo del ministerio",
+      staffing: "las relaciones de puestos de trabajo de los ministerios",
       jobs: "las páginas de las misiones",
     },
     title: "Fuentes de los datos",
     statement:
-      "Los puestos, convocatorias, resoluciones y ofertas proceden de fuentes oficiales públicas: el BOE, y la relación de puestos de trabajo y las páginas de las misiones del Ministerio de Asuntos Exteriores. Las retribuciones proceden de la tabla del Ministerio de Hacienda, o se calculan con la del año anterior cuando se indica que son provisionales.",
+      "Los puestos, convocatorias, resoluciones y ofertas proceden de fuentes oficiales públicas: el BOE, las relaciones de puestos de trabajo de los ministerios y las páginas de las misiones. Las retribuciones proceden de la tabla del Ministerio de Hacienda, o se calculan con la del año anterior cuando se indica que son provisionales.",
     boeCredit: "Basado en datos de la Agencia Estatal Boletín Oficial del Estado",
     updated: "Última lectura del BOE: {{date}}.",
     cities:
@@ -50,6 +50,6 @@ export const sourcesEs: typeof sourcesEn = {
     cityLicences:
       "Los datos de Eurostat se reutilizan conforme a su aviso legal, que solo permite el uso comercial de los de la UE, la AELC y los países candidatos. Los del Banco Mundial tienen licencia CC BY 4.0, y los del PNUD, CC BY 3.0 IGO.",
     notAffiliated:
-      "Destinos no tiene relación con el BOE ni con el Ministerio de Asuntos Exteriores. Solo son oficiales sus propias publicaciones.",
+      "Destinos no tiene relación con el BOE ni con ningún ministerio. Solo son oficiales sus propias publicaciones.",
   },
 };

@@ -18,13 +18,15 @@ export function FilterSheet({
   children: ReactNode;
 }): ReactElement {
   const { t } = useWords();
+  const buttons = (
+    <View style={layout.columns}>
+      <Button kind="outline" label={t("common.clear")} style={layout.fill} onPress={onClear} />
+      <Button label={t("common.done")} style={layout.fill} onPress={onClose} />
+    </View>
+  );
   return (
-    <FormSheet title={title} onClose={onClose}>
+    <FormSheet title={title} onClose={onClose} foot={buttons}>
       {children}
-      <View style={layout.columns}>
-        <Button kind="outline" label={t("common.clear")} style={layout.fill} onPress={onClear} />
-        <Button label={t("common.done")} style={layout.fill} onPress={onClose} />
-      </View>
     </FormSheet>
   );
 }

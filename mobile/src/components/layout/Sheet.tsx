@@ -65,12 +65,14 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
   );
 }
 
-export function FormSheet({ children, ...rest }: Props): ReactElement {
+/** `foot` stays in view while the rest scrolls. */
+export function FormSheet({ children, foot, ...rest }: Props & { foot?: ReactNode }): ReactElement {
   return (
     <Sheet {...rest}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
         {children}
       </ScrollView>
+      {foot}
     </Sheet>
   );
 }

@@ -17,6 +17,9 @@ const useStyles = themed((palette) => ({
   },
 }));
 
+/** Lets "Agregado/Agregada" wrap at its slash, and not in the middle of a word. */
+const breakable = (name: string): string => name.replaceAll("/", "/\u200b");
+
 /** A posting's place in a short list, and a link to it. */
 export function NumberedPosting({ posting, place }: { posting: Posting; place: number }): ReactElement {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function NumberedPosting({ posting, place }: { posting: Posting; place: n
       <View style={layout.grow}>
         <Txt kind="title">{`${posting.city}, ${country(posting)}`}</Txt>
         <Txt kind="caption" ink="muted">
-          {posting.postName}
+          {breakable(posting.postName)}
         </Txt>
       </View>
     </Touch>
