@@ -4,7 +4,7 @@ import { distinct, remembered } from "../collections.ts";
 import { isOpenCall } from "../openCalls.ts";
 import { compareText, fold } from "../text.ts";
 import { criteriaOf } from "./filters.ts";
-import { ListSearch, withoutGo, type OfType, type Results, type SearchOptions } from "./listSearch.ts";
+import { ListSearch, queryOf, type OfType, type Results, type SearchOptions } from "./listSearch.ts";
 import { PlaceFacets } from "./placeFacets.ts";
 import { countryNames, Gazetteer } from "./places.ts";
 import type { PostingSearch } from "./postingSearch.ts";
@@ -228,11 +228,10 @@ export class GazetteSearch extends ListSearch<GazetteItem> {
     return this.bestPage(this.meeting(criteria, options.today), criteria, options.today, options);
   }
 
-  search(filter: GazetteFilter & Paging, { today, go }: SearchOptions): Results<GazetteItem> {
+  search(filter: GazetteFilter & Paging, options: SearchOptions): Results<GazetteItem> {
     const { q, limit, offset } = filter;
-    const read = q?.trim() ? this.read(q, { today }) : undefined;
-    const query = read && !go ? withoutGo(read) : read;
-    const { items, total } = this.find(criteriaOf(filter, query), { today, limit, offset });
+    const query = queryOf(this, q, options);
+    const { items, total } = this.find(criteriaOf(filter, query), { today: options.today, limit, offset });
     return { items, total, query };
   }
 }

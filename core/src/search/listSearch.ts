@@ -21,10 +21,21 @@ export function needsGo({ type }: Criterion): boolean {
 }
 
 /** Moves the conditions that need GO to `locked`. */
-export function withoutGo(query: Query): Query {
+function withoutGo(query: Query): Query {
   const locked = query.conditions.filter(needsGo);
   if (locked.length === 0) return query;
   return { ...query, conditions: query.conditions.filter((condition) => !needsGo(condition)), locked };
+}
+
+/** How a list reads its search box on the user's plan. Undefined while the box is empty. */
+export function queryOf(
+  list: { read(text: string, options: { today: string }): Query },
+  text: string | undefined,
+  { today, go }: SearchOptions,
+): Query | undefined {
+  if (!text?.trim()) return undefined;
+  const query = list.read(text, { today });
+  return go ? query : withoutGo(query);
 }
 
 /** Equal for "Jefe/Jefa de Visados" and "jefa visados". */

@@ -4,7 +4,7 @@ import { daysFromTo } from "../days.ts";
 import { openUntil } from "../openCalls.ts";
 import { compareText, fold, phraseOf } from "../text.ts";
 import { criteriaOf } from "./filters.ts";
-import { ListSearch, withoutGo, type OfType, type Results, type SearchOptions } from "./listSearch.ts";
+import { ListSearch, queryOf, type OfType, type Results, type SearchOptions } from "./listSearch.ts";
 import { PlaceFacets } from "./placeFacets.ts";
 import { Gazetteer, type RowPlace } from "./places.ts";
 import { postingTexts } from "./postingTexts.ts";
@@ -184,12 +184,6 @@ export class PostingSearch extends ListSearch<Posting> {
     return this.readerOfAll().read(text, options);
   }
 
-  private queryOf({ q }: PostingFilter, { today, go }: SearchOptions): Query | undefined {
-    if (!q?.trim()) return undefined;
-    const query = this.read(q, { today });
-    return go ? query : withoutGo(query);
-  }
-
   /** The active postings that meet every criterion: the best match first, unless an order is given. */
   find(
     criteria: readonly Criterion[],
@@ -212,7 +206,7 @@ export class PostingSearch extends ListSearch<Posting> {
 
   search(filter: PostingFilter & Paging, options: SearchOptions): Results<Posting> {
     const { sort, limit, offset } = filter;
-    const query = this.queryOf(filter, options);
+    const query = queryOf(this, filter.q, options);
     const { items, total } = this.find(criteriaOf(filter, query), {
       today: options.today,
       sort,
@@ -224,7 +218,7 @@ export class PostingSearch extends ListSearch<Posting> {
 
   /** A test of whether `search` would list a posting for this filter. */
   matcher(filter: PostingFilter, options: SearchOptions): (postingId: string) => boolean {
-    const criteria = criteriaOf(filter, this.queryOf(filter, options));
+    const criteria = criteriaOf(filter, queryOf(this, filter.q, options));
     const found = this.meeting(criteria, options.today).intersection(this.active);
     return (postingId) => found.has(this.positionOf(postingId));
   }
