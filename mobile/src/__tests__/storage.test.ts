@@ -111,6 +111,13 @@ test("a reply that shrinks or outgrows its room leaves a whole copy, and long li
   expect(cached(reopened, queries.jobs(false)).pages[0].total).toBe(1);
 });
 
+test("every restored reply is asked for again, whether it comes before the first screen or after", async () => {
+  const { client } = await openApp();
+  const restored = client.getQueryCache().getAll();
+  expect(restored.length).toBeGreaterThan(2);
+  expect(restored.filter(({ state }) => !state.isInvalidated).map(({ queryKey }) => queryKey)).toEqual([]);
+});
+
 test("opening writes nothing, and an unchanged reply only renews its date", async () => {
   await phoneWith(format2);
   const before = await storedRows();

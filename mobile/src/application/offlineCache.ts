@@ -65,6 +65,8 @@ export class OfflineCache {
         const { queryKey, updatedAt, data, size } = entry;
         this.shelfFor(queryKey).set(hashKey(queryKey), entry, { size });
         this.client.setQueryData(queryKey, (newer) => (newer ? undefined : data), { updatedAt });
+        // However recent it is, a screen that shows it asks the server again.
+        this.client.getQueryCache().get(hashKey(queryKey))?.invalidate();
       }
     });
   }

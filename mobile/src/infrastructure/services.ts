@@ -116,7 +116,6 @@ export async function createServices(openDevice: OpenDevice) {
   });
   const forFirstScreen = [queries.catalogue.queryKey, queries.info.queryKey];
   await Promise.all([cache.restore(forFirstScreen), session.open(untilInForeground)]);
-  await client.invalidateQueries({ refetchType: "none" });
   await lifecycle.open();
 
   /** Starts the background work, and gives the function that stops it. */

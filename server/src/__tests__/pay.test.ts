@@ -72,7 +72,7 @@ test("the Official Journal's table gives a cost outside Europe, against the Madr
     (await server.guest.get("/cities/coverage")).cities[cityId].map(({ topic }) => topic);
   expect(await topics()).not.toContain("cost");
   await server.importText(importCities, journal);
-  expect(await topics()).toContain("cost");
+  expect((await topics())[0]).toBe("cost");
   expect((await cityOf(LIMA)).figures[0]).toMatchObject({
     value: 92.4,
     reach: "city",

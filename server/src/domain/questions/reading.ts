@@ -117,7 +117,6 @@ function mayTake(text: string, cue: Cue, pieces: Piece[]): boolean {
 }
 
 /** The longest cue that may be taken at a token. */
-/** The longest cue that starts at a word and may be taken. */
 function cueAt(text: string, tokens: Token[], at: number, pieces: Piece[]): Cue | undefined {
   const words = tokens.map(({ word }) => word);
   const found = CUES.longestAt(words, at);
