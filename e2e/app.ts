@@ -65,12 +65,17 @@ export class App {
     return this.page.getByRole("searchbox").last().fill(text);
   }
 
-  scrollTo(target) {
+  /** A list draws its cards a few at a time, so one turn of the wheel may find nothing to scroll yet. */
+  scrollUntil(check) {
     return expect(async () => {
       await this.page.mouse.move(200, 600);
       await this.page.mouse.wheel(0, 600);
-      await expect(target).toBeAttached({ timeout: 300 });
+      await check({ timeout: 300 });
     }).toPass({ intervals: [50] });
+  }
+
+  scrollTo(target) {
+    return this.scrollUntil((briefly) => expect(target).toBeAttached(briefly));
   }
 
   async openFeatured() {

@@ -118,7 +118,8 @@ test("a star that the device could not store says so", async ({ app, page }) => 
 });
 
 test("tapping the active tab scrolls its screen to the top", async ({ app, page }) => {
-  await page.goto("/");
+  // Not one of the tabs below: the first tap on each must only open it, and start no scroll.
+  await page.goto("/jobs");
   for (const [tab, content] of [
     ["Postings", app.heading(/^\d+ postings$/)],
     ["Gazette", app.heading(/^\d+ results$/)],
@@ -126,9 +127,7 @@ test("tapping the active tab scrolls its screen to the top", async ({ app, page 
   ]) {
     await app.tab(tab);
     await expect(content).toBeVisible();
-    await page.mouse.move(200, 600);
-    await page.mouse.wheel(0, 400);
-    await expect(app.heading(tab)).not.toBeInViewport();
+    await app.scrollUntil((briefly) => expect(app.heading(tab)).not.toBeInViewport(briefly));
     await app.tab(tab);
     await expect(app.heading(tab)).toBeInViewport();
   }
