@@ -29,6 +29,16 @@ test("the list scrolls to its last card after the results have changed", async (
   await app.scrollTo(app.link(/Washington.*Visados.*OEA/));
 });
 
+test("a list that fills after it is drawn scrolls, although the browser is never idle", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto("/");
+  await expect(app.heading(/^\d+ postings$/)).toBeVisible();
+  await app.scrollTo(app.link(/Accra|Acra/).first());
+});
+
 test("the basic filters and the sort order", async ({ app, page }) => {
   await page.goto("/");
   await app.button("Country").click();

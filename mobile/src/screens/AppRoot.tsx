@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
-import { Appearance, KeyboardAvoidingView, Platform, View } from "react-native";
+import { Appearance, InteractionManager, KeyboardAvoidingView, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { isOlder } from "@/application/versions";
@@ -21,6 +21,11 @@ import { ServicesProvider } from "./ServicesProvider";
 import { StartFailed, UpdateNeeded, useSystemLook } from "./WholeAppNotices";
 
 void SplashScreen.preventAutoHideAsync();
+
+// With no deadline, a list on the web draws its next rows only when the browser is idle. Chrome is never idle while
+// the user keeps trying to scroll, so the list would stay at its first cards.
+const FRAME_MS = 16;
+if (Platform.OS === "web") InteractionManager.setDeadline(FRAME_MS);
 
 const useStyles = themed((palette) => ({
   ground: { flex: 1, backgroundColor: palette.ground },
