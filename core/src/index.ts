@@ -54,15 +54,14 @@ export {
   type FigureReach,
 } from "./api/cities.ts";
 export {
-  day,
   DEFAULT_PAGE_SIZE,
   ERROR_STATUS,
   errorSchema,
   MAX_PAGE_SIZE,
-  MAX_QUERY_LENGTH,
   Refusal,
   type Endpoint,
 } from "./api/common.ts";
+export { day, MAX_QUERY_LENGTH } from "./api/values.ts";
 export {
   endpoints,
   type EndpointName,
@@ -88,13 +87,12 @@ export {
 } from "./api/gazette.ts";
 export { jobFilterSchema, jobsEndpoints, type JobOffer } from "./api/jobs.ts";
 export { LEGAL_CHILD_MINIMUMS_EUR, type SalaryTable } from "./api/pay.ts";
+export { type Holder, type LastCall } from "./api/postingDetail.ts";
 export {
   MISSION_TYPES,
   POSTING_SORTS,
   postingFilterSchema,
   postingSchema,
-  type Holder,
-  type LastCall,
   type MissionType,
   type Posting,
   type PostingFilter,
@@ -103,12 +101,12 @@ export {
 } from "./api/postings.ts";
 export {
   OIDC_PROVIDERS,
-  serviceEndpoints,
   serviceInfoSchema,
   type OidcProvider,
   type ServiceInfo,
   type SourceName,
 } from "./api/service.ts";
+export { serviceEndpoints } from "./api/serviceEndpoints.ts";
 export { CITY_SOURCES, citySourceKey } from "./citySources.ts";
 export { distinct, groupBy, inBatches, onlyOne, remembered } from "./collections.ts";
 export {

@@ -27,5 +27,5 @@ export const openDevice: OpenDevice = async (api, deviceId) => {
       </>
     );
   }
-  return { billing, push, Overlay, SignIn: SignInForm };
+  return { billing, push, Overlay, SignIn: (props) => <SignInForm {...props} /> };
 };

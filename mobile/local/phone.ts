@@ -5,11 +5,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { openKeptStore, type KeptStore } from "@/application/keptStore";
 import { localStoreSchema } from "./billing";
 
-const stateSchema = localStoreSchema.extend({
-  notificationsAllowed: z.boolean(),
-  /** The notifications that the user has not closed, oldest first. */
-  tray: z.array(alertSchema).default([]),
-});
+const stateSchema = z.lazy(() =>
+  localStoreSchema.extend({
+    notificationsAllowed: z.boolean(),
+    /** The notifications that the user has not closed, oldest first. */
+    tray: z.array(alertSchema).default([]),
+  }),
+);
 
 /** What a real phone keeps outside the app. */
 export interface LocalPhone {

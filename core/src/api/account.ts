@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { BILLING_PERIODS, PLAN_STATUSES, PLANS, STORES } from "../plans.ts";
-import { givenText, instant } from "./common.ts";
+import { givenText } from "./common.ts";
+import { instant } from "./values.ts";
 
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_MESSAGE_LENGTH = 4000;

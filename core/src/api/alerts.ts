@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { done, givenText, idParams, instant, listOf, paging, type Endpoint } from "./common.ts";
+import { done, givenText, idParams, listOf, paging, type Endpoint } from "./common.ts";
+import { instant } from "./values.ts";
 import { postingFilterSchema } from "./postings.ts";
 
 export const MAX_SAVED_SEARCHES = 20;

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { LANGUAGES } from "../format.ts";
 import { FEATURES } from "../plans.ts";
-import { givenText, instant, type Endpoint } from "./common.ts";
+import { givenText, type Endpoint } from "./common.ts";
+import { instant } from "./values.ts";
 
 export const MAX_QUESTION_LENGTH = 500;
 

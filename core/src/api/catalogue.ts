@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { day } from "./common.ts";
+import { day } from "./values.ts";
 import { salaryTableSchema } from "./pay.ts";
 import { postingSchema } from "./postings.ts";
 

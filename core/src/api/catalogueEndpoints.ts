@@ -3,7 +3,8 @@ import { querySchema } from "../search/query.ts";
 import { catalogueSchema } from "./catalogue.ts";
 import { idParams, listOf, MAX_PAGE_SIZE, paging, type Endpoint } from "./common.ts";
 import { gazetteFilterSchema, gazetteItemSchema } from "./gazette.ts";
-import { holderSchema, lastCallSchema, postingFilterSchema, postingSchema } from "./postings.ts";
+import { holderSchema, lastCallSchema } from "./postingDetail.ts";
+import { postingFilterSchema, postingSchema } from "./postings.ts";
 
 const howRead = { query: querySchema.optional().describe("How `q` was read") };
 const wholePaging = z.object({ ...paging, limit: paging.limit.unwrap().default(MAX_PAGE_SIZE) });

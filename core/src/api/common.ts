@@ -3,15 +3,7 @@ import type { Feature } from "../plans.ts";
 
 export const MAX_PAGE_SIZE = 200;
 export const DEFAULT_PAGE_SIZE = 20;
-export const MAX_QUERY_LENGTH = 200;
 
-export const day = z.iso.date();
-export const instant = z.iso.datetime();
-export const countryCode = z
-  .string()
-  .regex(/^[A-Za-z]{2}$/, "expected a two-letter country code")
-  .toUpperCase();
-export const searchText = z.string().max(MAX_QUERY_LENGTH);
 export const idParams = z.object({ id: z.string().max(100) });
 export const done = z.object({ ok: z.literal(true) });
 

@@ -6,7 +6,7 @@ import { catalogueEndpoints } from "./catalogueEndpoints.ts";
 import { citiesEndpoints } from "./cities.ts";
 import { favouritesEndpoints } from "./favourites.ts";
 import { jobsEndpoints } from "./jobs.ts";
-import { serviceEndpoints } from "./service.ts";
+import { serviceEndpoints } from "./serviceEndpoints.ts";
 
 /** Every route. Those named `local…` exist in local mode only. */
 export const endpoints = {

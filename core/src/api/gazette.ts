@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { FOREIGN_MINISTRY } from "../ministries.ts";
 import { REGIONS } from "../search/regions.ts";
-import { countryCode, day, instant, searchText } from "./common.ts";
+import { countryCode, day, instant, searchText } from "./values.ts";
 import { ministryId, yesOrNo } from "./filterValues.ts";
 
 export const GAZETTE_KINDS = ["call", "resolution"] as const;

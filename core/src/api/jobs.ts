@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { querySchema } from "../search/query.ts";
-import { day, idParams, listOf, paging, searchText, type Endpoint } from "./common.ts";
+import { idParams, listOf, paging, type Endpoint } from "./common.ts";
+import { day, searchText } from "./values.ts";
 
 export const jobOfferSchema = z.object({
   id: z.string(),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { GROUPS, MAX_LEVEL, MIN_LEVEL } from "../grades.ts";
 import { FOREIGN_MINISTRY } from "../ministries.ts";
 import { REGIONS } from "../search/regions.ts";
-import { countryCode, day, instant, searchText } from "./common.ts";
+import { countryCode, day, instant, searchText } from "./values.ts";
 import { ministryId, yesOrNo } from "./filterValues.ts";
 
 export const MISSION_TYPES = ["embassy", "consulate", "permanent_representation"] as const;
@@ -71,25 +71,3 @@ export const postingFilterSchema = z
   })
   .partial();
 export type PostingFilter = z.infer<typeof postingFilterSchema>;
-
-/** What a posting's newest call says about it, in the annex's own words. */
-export const lastCallSchema = z.object({
-  id: z.string(),
-  gazetteRef: z.string(),
-  publishedOn: day,
-  duties: z.string().nullable(),
-  merits: z.string().nullable(),
-});
-export type LastCall = z.infer<typeof lastCallSchema>;
-
-export const holderSchema = z.object({
-  id: z.string(),
-  postingId: z.string(),
-  displayName: z.string(),
-  fromDate: day
-    .nullable()
-    .describe("The day the appointment was published; null if only the dismissal is known"),
-  toDate: day.nullable(),
-  sourceResolutionId: z.string().nullable(),
-});
-export type Holder = z.infer<typeof holderSchema>;

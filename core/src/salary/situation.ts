@@ -6,14 +6,16 @@ export const PENSION_SCHEMES = ["general", "pasivos"] as const;
 export type PensionScheme = (typeof PENSION_SCHEMES)[number];
 
 /** What a person's pay depends on, whatever the post. */
-export const situationSchema = z.object({
-  group: z.enum(GROUPS).nullable(),
-  triennia: z.partialRecord(z.enum(GROUPS), z.int()),
-  scheme: z.enum(PENSION_SCHEMES),
-  children: z.int(),
-  /** How many people move, counting the official. */
-  movers: z.int(),
-});
+export const situationSchema = z.lazy(() =>
+  z.object({
+    group: z.enum(GROUPS).nullable(),
+    triennia: z.partialRecord(z.enum(GROUPS), z.int()),
+    scheme: z.enum(PENSION_SCHEMES),
+    children: z.int(),
+    /** How many people move, counting the official. */
+    movers: z.int(),
+  }),
+);
 export type Situation = z.infer<typeof situationSchema>;
 
 /** What is assumed of someone who has told us nothing. */

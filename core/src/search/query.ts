@@ -1,6 +1,6 @@
 // What the reader makes of typed text. These are schemas because the API sends a query with its results.
 import { z } from "zod";
-import { day } from "../api/common.ts";
+import { day } from "../api/values.ts";
 import { GAZETTE_KINDS, GAZETTE_NATURES, PROCEDURES } from "../api/gazette.ts";
 import { MISSION_TYPES } from "../api/postings.ts";
 import { GROUPS } from "../grades.ts";

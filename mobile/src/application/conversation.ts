@@ -5,22 +5,26 @@ import { z } from "zod";
 /** The oldest go first. It keeps the row far inside Android's 2 MB. */
 export const MAX_MESSAGES = 100;
 
-const messageSchema = z.object({
-  id: z.string(),
-  role: z.enum(["user", "assistant"]),
-  text: z.string(),
-  citations: z.array(citationSchema),
-  links: z.array(answerLinkSchema),
-});
+const messageSchema = z.lazy(() =>
+  z.object({
+    id: z.string(),
+    role: z.enum(["user", "assistant"]),
+    text: z.string(),
+    citations: z.array(citationSchema),
+    links: z.array(answerLinkSchema),
+  }),
+);
 export type ChatMessage = z.infer<typeof messageSchema>;
 
-export const conversationSchema = z.object({
-  messages: z.array(messageSchema),
-  /** A question whose reply never came. Sent again under the same id, it is not counted twice. */
-  unanswered: z.object({ question: z.string(), requestId: z.string() }).nullable(),
-  /** Who was answered last, or null for a guest. */
-  owner: z.object({ id: z.string(), hadGo: z.boolean() }).nullable(),
-});
+export const conversationSchema = z.lazy(() =>
+  z.object({
+    messages: z.array(messageSchema),
+    /** A question whose reply never came. Sent again under the same id, it is not counted twice. */
+    unanswered: z.object({ question: z.string(), requestId: z.string() }).nullable(),
+    /** Who was answered last, or null for a guest. */
+    owner: z.object({ id: z.string(), hadGo: z.boolean() }).nullable(),
+  }),
+);
 export type Conversation = z.infer<typeof conversationSchema>;
 
 export const NO_CONVERSATION: Conversation = { messages: [], unanswered: null, owner: null };

@@ -6,18 +6,20 @@ import type { KeptStore } from "./keptStore";
 import type { Api } from "./ports";
 import type { Session } from "./session";
 
-const ids = z.array(z.string());
+const ids = z.lazy(() => z.array(z.string()));
 
-export const favouritesSchema = z.object({
-  /** Saved as a guest, or left over from a merge that did not fit. */
-  onDevice: ids,
-  /** The ones in `onDevice` that the account turned down. */
-  notSaved: ids,
-  /** The server's list, and the edits that it has not seen yet. */
-  account: z
-    .object({ userId: z.string(), saved: ids, add: ids, remove: ids, order: ids.optional() })
-    .nullable(),
-});
+export const favouritesSchema = z.lazy(() =>
+  z.object({
+    /** Saved as a guest, or left over from a merge that did not fit. */
+    onDevice: ids,
+    /** The ones in `onDevice` that the account turned down. */
+    notSaved: ids,
+    /** The server's list, and the edits that it has not seen yet. */
+    account: z
+      .object({ userId: z.string(), saved: ids, add: ids, remove: ids, order: ids.optional() })
+      .nullable(),
+  }),
+);
 export type FavouritesState = z.infer<typeof favouritesSchema>;
 export const NO_FAVOURITES: FavouritesState = { onDevice: [], notSaved: [], account: null };
 

@@ -40,12 +40,15 @@ export function toKeptForm([, name]: QueryKey, reply: unknown): unknown {
   return { ...catalogue, postings: [], columns: toColumns(catalogue.postings) };
 }
 
+/** For a schema that checks one object, compiling a parser takes longer than the check. */
+const ONCE = { jitless: true };
+
 /** Throws unless the reply fits its endpoint's schema, whose defaults fill the fields that an older reply lacks. */
 export function fromKeptForm([, name]: QueryKey, kept: object): unknown {
   if (name === "catalogue" && "columns" in kept)
-    return { ...catalogueSchema.parse(kept), postings: fromColumns(kept.columns as PostingColumns) };
+    return { ...catalogueSchema.parse(kept, ONCE), postings: fromColumns(kept.columns as PostingColumns) };
   // The first screen needs this one too, and need not wait for every endpoint's schema to be built.
-  if (name === "info") return serviceInfoSchema.parse(kept);
+  if (name === "info") return serviceInfoSchema.parse(kept, ONCE);
   const { response } = endpoints[name as EndpointName];
   const paged = "pageParams" in kept;
   return (paged ? z.object({ pages: z.array(response), pageParams: z.array(z.int()) }) : response).parse(

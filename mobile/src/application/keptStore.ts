@@ -10,7 +10,10 @@ export type KeptStore<State> = Mutate<StoreApi<State>, [["zustand/persist", Stat
   onDisk: StoreApi<{ state: State; failed: boolean }>;
 };
 
-/** The row under `key` is the state as JSON. The schema must also read what earlier releases wrote there. */
+/**
+ * The row under `key` is the state as JSON. The schema must also read what earlier releases wrote there.
+ * Stores open before the first screen, so a schema is `z.lazy`: it is built only if there is a row to read.
+ */
 export async function openKeptStore<State extends object>(
   disk: KeyValueStore,
   key: string,

@@ -12,7 +12,7 @@ const REMEMBERED = 2000;
 /** iOS keeps 64 scheduled notifications. The later ones get their turn as these are shown. */
 const SCHEDULED = 60;
 
-const stateSchema = z.object({ shown: z.array(z.string()), scheduled: z.array(alertSchema) });
+const stateSchema = z.lazy(() => z.object({ shown: z.array(z.string()), scheduled: z.array(alertSchema) }));
 type State = z.infer<typeof stateSchema>;
 
 /** The open app and the background task each have a `Mailbox`, and must not show the same alert side by side. */

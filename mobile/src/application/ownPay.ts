@@ -5,14 +5,16 @@ import type { Preferences } from "./preferences";
 
 export const MAX_COMPARED = 3;
 
-export const ownPaySchema = z.object({
-  /** Its group is null until the user has given it. */
-  situation: situationSchema,
-  /** By country. */
-  indemnities: z.record(z.string(), typedIndemnitySchema.optional()),
-  /** The ids of the postings in the comparison. */
-  compared: z.array(z.string()),
-});
+export const ownPaySchema = z.lazy(() =>
+  z.object({
+    /** Its group is null until the user has given it. */
+    situation: situationSchema,
+    /** By country. */
+    indemnities: z.record(z.string(), typedIndemnitySchema.optional()),
+    /** The ids of the postings in the comparison. */
+    compared: z.array(z.string()),
+  }),
+);
 export type OwnPay = z.infer<typeof ownPaySchema>;
 
 /** Format 1 kept the group and the triennia among the preferences. */

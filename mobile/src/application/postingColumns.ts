@@ -25,22 +25,31 @@ export function toColumns(postings: Posting[]): PostingColumns {
   );
 }
 
+/** From this many values, compiling a column's check takes less time than it saves. */
+const WORTH_COMPILING = 1000;
+
 /** Throws unless every posting fits `postingSchema`. A missing column takes its field's default. */
 export function fromColumns(columns: PostingColumns): Posting[] {
   const count = Object.values(columns)[0]?.places.length ?? 0;
-  const fields: [string, z.ZodType][] = Object.entries(postingSchema.shape);
-  // Copies of one whole object share its layout, which makes them much faster to fill and to read.
-  const blank = Object.fromEntries<unknown>(fields.map(([field]) => [field, null]));
-  const postings = Array.from({ length: count }, () => ({ ...blank }));
+  if (count === 0) return [];
+  const checked = Object.entries<z.ZodType>(postingSchema.shape).map(([field, schema]) => {
+    const { values, places } = columns[field] ?? {
+      values: [undefined],
+      places: Array<number>(count).fill(0),
+    };
+    const list = values.length > WORTH_COMPILING ? z.compile(z.array(schema)) : z.array(schema);
+    return { field, values: list.parse(values), places };
+  });
 
-  for (const [field, schema] of fields) {
-    const column = columns[field];
-    const values = z.array(schema).parse(column?.values ?? (count > 0 ? [undefined] : []));
+  // Most columns hardly vary, so every posting starts as a copy of their first values. Copies of one whole object
+  // also share its layout, which makes them much faster to fill and to read.
+  const first = Object.fromEntries(checked.map(({ field, values }) => [field, values[0]]));
+  const postings = Array.from({ length: count }, () => ({ ...first }));
+  for (const { field, values, places } of checked)
     for (let row = 0; row < count; row++) {
-      const value = values[column ? (column.places[row] ?? -1) : 0];
-      if (value === undefined) throw new Error(`The column "${field}" is incomplete.`);
-      (postings[row] as typeof blank)[field] = value;
+      const place = places[row] ?? -1;
+      if (values[place] === undefined) throw new Error(`The column "${field}" is incomplete.`);
+      if (place !== 0) (postings[row] as typeof first)[field] = values[place];
     }
-  }
   return postings as Posting[];
 }

@@ -9,20 +9,22 @@ import type { Session } from "./session";
 /** Apple drops a request to buy that nobody approves in a day, and never tells the app of a refusal. */
 const PENDING_FOR_MS = 24 * 3_600_000;
 
-const receiptList = z.array(
-  receiptSchema.extend({ userId: z.string(), transactionId: z.string().optional() }),
+const receiptList = z.lazy(() =>
+  z.array(receiptSchema.extend({ userId: z.string(), transactionId: z.string().optional() })),
 );
-const heldSchema = z.object({
-  /** What the store has charged for and the server has not yet confirmed. */
-  receipts: receiptList,
-  /** A purchase that waits for a parent's or a bank's approval. */
-  pending: z.object({ userId: z.string(), until: z.number() }).optional(),
-});
+const heldSchema = z.lazy(() =>
+  z.object({
+    /** What the store has charged for and the server has not yet confirmed. */
+    receipts: receiptList,
+    /** A purchase that waits for a parent's or a bank's approval. */
+    pending: z.object({ userId: z.string(), until: z.number() }).optional(),
+  }),
+);
 export type Held = z.infer<typeof heldSchema>;
 
 /** Format 1 has the bare list of receipts. */
-export const heldReceiptsSchema: z.ZodType<Held> = heldSchema.or(
-  receiptList.transform((receipts) => ({ receipts })),
+export const heldReceiptsSchema: z.ZodType<Held> = z.lazy(() =>
+  heldSchema.or(receiptList.transform((receipts) => ({ receipts }))),
 );
 
 export type PurchaseOutcome =

@@ -2,10 +2,12 @@ import { fold } from "@destinos/core";
 import { z } from "zod";
 
 const MOST_KEPT = 6;
-const texts = z.array(z.string()).default([]);
 
 /** What was last typed in each list, newest first. It never leaves the phone. */
-export const recentSearchesSchema = z.object({ postings: texts, gazette: texts, jobs: texts });
+export const recentSearchesSchema = z.lazy(() => {
+  const texts = z.array(z.string()).default([]);
+  return z.object({ postings: texts, gazette: texts, jobs: texts });
+});
 export type RecentSearches = z.infer<typeof recentSearchesSchema>;
 export const NO_RECENT_SEARCHES: RecentSearches = { postings: [], gazette: [], jobs: [] };
 

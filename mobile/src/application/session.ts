@@ -9,10 +9,12 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 export const SIGNED_OUT = { me: null, clockSkew: 0 };
 
 /** `clockSkew` is the server's time less the phone's, so that a plan ends on time whatever the phone's clock says. */
-export const accountSchema: z.ZodType<Account> = z
-  .object({ me: meSchema.nullable(), clockSkew: z.number() })
-  // Format 1 has null after a sign-out.
-  .or(z.null().transform(() => SIGNED_OUT));
+export const accountSchema: z.ZodType<Account> = z.lazy(() =>
+  z
+    .object({ me: meSchema.nullable(), clockSkew: z.number() })
+    // Format 1 has null after a sign-out.
+    .or(z.null().transform(() => SIGNED_OUT)),
+);
 export type Account = { me: Me | null; clockSkew: number };
 
 /** Who is signed in, and on which plan. */

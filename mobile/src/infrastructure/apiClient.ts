@@ -9,9 +9,11 @@ const SLOW: EndpointName[] = ["ask", "verifyReceipt", "localIngest"];
 const SLOW_TIMEOUT_MS = 45_000;
 
 /** A newer server may have codes that this app does not know. */
-const refusalSchema = errorSchema.extend({
-  code: z.string().transform((code) => errorSchema.shape.code.catch("internal").parse(code)),
-});
+const refusalSchema = z.lazy(() =>
+  errorSchema.extend({
+    code: z.string().transform((code) => errorSchema.shape.code.catch("internal").parse(code)),
+  }),
+);
 
 export interface ApiOptions {
   baseUrl: string;
