@@ -100,7 +100,7 @@ export function buildWeb() {
       "mobile/local",
       "mobile/assets",
       ...readdirSync(join(root, "mobile"))
-        .filter((name) => /\.(json|js|ts)$/.test(name))
+        .filter((name) => /\.(json|js|tsx?)$/.test(name))
         .map((name) => `mobile/${name}`),
     ],
     () => {

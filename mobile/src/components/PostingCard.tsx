@@ -5,6 +5,7 @@ import { StyleSheet, View, type ListRenderItem } from "react-native";
 import { useToday } from "@/hooks/useToday";
 import { useWords, type Words } from "@/hooks/useWords";
 import { layout, size, space } from "@/theme";
+import { AfterOpening } from "./base/AfterOpening";
 import { Badge } from "./base/Badge";
 import { FigureStrip, LinkCard } from "./base/Card";
 import { Txt } from "./base/Txt";
@@ -86,7 +87,9 @@ export const PostingCard = memo(function PostingCard({ posting }: { posting: Pos
           </Txt>
         </View>
       </LinkCard>
-      <FavouriteStar posting={posting} style={styles.star} />
+      <AfterOpening>
+        <FavouriteStar posting={posting} style={styles.star} />
+      </AfterOpening>
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactElement } from "react";
+import { useContext, useEffect, useState, type ReactElement } from "react";
 import { Appearance, InteractionManager, KeyboardAvoidingView, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -11,7 +11,7 @@ import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { DialogHost } from "@/components/layout/DialogHost";
 import { useServiceInfo } from "@/hooks/useCatalogue";
-import { useMe, useServices } from "@/hooks/useServices";
+import { ServicesContext, useMe, useServices } from "@/hooks/useServices";
 import { LanguageContext, useWords } from "@/hooks/useWords";
 import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
@@ -98,7 +98,8 @@ function Preferred(): ReactElement {
 
 /** Opens what the phone has stored before the first screen, so that the cached lists show at once. */
 export function AppRoot(): ReactElement | null {
-  const [services, setServices] = useState<Services | "failed" | null>(null);
+  const openedByEntry = useContext(ServicesContext);
+  const [services, setServices] = useState<Services | "failed" | null>(openedByEntry);
   useEffect(() => {
     if (services) return;
     void createServices(openDevice)

@@ -1,6 +1,7 @@
 import { IsRestoringProvider, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { OpenedContext } from "@/components/base/AfterOpening";
+import { afterPaint } from "@/hooks/useAfterPaint";
 import { useHeartbeat } from "@/hooks/useHeartbeat";
 import { ServicesContext } from "@/hooks/useServices";
 import type { Services } from "@/infrastructure/services";
@@ -11,7 +12,7 @@ function BackgroundWork({ services }: { services: Services }): null {
   return null;
 }
 
-/** The first screen is drawn first. The other kept replies are restored next, and only then is the server asked. */
+/** The list is drawn, then its controls. The other kept replies are restored next, and only then is the server asked. */
 export function ServicesProvider({
   services,
   children,
@@ -19,17 +20,18 @@ export function ServicesProvider({
   services: Services;
   children: ReactNode;
 }): ReactElement {
-  const painted = useAfterPaint(true, false);
+  const [opened, setOpened] = useState(false);
+  useEffect(() => afterPaint(() => setOpened(true)), []);
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    if (painted) void services.cache.restore().then(() => setRestored(true));
-  }, [painted, services]);
+    if (opened) return afterPaint(() => void services.cache.restore().then(() => setRestored(true)));
+  }, [opened, services]);
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.client}>
         <IsRestoringProvider value={!restored}>
-          {children}
+          <OpenedContext value={opened}>{children}</OpenedContext>
           {restored && <BackgroundWork services={services} />}
         </IsRestoringProvider>
       </QueryClientProvider>

@@ -5,11 +5,10 @@ import { useLocales } from "expo-localization";
 import type { ComponentProps, ReactElement } from "react";
 import { Platform, ScrollView, useColorScheme } from "react-native";
 import type { Language } from "@destinos/core";
-import { usePageStyles } from "@/components/layout/Page";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { useWords } from "@/hooks/useWords";
 import { languageOf, translate } from "@/i18n";
-import { SchemeContext, themed, type Scheme } from "@/theme";
+import { layout, SchemeContext, themed, type Scheme } from "@/theme";
 
 const useStyles = themed((palette) => ({
   ground: { backgroundColor: palette.ground },
@@ -19,7 +18,7 @@ const useStyles = themed((palette) => ({
 function WholeAppNotice(props: ComponentProps<typeof MessageCard>): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView style={styles.ground} contentContainerStyle={[usePageStyles().content, styles.centred]}>
+    <ScrollView style={styles.ground} contentContainerStyle={[layout.page, styles.centred]}>
       <MessageCard {...props} />
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
-import { palettes, space, type Palette, type Scheme } from "./tokens";
+import { palettes, size, space, type Palette, type Scheme } from "./tokens";
 
 export * from "./tokens";
 
@@ -22,6 +22,7 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 export const layout = StyleSheet.create({
+  page: { width: "100%", maxWidth: size.page, alignSelf: "center", padding: space.edge, gap: space.gap },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   grow: { flex: 1, minWidth: 0, gap: space.hair },

@@ -24,7 +24,6 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.accent,
     opacity: 0.35,
   },
-  hero: { backgroundColor: palette.hero, borderRadius: round.hero, padding: space.edge, gap: space.tiny },
   strip: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -36,6 +35,10 @@ const useStyles = themed((palette) => ({
   },
   figure: { flexGrow: 1, maxWidth: "100%" },
   lastFigure: { alignItems: "flex-end" },
+}));
+
+const useDetailStyles = themed((palette) => ({
+  hero: { backgroundColor: palette.hero, borderRadius: round.hero, padding: space.edge, gap: space.tiny },
   value: { flexShrink: 1, flexGrow: 1, textAlign: "right" },
 }));
 
@@ -88,7 +91,7 @@ export function HeroCard({
   notes?: (string | false | null | undefined)[];
 }): ReactElement {
   return (
-    <View style={useStyles().hero}>
+    <View style={useDetailStyles().hero}>
       <Txt kind="label" ink="onHeroMuted">
         {label}
       </Txt>
@@ -150,7 +153,7 @@ export function Fact({
             {label}
           </Txt>
         </View>
-        <Txt kind="figure" style={useStyles().value}>
+        <Txt kind="figure" style={useDetailStyles().value}>
           {value}
         </Txt>
       </View>

@@ -13,6 +13,7 @@ import {
 import { View } from "react-native";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { size, usePalette, type Ink } from "@/theme";
+import { OpenedContext } from "./AfterOpening";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
@@ -20,7 +21,7 @@ const FontLoading = createContext(false);
 
 /** Loads the icons' font once, after the first frame. Left to themselves, each icon would load it and draw twice. */
 export function IconFont({ children }: { children: ReactNode }): ReactElement {
-  const painted = useAfterPaint(true, false);
+  const painted = useAfterPaint(useContext(OpenedContext));
   const [loading, setLoading] = useState(true);
   useEffect(() => {
     const done = (): void => startTransition(() => setLoading(false));

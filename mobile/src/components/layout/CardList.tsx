@@ -1,10 +1,10 @@
 import { useScrollToTop } from "expo-router";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useContext, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, Platform, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { layout, space, usePalette } from "@/theme";
+import { OpenedContext } from "../base/AfterOpening";
 import { MovableCell } from "./MovableCell";
-import { usePageStyles } from "./Page";
 import { Freshness, Waiting, type QueryState } from "./QueryStates";
 
 interface Props<Item> {
@@ -33,7 +33,7 @@ const Gap = (): ReactElement => <View style={styles.below} />;
 
 /** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
 function useTopFirst<Item extends { id: string }>(items: Item[]): Item[] {
-  const earlier = useAfterPaint(items);
+  const earlier = useAfterPaint(items, useContext(OpenedContext) ? items : []);
   if (earlier === items) return items;
   const top = items.slice(0, FIRST_CARDS);
   const topIds = top.map(keyOf);
@@ -68,7 +68,7 @@ export function CardList<Item extends { id: string }>({
       windowSize={5}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[usePageStyles().content, styles.list]}
+      contentContainerStyle={[layout.page, styles.list]}
       ListHeaderComponentStyle={styles.above}
       ListFooterComponentStyle={styles.below}
       refreshControl={

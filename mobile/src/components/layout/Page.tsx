@@ -3,12 +3,11 @@ import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/hooks/useWords";
-import { layout, size, space, themed } from "@/theme";
+import { layout, space, themed } from "@/theme";
 import { IconButton } from "../base/Button";
 import { Txt } from "../base/Txt";
 
-export const usePageStyles = themed((palette) => ({
-  content: { width: "100%", maxWidth: size.page, alignSelf: "center", padding: space.edge, gap: space.gap },
+const useStyles = themed((palette) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
@@ -60,7 +59,7 @@ export function Scroller(props: ScrollViewProps): ReactElement {
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePageStyles().content}
+      contentContainerStyle={layout.page}
       {...props}
     />
   );
@@ -77,7 +76,7 @@ interface Props {
 
 /** A screen above the tabs. */
 export function StackPage({ title, action, foot, closes, children }: Props): ReactElement {
-  const styles = usePageStyles();
+  const styles = useStyles();
   const { t } = useWords();
   return (
     <View style={[layout.fill, { paddingBottom: useSafeAreaInsets().bottom }]}>
@@ -95,7 +94,7 @@ export function StackPage({ title, action, foot, closes, children }: Props): Rea
       {children}
       {foot ? (
         <View style={styles.foot}>
-          <View style={[styles.content, styles.footContent]}>{foot}</View>
+          <View style={[layout.page, styles.footContent]}>{foot}</View>
         </View>
       ) : null}
     </View>

@@ -8,7 +8,7 @@ import { Chip } from "@/components/base/Chip";
 import { Notice } from "@/components/base/Notice";
 import { Txt } from "@/components/base/Txt";
 import { Input } from "@/components/form/Field";
-import { PageTitle, usePageStyles } from "@/components/layout/Page";
+import { PageTitle } from "@/components/layout/Page";
 import { useGate } from "@/hooks/useGate";
 import { useOffline } from "@/hooks/useServices";
 import { useWords } from "@/hooks/useWords";
@@ -30,7 +30,6 @@ const useStyles = themed((palette) => ({
 
 export function AssistantScreen(): ReactElement {
   const styles = useStyles();
-  const page = usePageStyles();
   const { t, problem, localDay, localTime } = useWords();
   const { messages, usage, draft, setDraft, send, busy, unanswered, error } = useAssistant();
   const gate = useGate("unlimitedQuestions");
@@ -48,7 +47,7 @@ export function AssistantScreen(): ReactElement {
         ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={page.content}
+        contentContainerStyle={layout.page}
       >
         <PageTitle title={t("tabs.assistant")} subtitle={t("assistant.subtitle")} />
         {messages.length === 0 && (
@@ -73,7 +72,7 @@ export function AssistantScreen(): ReactElement {
           </View>
         ))}
       </ScrollView>
-      <View style={[page.content, styles.composer]}>
+      <View style={[layout.page, styles.composer]}>
         {offline && <Notice tone="warning" icon="cloud-offline-outline" text={t("assistant.offline")} />}
         {unanswered && !offline && (
           <Notice

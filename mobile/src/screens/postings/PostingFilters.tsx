@@ -12,7 +12,6 @@ import {
   ToggleChip,
 } from "@/components/search/FilterChips";
 import { levelsText } from "@/components/search/HowItWasRead";
-import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useGate } from "@/hooks/useGate";
 import { useWords } from "@/hooks/useWords";
@@ -84,8 +83,6 @@ function AdvancedChips({ group, levelMin, levelMax, postName, onChange }: Props)
 export const PostingFilters = memo(function PostingFilters({ onChange, ...picked }: Props): ReactElement {
   const { t } = useWords();
   const postings = useCatalogue().data?.postings;
-  // The later chips start off the screen's edge, so the first list is drawn without them.
-  const hasStarted = useAfterPaint(true, false);
   const bound = <Key extends keyof PostingFilter>(key: Key) => ({
     value: picked[key],
     onChange: (value: PostingFilter[Key]) => onChange({ [key]: value }),
@@ -98,25 +95,21 @@ export const PostingFilters = memo(function PostingFilters({ onChange, ...picked
       <ToggleChip label={t("postings.vacant")} oppositeLabel={t("postings.notVacant")} {...bound("vacant")} />
       <RegionChip {...bound("region")} />
       <CountryChip countries={postings} {...bound("country")} />
-      {hasStarted && (
-        <>
-          <ChoiceChip
-            title={t("postings.missionType")}
-            allLabel={t("postings.allTypes")}
-            values={() => MISSION_TYPES}
-            labelOf={(type) => t(`missionTypes.${type}`)}
-            {...bound("missionType")}
-          />
-          <ToggleChip
-            sets={false}
-            label={t("postings.notDiplomatsOnly")}
-            oppositeLabel={t("postings.diplomatsOnly")}
-            {...bound("diplomatsOnly")}
-          />
-          <MinistryChip ministries={() => valuesOf(postings, "ministry")} {...bound("ministry")} />
-          <AdvancedChips {...picked} onChange={onChange} />
-        </>
-      )}
+      <ChoiceChip
+        title={t("postings.missionType")}
+        allLabel={t("postings.allTypes")}
+        values={() => MISSION_TYPES}
+        labelOf={(type) => t(`missionTypes.${type}`)}
+        {...bound("missionType")}
+      />
+      <ToggleChip
+        sets={false}
+        label={t("postings.notDiplomatsOnly")}
+        oppositeLabel={t("postings.diplomatsOnly")}
+        {...bound("diplomatsOnly")}
+      />
+      <MinistryChip ministries={() => valuesOf(postings, "ministry")} {...bound("ministry")} />
+      <AdvancedChips {...picked} onChange={onChange} />
     </ChipTrack>
   );
 });

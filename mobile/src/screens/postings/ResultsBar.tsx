@@ -2,12 +2,13 @@ import { POSTING_SORTS, type PostingFilter, type PostingSort } from "@destinos/c
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertMeButton } from "@/components/AlertMeButton";
+import { AfterOpening } from "@/components/base/AfterOpening";
 import { IconButton } from "@/components/base/Button";
 import { Heading } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { useWords } from "@/hooks/useWords";
-import { layout } from "@/theme";
+import { layout, size } from "@/theme";
 
 const styles = StyleSheet.create({ actions: { flexDirection: "row", alignItems: "center" } });
 
@@ -51,7 +52,9 @@ export function ResultsBar({ count, ...actions }: Props): ReactElement {
           {t(`postings.sorts.${actions.sort ?? "match"}`)}
         </Txt>
       </View>
-      <Actions {...actions} />
+      <AfterOpening height={size.control}>
+        <Actions {...actions} />
+      </AfterOpening>
     </View>
   );
 }
