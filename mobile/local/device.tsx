@@ -27,5 +27,6 @@ export const openDevice: OpenDevice = async (api, deviceId) => {
       </>
     );
   }
+  // Wrapped, so that the form's code runs only when it is shown.
   return { billing, push, Overlay, SignIn: (props) => <SignInForm {...props} /> };
 };

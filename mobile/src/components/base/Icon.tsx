@@ -19,7 +19,7 @@ export type IconName = ComponentProps<typeof Ionicons>["name"];
 
 const FontLoading = createContext(false);
 
-/** Loads the icons' font once, after the first frame. Left to themselves, each icon would load it and draw twice. */
+/** Loads the icons' font once, after the controls are drawn. Left to themselves, each icon would load it and draw twice. */
 export function IconFont({ children }: { children: ReactNode }): ReactElement {
   const painted = useAfterPaint(useContext(OpenedContext));
   const [loading, setLoading] = useState(true);

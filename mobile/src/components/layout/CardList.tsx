@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 });
 const Gap = (): ReactElement => <View style={styles.below} />;
 
-/** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
+/** The cards at the top follow a change at once, and the rest when typing or the app's opening leaves time for them. */
 function useTopFirst<Item extends { id: string }>(items: Item[]): Item[] {
   const earlier = useAfterPaint(items, useContext(OpenedContext) ? items : []);
   if (earlier === items) return items;
