@@ -109,6 +109,8 @@ test("the open list catches up with a running import", async ({ app, page }) => 
 });
 
 test("an idle app asks once in five minutes, and so learns of new postings", async ({ app, page }) => {
+  // Far from midnight in Madrid, when the Assistant rightly asks for the new day's questions.
+  await app.api("POST", "/local/clock", { now: `${new Date().toISOString().slice(0, 10)}T12:00:00Z` });
   await page.clock.install();
   await page.goto("/");
   for (const tab of ["Gazette", "Jobs", "Assistant", "Profile", "Postings"]) await app.tab(tab);
