@@ -71,7 +71,7 @@ export class Schedule {
       await finishDeletions(context);
       await forgetOldUsage(context);
       await forgetOldMessages(context);
-      // A run in progress may be about to mend the faults, and tells the operator itself when it ends.
+      // The ingestion thread tells the operator itself, and may not have recorded its run yet.
       if (!this.thread) await notifyOperator(context);
     }).catch(this.report);
   }

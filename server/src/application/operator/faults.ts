@@ -14,6 +14,8 @@ const SILENT_DAYS = { run: 3, gazette: 21, staffing: 200 };
 /** A call that was not read whole may have no closing date, so it counts as open for this long. */
 const RECENT_CALL_DAYS = 30;
 const LINES_IN_MAIL = 50;
+/** A killed run stays recorded as running, so one is believed for a day at most. */
+const LONGEST_RUN_MS = 24 * 60 * 60 * 1000;
 
 async function silentSources(db: Db, today: string): Promise<string[]> {
   const silentSince = (what: string, day: string | null | undefined, days: number): string[] =>
@@ -84,10 +86,20 @@ export async function faultsOf(context: Context): Promise<string[]> {
   ];
 }
 
+/**
+ * Until a source has been tried, the operator is still installing. A run under way, in any process, may be
+ * about to mend the faults, and tells the operator itself when it ends.
+ */
+async function isTooSoonToTell({ db, clock }: Context): Promise<boolean> {
+  const runs = await db.select().from(sourceRuns);
+  const isUnderWay = ({ state, startedAt }: (typeof runs)[number]): boolean =>
+    state === "running" && clock.now().getTime() - startedAt.getTime() < LONGEST_RUN_MS;
+  return runs.length === 0 || runs.some(isUnderWay);
+}
+
 /** Call it as often as you like: the outbox takes one such mail a day. */
 export async function notifyOperator(context: Context): Promise<void> {
-  // Until a source has been tried, the operator is still installing.
-  if (!context.operator.email || (await context.db.$count(sourceRuns)) === 0) return;
+  if (!context.operator.email || (await isTooSoonToTell(context))) return;
   const faults = await faultsOf(context);
   if (faults.length === 0) return;
   await mailOperator(context, {
