@@ -23,13 +23,15 @@ beforeAll(async () => {
   const apiKeys = await newKeys();
   api = later(
     await serveOnLoopback(async ({ url, headers }) => {
-      const { payload } = await jwtVerify(headers.authorization.slice(7), apiKeys.publicKey, {
+      // The server's upkeep may be asking just as a test moves the clock, which expires its token.
+      const token = await jwtVerify(headers.authorization.slice(7), apiKeys.publicKey, {
         audience: "appstoreconnect-v1",
         issuer: "issuer",
         currentDate: server.context.clock.now(),
-      });
+      }).catch(() => null);
+      if (!token) return [401, ""];
       return statuses &&
-        payload.bid === "org.example.app" &&
+        token.payload.bid === "org.example.app" &&
         url === `/inApps/v1/subscriptions/${subscription}`
         ? [200, { data: [{ lastTransactions: [statuses] }] }]
         : apiError;
