@@ -1,17 +1,12 @@
 import { Tabs } from "expo-router";
 import type { ReactElement } from "react";
-import { AfterOpening } from "@/components/base/AfterOpening";
 import { FloatingTabs, TAB_ICONS } from "@/components/layout/FloatingTabs";
 import { usePalette } from "@/theme";
 
 export default function TabLayout(): ReactElement {
   return (
     <Tabs
-      tabBar={(props) => (
-        <AfterOpening>
-          <FloatingTabs {...props} />
-        </AfterOpening>
-      )}
+      tabBar={(props) => <FloatingTabs {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: usePalette().ground } }}
     >
       {Object.keys(TAB_ICONS).map((name) => (

@@ -5,7 +5,6 @@ import { StyleSheet, View, type ListRenderItem } from "react-native";
 import { useToday } from "@/hooks/useToday";
 import { useWords, type Words } from "@/hooks/useWords";
 import { layout, size, space } from "@/theme";
-import { AfterOpening } from "./base/AfterOpening";
 import { Badge } from "./base/Badge";
 import { FigureStrip, LinkCard } from "./base/Card";
 import { Txt } from "./base/Txt";
@@ -42,7 +41,8 @@ export function officeOf(words: Words, posting: Posting): string {
   return posting.missionType === "permanent_representation" ? `${type} · ${posting.missionName}` : type;
 }
 
-export const PostingCard = memo(function PostingCard({ posting }: { posting: Posting }): ReactElement {
+/** A posting's card without its star. */
+export function PostingLink({ posting }: { posting: Posting }): ReactElement {
   const words = useWords();
   const { t, euros, day, country } = words;
   const today = useToday();
@@ -52,44 +52,48 @@ export const PostingCard = memo(function PostingCard({ posting }: { posting: Pos
   const reserved = posting.diplomatsOnly && posting.provision !== "decree";
   const unknown = t("common.notPublished");
   return (
+    <LinkCard onPress={() => openPosting(id)} style={styles.card}>
+      <View style={styles.head}>
+        <View style={[layout.wrap, styles.title]}>
+          <Txt kind="title" style={layout.shrink}>
+            <Marked text={`${city}, ${country(posting)}`} />
+          </Txt>
+          {status && <Badge {...status} />}
+        </View>
+        <Txt>
+          <Marked text={postName} />
+        </Txt>
+        <Txt kind="caption" ink="muted">
+          <Marked text={officeOf(words, posting)} />
+          {reserved ? ` · ${t("postings.diplomatsOnly")}` : ""}
+        </Txt>
+      </View>
+      <FigureStrip
+        figures={[
+          { label: t("postings.group"), value: groups.join("/") || unknown },
+          { label: t("postings.level"), value: `${level ?? unknown}` },
+          {
+            label: t("postings.allowance"),
+            value: euros(specificAllowanceEur),
+            strong: specificAllowanceEur !== null,
+          },
+        ]}
+      />
+      <View style={layout.spread}>
+        {closingDay && <Txt kind="label">{t("calls.closes", { date: day(closingDay) })}</Txt>}
+        <Txt kind="caption" ink="muted" style={layout.shrink}>
+          {t("postings.figuresOf", { date: day(figuresDate) })}
+        </Txt>
+      </View>
+    </LinkCard>
+  );
+}
+
+export const PostingCard = memo(function PostingCard({ posting }: { posting: Posting }): ReactElement {
+  return (
     <View>
-      <LinkCard onPress={() => openPosting(id)} style={styles.card}>
-        <View style={styles.head}>
-          <View style={[layout.wrap, styles.title]}>
-            <Txt kind="title" style={layout.shrink}>
-              <Marked text={`${city}, ${country(posting)}`} />
-            </Txt>
-            {status && <Badge {...status} />}
-          </View>
-          <Txt>
-            <Marked text={postName} />
-          </Txt>
-          <Txt kind="caption" ink="muted">
-            <Marked text={officeOf(words, posting)} />
-            {reserved ? ` · ${t("postings.diplomatsOnly")}` : ""}
-          </Txt>
-        </View>
-        <FigureStrip
-          figures={[
-            { label: t("postings.group"), value: groups.join("/") || unknown },
-            { label: t("postings.level"), value: `${level ?? unknown}` },
-            {
-              label: t("postings.allowance"),
-              value: euros(specificAllowanceEur),
-              strong: specificAllowanceEur !== null,
-            },
-          ]}
-        />
-        <View style={layout.spread}>
-          {closingDay && <Txt kind="label">{t("calls.closes", { date: day(closingDay) })}</Txt>}
-          <Txt kind="caption" ink="muted" style={layout.shrink}>
-            {t("postings.figuresOf", { date: day(figuresDate) })}
-          </Txt>
-        </View>
-      </LinkCard>
-      <AfterOpening>
-        <FavouriteStar posting={posting} style={styles.star} />
-      </AfterOpening>
+      <PostingLink posting={posting} />
+      <FavouriteStar posting={posting} style={styles.star} />
     </View>
   );
 });

@@ -9,7 +9,7 @@ export interface IndexedCatalogue extends Catalogue {
 const indexed = new WeakMap<Catalogue, IndexedCatalogue>();
 
 /** Every screen shares one index of each catalogue. */
-function withIndex(catalogue: Catalogue): IndexedCatalogue {
+export function withIndex(catalogue: Catalogue): IndexedCatalogue {
   return remembered(indexed, catalogue, () => ({
     ...catalogue,
     search: new PostingSearch(catalogue.postings),

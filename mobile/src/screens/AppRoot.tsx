@@ -1,24 +1,24 @@
 import Constants from "expo-constants";
 import { SplashScreen, Stack } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useContext, useEffect, useState, type ReactElement } from "react";
-import { Appearance, InteractionManager, KeyboardAvoidingView, Platform, View } from "react-native";
+import { InteractionManager, KeyboardAvoidingView, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { isOlder } from "@/application/versions";
 import { IconFont } from "@/components/base/Icon";
 import { Notice } from "@/components/base/Notice";
-import { Txt } from "@/components/base/Txt";
 import { DialogHost } from "@/components/layout/DialogHost";
 import { useServiceInfo } from "@/hooks/useCatalogue";
 import { ServicesContext, useMe, useServices } from "@/hooks/useServices";
-import { LanguageContext, useWords } from "@/hooks/useWords";
+import { useWords } from "@/hooks/useWords";
 import { openDevice } from "@/infrastructure/device";
 import { createServices, type Services } from "@/infrastructure/services";
-import { layout, SchemeContext, space, themed } from "@/theme";
+import { themed } from "@/theme";
 import { DeletionNotice } from "./account/DeletionNotice";
+import { ModeStrip } from "./ModeStrip";
+import { Preferred } from "./Preferred";
 import { ServicesProvider } from "./ServicesProvider";
-import { StartFailed, UpdateNeeded, useSystemLook } from "./WholeAppNotices";
+import { StartFailed, UpdateNeeded } from "./WholeAppNotices";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -27,10 +27,7 @@ void SplashScreen.preventAutoHideAsync();
 const FRAME_MS = 16;
 if (Platform.OS === "web") InteractionManager.setDeadline(FRAME_MS);
 
-const useStyles = themed((palette) => ({
-  ground: { flex: 1, backgroundColor: palette.ground },
-  strip: { backgroundColor: palette.warningTint, paddingVertical: space.hair, paddingHorizontal: space.edge },
-}));
+const useStyles = themed((palette) => ({ ground: { flex: 1, backgroundColor: palette.ground } }));
 
 function Frame(): ReactElement {
   const styles = useStyles();
@@ -54,13 +51,7 @@ function Frame(): ReactElement {
       behavior="padding"
       style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {info?.mode === "local" && (
-        <View style={styles.strip}>
-          <Txt kind="caption" ink="warning" style={layout.centred}>
-            {t(info.testData ? "common.testData" : "common.localMode")}
-          </Txt>
-        </View>
-      )}
+      <ModeStrip info={info} />
       {unsaved && <Notice tone="danger" text={t("common.unsaved")} />}
       <DeletionNotice />
       {services.device.Overlay && <services.device.Overlay />}
@@ -70,29 +61,6 @@ function Frame(): ReactElement {
         <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
       )}
     </KeyboardAvoidingView>
-  );
-}
-
-function Preferred(): ReactElement {
-  const preferences = useStore(useServices().preferences);
-  const system = useSystemLook();
-  const scheme = preferences.scheme === "system" ? system.scheme : preferences.scheme;
-  useEffect(() => {
-    // The keyboard, the pickers and the system's dialogs follow the switch too.
-    if (Platform.OS !== "web")
-      Appearance.setColorScheme(preferences.scheme === "system" ? "unspecified" : preferences.scheme);
-  }, [preferences.scheme]);
-  return (
-    <SchemeContext value={scheme}>
-      <LanguageContext value={preferences.language === "system" ? system.language : preferences.language}>
-        <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        <IconFont>
-          <DialogHost>
-            <Frame />
-          </DialogHost>
-        </IconFont>
-      </LanguageContext>
-    </SchemeContext>
   );
 }
 
@@ -111,7 +79,13 @@ export function AppRoot(): ReactElement | null {
   return (
     services && (
       <ServicesProvider services={services}>
-        <Preferred />
+        <Preferred>
+          <IconFont>
+            <DialogHost>
+              <Frame />
+            </DialogHost>
+          </IconFont>
+        </Preferred>
       </ServicesProvider>
     )
   );

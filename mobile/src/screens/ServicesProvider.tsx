@@ -1,7 +1,6 @@
 import { IsRestoringProvider, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { OpenedContext } from "@/components/base/AfterOpening";
-import { afterPaint } from "@/hooks/useAfterPaint";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useHeartbeat } from "@/hooks/useHeartbeat";
 import { ServicesContext } from "@/hooks/useServices";
 import type { Services } from "@/infrastructure/services";
@@ -12,7 +11,7 @@ function BackgroundWork({ services }: { services: Services }): null {
   return null;
 }
 
-/** The list is drawn, then its controls. The other kept replies are restored next, and only then is the server asked. */
+/** The first screen is drawn first. The other kept replies are restored next, and only then is the server asked. */
 export function ServicesProvider({
   services,
   children,
@@ -20,18 +19,17 @@ export function ServicesProvider({
   services: Services;
   children: ReactNode;
 }): ReactElement {
-  const [opened, setOpened] = useState(false);
-  useEffect(() => afterPaint(() => setOpened(true)), []);
+  const painted = useAfterPaint(true, false);
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    if (opened) return afterPaint(() => void services.cache.restore().then(() => setRestored(true)));
-  }, [opened, services]);
+    if (painted) void services.cache.restore().then(() => setRestored(true));
+  }, [painted, services]);
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.client}>
         <IsRestoringProvider value={!restored}>
-          <OpenedContext value={opened}>{children}</OpenedContext>
+          {children}
           {restored && <BackgroundWork services={services} />}
         </IsRestoringProvider>
       </QueryClientProvider>

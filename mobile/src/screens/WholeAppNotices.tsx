@@ -1,14 +1,13 @@
 // What shows in place of the whole app, when it cannot start or may not go on.
 import Constants from "expo-constants";
 import { openURL } from "expo-linking";
-import { useLocales } from "expo-localization";
 import type { ComponentProps, ReactElement } from "react";
-import { Platform, ScrollView, useColorScheme } from "react-native";
-import type { Language } from "@destinos/core";
+import { Platform, ScrollView } from "react-native";
 import { MessageCard } from "@/components/layout/QueryStates";
 import { useWords } from "@/hooks/useWords";
-import { languageOf, translate } from "@/i18n";
-import { layout, SchemeContext, themed, type Scheme } from "@/theme";
+import { translate } from "@/i18n";
+import { layout, SchemeContext, themed } from "@/theme";
+import { useSystemLook } from "./Preferred";
 
 const useStyles = themed((palette) => ({
   ground: { backgroundColor: palette.ground },
@@ -22,13 +21,6 @@ function WholeAppNotice(props: ComponentProps<typeof MessageCard>): ReactElement
       <MessageCard {...props} />
     </ScrollView>
   );
-}
-
-export function useSystemLook(): { scheme: Scheme; language: Language } {
-  return {
-    scheme: useColorScheme() === "dark" ? "dark" : "light",
-    language: languageOf(useLocales()),
-  };
 }
 
 /** The error boundary around everything. The user's preferences may be what failed, so it follows the system's. */

@@ -13,15 +13,14 @@ import {
 import { View } from "react-native";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { size, usePalette, type Ink } from "@/theme";
-import { OpenedContext } from "./AfterOpening";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
 const FontLoading = createContext(false);
 
-/** Loads the icons' font once, after the controls are drawn. Left to themselves, each icon would load it and draw twice. */
+/** Loads the icons' font once, after the first frame. Left to themselves, each icon would load it and draw twice. */
 export function IconFont({ children }: { children: ReactNode }): ReactElement {
-  const painted = useAfterPaint(useContext(OpenedContext));
+  const painted = useAfterPaint(true, false);
   const [loading, setLoading] = useState(true);
   useEffect(() => {
     const done = (): void => startTransition(() => setLoading(false));

@@ -1,9 +1,8 @@
 import { useScrollToTop } from "expo-router";
-import { useContext, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, Platform, RefreshControl, StyleSheet, View, type ListRenderItem } from "react-native";
 import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { layout, space, usePalette } from "@/theme";
-import { OpenedContext } from "../base/AfterOpening";
 import { MovableCell } from "./MovableCell";
 import { Freshness, Waiting, type QueryState } from "./QueryStates";
 
@@ -19,7 +18,7 @@ interface Props<Item> {
 }
 
 /** As many as a phone shows whole below a list's controls. */
-const FIRST_CARDS = 2;
+export const FIRST_CARDS = 2;
 
 const keyOf = ({ id }: { id: string }): string => id;
 
@@ -31,9 +30,9 @@ const styles = StyleSheet.create({
 });
 const Gap = (): ReactElement => <View style={styles.below} />;
 
-/** The cards at the top follow a change at once, and the rest when typing or the app's opening leaves time for them. */
+/** The cards at the top follow a change at once, and the rest when typing leaves time for them. */
 function useTopFirst<Item extends { id: string }>(items: Item[]): Item[] {
-  const earlier = useAfterPaint(items, useContext(OpenedContext) ? items : []);
+  const earlier = useAfterPaint(items);
   if (earlier === items) return items;
   const top = items.slice(0, FIRST_CARDS);
   const topIds = top.map(keyOf);

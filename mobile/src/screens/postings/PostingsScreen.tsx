@@ -1,7 +1,6 @@
 import { postingFilterSchema } from "@destinos/core";
 import { router } from "expo-router";
 import { memo, useCallback, type ReactElement } from "react";
-import { AfterOpening } from "@/components/base/AfterOpening";
 import { IconButton } from "@/components/base/Button";
 import { CardList } from "@/components/layout/CardList";
 import { PageTitle } from "@/components/layout/Page";
@@ -15,7 +14,6 @@ import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useCatalogue } from "@/hooks/useCatalogue";
 import { useListFilter } from "@/hooks/useListFilter";
 import { useWords } from "@/hooks/useWords";
-import { size, space } from "@/theme";
 import { ShareButton } from "../ShareButton";
 import { OpenNow } from "./OpenNow";
 import { PostingFilters } from "./PostingFilters";
@@ -29,14 +27,14 @@ const PostingsTitle = memo(function PostingsTitle({ inLink }: { inLink: string }
       title={t("tabs.index")}
       subtitle={t("postings.subtitle")}
       action={
-        <AfterOpening>
+        <>
           {inLink ? <ShareButton label={t("search.share")} path={`/${inLink}`} /> : null}
           <IconButton
             icon="calculator-outline"
             label={t("calculator.title")}
             onPress={() => router.push("/calculator")}
           />
-        </AfterOpening>
+        </>
       }
     />
   );
@@ -65,16 +63,12 @@ export function PostingsScreen(): ReactElement {
         title={<PostingsTitle inLink={laterInLink} />}
         controls={
           <>
-            {loaded && (
-              <AfterOpening height={size.control}>
-                <OpenNow catalogue={loaded} onShowOpen={showOpen} />
-              </AfterOpening>
-            )}
-            <AfterOpening height={size.control + space.gap + size.touch}>
-              <ListSearchBox name="postings" list={list} hasResults={items.length > 0} />
-              <HowItWasRead q={later.q} query={later.query} lockedFilters={later.locked} onChange={change} />
-              <PostingFilters {...picked} onChange={change} />
-            </AfterOpening>
+            {loaded && <OpenNow catalogue={loaded} onShowOpen={showOpen} />}
+
+            <ListSearchBox name="postings" list={list} hasResults={items.length > 0} />
+            <HowItWasRead q={later.q} query={later.query} lockedFilters={later.locked} onChange={change} />
+            <PostingFilters {...picked} onChange={change} />
+
             {catalogue.data && (
               <ResultsBar count={items.length} filter={later.applied} sort={later.sort} onChange={change} />
             )}

@@ -2,13 +2,12 @@ import { POSTING_SORTS, type PostingFilter, type PostingSort } from "@destinos/c
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlertMeButton } from "@/components/AlertMeButton";
-import { AfterOpening } from "@/components/base/AfterOpening";
 import { IconButton } from "@/components/base/Button";
 import { Heading } from "@/components/base/Card";
 import { Txt } from "@/components/base/Txt";
 import { OptionSheet } from "@/components/form/OptionSheet";
 import { useWords } from "@/hooks/useWords";
-import { layout, size } from "@/theme";
+import { layout } from "@/theme";
 
 const styles = StyleSheet.create({ actions: { flexDirection: "row", alignItems: "center" } });
 
@@ -41,20 +40,24 @@ const Actions = memo(function Actions({ filter, sort, onChange }: Omit<Props, "c
   );
 });
 
-/** The count and the order of the postings found, and the way to be alerted of their calls. */
-export function ResultsBar({ count, ...actions }: Props): ReactElement {
+export function ResultsCount({ count, sort }: Pick<Props, "count" | "sort">): ReactElement {
   const { t, number } = useWords();
   return (
+    <View>
+      <Heading>{t("postings.count", { count, total: number(count) })}</Heading>
+      <Txt kind="caption" ink="muted">
+        {t(`postings.sorts.${sort ?? "match"}`)}
+      </Txt>
+    </View>
+  );
+}
+
+/** The count and the order of the postings found, and the way to be alerted of their calls. */
+export function ResultsBar({ count, ...actions }: Props): ReactElement {
+  return (
     <View style={layout.spread}>
-      <View>
-        <Heading>{t("postings.count", { count, total: number(count) })}</Heading>
-        <Txt kind="caption" ink="muted">
-          {t(`postings.sorts.${actions.sort ?? "match"}`)}
-        </Txt>
-      </View>
-      <AfterOpening height={size.control}>
-        <Actions {...actions} />
-      </AfterOpening>
+      <ResultsCount count={count} sort={actions.sort} />
+      <Actions {...actions} />
     </View>
   );
 }
