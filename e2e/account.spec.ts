@@ -88,8 +88,7 @@ test("offline past the renewal date the plan is unconfirmed, and returns with th
 }) => {
   await app.signInWithGo();
   await app.goOffline();
-  await page.clock.setSystemTime(Date.now() + 8 * 86_400_000);
-  await page.reload();
+  await app.reopenAfter(8);
   await expect(app.text(/^Could not confirm/)).toBeVisible();
   await expect(app.text(/expired/)).toHaveCount(0);
   await app.api("POST", "/local/store/events", { account: await app.deviceId(), type: "renew" });

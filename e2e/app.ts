@@ -136,6 +136,14 @@ export class App {
     });
     await context.setOffline(true);
   }
+
+  /** The app is closed while the days pass. Open, it could take a late reply's time as proof that the phone's clock is wrong. */
+  async reopenAfter(days) {
+    const address = this.page.url();
+    await this.page.goto("about:blank");
+    await this.page.clock.setSystemTime(Date.now() + days * 86_400_000);
+    await this.page.goto(address);
+  }
 }
 
 export const test = base.extend({

@@ -1,7 +1,6 @@
 // The app on a bad connection: slow, absent, or behind a proxy whose server is down.
 import { expect, FEATURED, test } from "./app.ts";
 
-const DAY_MS = 86_400_000;
 const OFFLINE = /^Offline, data from/;
 const results = (app) => app.heading(/^\d+ results?$/);
 
@@ -83,8 +82,7 @@ test("offline, an offer closes after its deadline", async ({ app, page }) => {
   await app.link(/Auxiliar administrativo.*Open/).click();
   await expect(app.text("Oferta inventada para pruebas.")).toBeVisible();
   await app.goOffline();
-  await page.clock.setSystemTime(Date.now() + 14 * DAY_MS);
-  await page.reload();
+  await app.reopenAfter(14);
   await expect(app.text(/^Closed$/)).toBeVisible();
   await page.goto("/jobs");
   await expect(app.link(/Auxiliar administrativo.*Closed/)).toBeVisible();

@@ -75,8 +75,7 @@ test("a lapse locks the screens and clears their data, even offline, and keeps t
   await page.reload();
   await expect(app.text("Persona Ejemplo Actual")).toBeVisible();
 
-  await page.clock.setSystemTime(Date.now() + 8 * 86_400_000);
-  await page.reload();
+  await app.reopenAfter(8);
   await expect(app.button(/^Remove from favourites/)).toBeVisible();
   await expect.poll(() => app.stored()).not.toMatch(/Ejemplo Actual|groceriesIndex/);
   await app.button(/^Holders/).click();

@@ -23,8 +23,7 @@ test("check 10: the offline cache", async ({ app, page }) => {
   await page.goto("/");
   await expect.poll(() => app.stored()).toContain("Abiyán");
   await app.goOffline();
-  await page.clock.setSystemTime(Date.now() + 40 * 86_400_000);
-  await page.reload();
+  await app.reopenAfter(40);
   await expect(app.text(/^Offline, data from \d+ \w+ 20\d\d$/)).toBeVisible();
   await app.search("morocco rabat agregado");
   await expect(app.heading("1 posting")).toBeVisible();
