@@ -87,6 +87,8 @@ test("the address holds the inputs, and a link leaves my situation alone", async
   await page.goto("/calculator");
   await radio(page, "C1").click();
   await app.field("Level").fill("18");
+  // The first figure moves the form down, and a press in the middle of that would miss its button.
+  await expect(headline(page)).toContainText("€");
   await app.field("Triennia in C1").fill("2");
   await app.button("Add triennia from other groups").click();
   await app.field("Triennia in C2").fill("4");
@@ -156,6 +158,9 @@ test("a typed amount shows its multiplier, which the country's other posts then 
   await app.field("Or amount").fill("3.000");
   await expect(app.field("Multiplier")).toHaveValue("");
   const [multiplier] = /×[\d.]+\d/.exec(await app.text(/is €3,000.00 a month/).textContent());
+  // The amount is kept just after it is drawn, and loading another page could come between the two.
+  const kept = async () => (await ownPay(app))?.indemnities.CO;
+  await expect.poll(kept).toMatchObject({ amount: { cents: 300_000 } });
 
   await page.goto(`/postings/${other.id}`);
   await expect(app.text(`with a multiplier of ${multiplier}`)).toBeVisible();
@@ -163,6 +168,7 @@ test("a typed amount shows its multiplier, which the country's other posts then 
   await expect(app.field("Or amount")).toHaveValue("3000");
   await app.field("Or amount").fill("");
   await expect(app.text(BEFORE).first()).toBeVisible();
+  await expect.poll(kept).toBeUndefined();
   await page.goto(`/postings/${other.id}`);
   await expect(app.text(BEFORE)).toBeVisible();
 });

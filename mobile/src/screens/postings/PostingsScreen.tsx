@@ -64,11 +64,9 @@ export function PostingsScreen(): ReactElement {
         controls={
           <>
             {loaded && <OpenNow catalogue={loaded} onShowOpen={showOpen} />}
-
             <ListSearchBox name="postings" list={list} hasResults={items.length > 0} />
             <HowItWasRead q={later.q} query={later.query} lockedFilters={later.locked} onChange={change} />
             <PostingFilters {...picked} onChange={change} />
-
             {catalogue.data && (
               <ResultsBar count={items.length} filter={later.applied} sort={later.sort} onChange={change} />
             )}
