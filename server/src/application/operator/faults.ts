@@ -1,5 +1,6 @@
 // What needs the operator: `status --check` fails on it, and it is mailed once a day.
 import { madridDay, shiftDay } from "@destinos/core";
+import { millisecondsInDay } from "date-fns/constants";
 import { and, desc, eq, gte, max, ne, or, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/queries.ts";
 import { gazetteDays, gazetteItems, gazetteMatches, sourceRuns, staffingLists } from "../../db/schema.ts";
@@ -15,7 +16,7 @@ const SILENT_DAYS = { run: 3, gazette: 21, staffing: 200 };
 const RECENT_CALL_DAYS = 30;
 const LINES_IN_MAIL = 50;
 /** A killed run stays recorded as running, so one is believed for a day at most. */
-const LONGEST_RUN_MS = 24 * 60 * 60 * 1000;
+const LONGEST_RUN_MS = millisecondsInDay;
 
 async function silentSources(db: Db, today: string): Promise<string[]> {
   const silentSince = (what: string, day: string | null | undefined, days: number): string[] =>

@@ -1,4 +1,4 @@
-import { jwtVerify } from "jose";
+import { errors, jwtVerify } from "jose";
 import { newKeys, startAppleAuthority } from "../../../../testing/appleAuthority.ts";
 import { appStoreSettings } from "../../../../testing/appStoreSettings.ts";
 import { cleanUp, later, TestServer } from "../../../../testing/harness.ts";
@@ -28,7 +28,7 @@ beforeAll(async () => {
         audience: "appstoreconnect-v1",
         issuer: "issuer",
         currentDate: server.context.clock.now(),
-      }).catch(() => null);
+      }).catch((error) => (error instanceof errors.JWTExpired ? null : Promise.reject(error)));
       if (!token) return [401, ""];
       return statuses &&
         token.payload.bid === "org.example.app" &&
